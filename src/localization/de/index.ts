@@ -1,0 +1,27 @@
+import account from './account.json';
+import bloodPressure from './bloodPressure.json';
+import coach from './coach.json';
+import common from './common.json';
+import diaries from './diaries.json';
+import formats from './formats.json';
+import home from './home.json';
+import legal from './legal.json';
+import measurement from './measurement.json';
+import medication from './medication.json';
+import profile from './profile.json';
+import status from './status.json';
+
+export const de = {
+  account,
+  bloodPressure,
+  coach,
+  common,
+  diaries,
+  formats,
+  home,
+  legal,
+  measurement,
+  medication,
+  profile,
+  status,
+};

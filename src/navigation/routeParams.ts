@@ -1,0 +1,34 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AccountRouteParams } from '../screens/account/routes';
+import type { CoachRouteParams } from '../screens/coach/routes';
+import type { MeasurementRouteParams } from '../screens/measurement/routes';
+import type { MedicationRouteParams } from '../screens/medication/routes';
+import type { ProfileRouteParams } from '../screens/profile/routes';
+
+export type DiaryName = 'bloodPressure' | 'glucose' | 'sleep' | 'medication';
+
+export type TabParamList = {
+  Coach: undefined;
+  Diaries: { diary: DiaryName } | undefined;
+  Plan: undefined;
+  Learn: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+} & AccountRouteParams &
+  CoachRouteParams &
+  MeasurementRouteParams &
+  MedicationRouteParams &
+  ProfileRouteParams;
+
+export type ScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

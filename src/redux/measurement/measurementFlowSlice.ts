@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const measurementFlowSlice = createSlice({ name: 'measurementFlow', initialState: {}, reducers: {} });

@@ -1,0 +1,5 @@
+import { Stack } from '../../navigation/Stack';
+
+export type MeasurementRouteParams = { Measurement: undefined };
+
+export const measurementScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,5 @@
+import { Stack } from '../../navigation/Stack';
+
+export type ProfileRouteParams = {};
+
+export const profileScreens = <Stack.Group>{null}</Stack.Group>;
