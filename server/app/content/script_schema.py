@@ -1,0 +1,250 @@
+"""The format of a coach script, and the checks that a script passes before it is served."""
+
+import re
+from collections import Counter
+from collections.abc import Iterator, Mapping
+from enum import StrEnum
+from graphlib import CycleError, TopologicalSorter
+from typing import Annotated, Literal, Self
+
+from annotated_types import Ge, Interval, MinLen
+from pydantic import ConfigDict, Field, FiniteFloat, StringConstraints, model_validator
+
+from app.schemas import ApiModel
+from app.sync.fields import TimeOfDay
+
+PLACEHOLDER_PATTERN = re.compile(r"\{\{(.*?)\}\}")
+
+Identifier = Annotated[str, StringConstraints(pattern=r"^[a-z][A-Za-z0-9]{0,49}$")]
+Translation = Annotated[str, StringConstraints(min_length=1, max_length=1000)]
+ScriptValue = bool | FiniteFloat | str
+
+
+class CoachAction(StrEnum):
+    ADD_MEDICATION = "addMedication"
+    COMPLETE_ONBOARDING = "completeOnboarding"
+    OPEN_BLOOD_PRESSURE_DIARY = "openBloodPressureDiary"
+    START_MEASUREMENT = "startMeasurement"
+
+
+class CoachFact(StrEnum):
+    HAS_MEASUREMENTS = "hasMeasurements"
+    MEDICATION_COUNT = "medicationCount"
+    NEW_WEEK_STARTS_TODAY = "newWeekStartsToday"
+
+
+class CoachCard(StrEnum):
+    MEDICATIONS = "medications"
+
+
+class CoachOperator(StrEnum):
+    EQUALS = "equals"
+    NOT_EQUALS = "notEquals"
+    AT_LEAST = "atLeast"
+    LESS_THAN = "lessThan"
+
+
+# The steps whose answers an action reads: every path to the action must pass through them.
+REQUIRED_ANSWERS: Mapping[CoachAction, tuple[str, ...]] = {
+    CoachAction.COMPLETE_ONBOARDING: (
+        "hasHypertension",
+        "hasType2Diabetes",
+        "morningTime",
+        "eveningTime",
+    ),
+}
+
+
+class ScriptModel(ApiModel):
+    # A misspelt key would otherwise drop a branch or an action silently.
+    model_config = ConfigDict(extra="forbid")
+
+
+class CoachText(ScriptModel):
+    """Text in both languages. It may contain `{{fact.NAME}}` and `{{answer.STEP_ID}}`."""
+
+    en: Translation
+    de: Translation
+
+
+class CoachCondition(ScriptModel):
+    """Compares either a fact or the answer to the step with the id `answer` to `value`."""
+
+    fact: CoachFact | None = None
+    answer: Identifier | None = None
+    operator: CoachOperator
+    value: ScriptValue
+
+    @model_validator(mode="after")
+    def check_operand(self) -> Self:
+        if (self.fact is None) == (self.answer is None):
+            raise ValueError("a condition needs exactly one of fact and answer")
+        return self
+
+
+class CoachReply(ScriptModel):
+    """A quick reply. Without `value` it only runs `action`, and the step stays open."""
+
+    label: CoachText
+    value: ScriptValue | None = None
+    action: CoachAction | None = None
+    when: list[CoachCondition] | None = None
+
+    @model_validator(mode="after")
+    def check_effect(self) -> Self:
+        if self.value is None and self.action is None:
+            raise ValueError("a reply needs a value or an action")
+        return self
+
+
+class CoachRepliesInput(ScriptModel):
+    type: Literal["replies"]
+    replies: Annotated[list[CoachReply], MinLen(1)]
+
+    @model_validator(mode="after")
+    def check_unconditional_reply(self) -> Self:
+        if all(reply.when for reply in self.replies):
+            raise ValueError("at least one reply must have no condition")
+        return self
+
+
+class CoachNumberInput(ScriptModel):
+    """Accepts an integer from `minimum` to `maximum`."""
+
+    type: Literal["number"]
+    label: CoachText
+    minimum: Annotated[int, Ge(0)]
+    maximum: int
+
+    @model_validator(mode="after")
+    def check_range(self) -> Self:
+        if self.minimum > self.maximum:
+            raise ValueError(f"minimum {self.minimum} is greater than maximum {self.maximum}")
+        return self
+
+
+class CoachTimeInput(ScriptModel):
+    """Accepts a time from `earliest` to `latest`. The range may cross midnight."""
+
+    type: Literal["time"]
+    label: CoachText
+    suggestions: Annotated[list[TimeOfDay], MinLen(1)]
+    earliest: TimeOfDay
+    latest: TimeOfDay
+
+
+class CoachTextInput(ScriptModel):
+    """Accepts free text. With `skipLabel` the answer is optional."""
+
+    type: Literal["text"]
+    label: CoachText
+    max_length: Annotated[int, Interval(ge=1, le=1000)]
+    skip_label: CoachText | None = None
+
+
+CoachInput = Annotated[
+    CoachRepliesInput | CoachNumberInput | CoachTimeInput | CoachTextInput,
+    Field(discriminator="type"),
+]
+
+
+class CoachBranch(ScriptModel):
+    when: Annotated[list[CoachCondition], MinLen(1)]
+    next: Identifier
+
+
+class CoachStep(ScriptModel):
+    """Shows `text` and `card`, waits for `input`, and continues.
+
+    It continues at the first branch whose conditions all hold, else at `next`, else the script
+    ends. `progress` is the question number that the header shows from this step on.
+    """
+
+    id: Identifier
+    progress: Annotated[int, Ge(1)] | None = None
+    text: CoachText | None = None
+    card: CoachCard | None = None
+    input: CoachInput | None = None
+    branches: list[CoachBranch] | None = None
+    next: Identifier | None = None
+
+    def list_successor_ids(self) -> list[str]:
+        branch_targets = [branch.next for branch in self.branches or []]
+        return [*branch_targets, self.next] if self.next else branch_targets
+
+    def list_replies(self) -> list[CoachReply]:
+        return self.input.replies if isinstance(self.input, CoachRepliesInput) else []
+
+    def list_conditions(self) -> list[CoachCondition]:
+        guards: list[CoachBranch | CoachReply] = [*(self.branches or []), *self.list_replies()]
+        return [condition for guard in guards for condition in guard.when or []]
+
+
+class CoachScript(ScriptModel):
+    """A conversation that starts at the first of `steps`."""
+
+    id: Identifier
+    version: Annotated[int, Ge(1)]
+    title: CoachText
+    steps: Annotated[list[CoachStep], MinLen(1)]
+
+    @model_validator(mode="after")
+    def check_steps(self) -> Self:
+        # The graph checks assume that every reference resolves.
+        faults = list(find_reference_faults(self.steps)) or list(find_graph_faults(self.steps))
+        if faults:
+            raise ValueError("; ".join(faults))
+        return self
+
+
+def find_reference_faults(steps: list[CoachStep]) -> Iterator[str]:
+    step_id_counts = Counter(step.id for step in steps)
+    input_step_ids = {step.id for step in steps if step.input}
+    placeholders = {f"fact.{fact}" for fact in CoachFact}
+    placeholders |= {f"answer.{step_id}" for step_id in input_step_ids}
+
+    for step_id, count in step_id_counts.items():
+        if count > 1:
+            yield f"duplicate step id '{step_id}'"
+    for step in steps:
+        for successor_id in step.list_successor_ids():
+            if successor_id not in step_id_counts:
+                yield f"step '{step.id}' refers to missing step '{successor_id}'"
+        for condition in step.list_conditions():
+            if condition.answer and condition.answer not in input_step_ids:
+                yield f"step '{step.id}' tests unknown answer '{condition.answer}'"
+        for translation in (step.text.en, step.text.de) if step.text else ():
+            for placeholder in PLACEHOLDER_PATTERN.findall(translation):
+                if placeholder not in placeholders:
+                    yield f"step '{step.id}' has unknown placeholder '{placeholder}'"
+
+
+def find_graph_faults(steps: list[CoachStep]) -> Iterator[str]:
+    automatic_edges = {step.id: step.list_successor_ids() for step in steps if not step.input}
+    try:
+        TopologicalSorter(automatic_edges).prepare()
+    except CycleError as error:
+        yield f"loop without an input: {' -> '.join(reversed(error.args[1]))}"
+
+    reachable_ids = find_reachable_ids(steps)
+    for step in steps:
+        if step.id not in reachable_ids:
+            yield f"step '{step.id}' is unreachable"
+        for action in sorted({reply.action for reply in step.list_replies() if reply.action}):
+            for answer_id in REQUIRED_ANSWERS.get(action, ()):
+                if step.id in find_reachable_ids(steps, blocking_input_id=answer_id):
+                    yield f"step '{step.id}' can run '{action}' without answer '{answer_id}'"
+
+
+def find_reachable_ids(steps: list[CoachStep], blocking_input_id: str | None = None) -> set[str]:
+    """Return the step ids that are reachable without answering step `blocking_input_id`."""
+    steps_by_id = {step.id: step for step in steps}
+    reachable_ids: set[str] = set()
+    pending_ids = [steps[0].id]
+    while pending_ids:
+        step = steps_by_id[pending_ids.pop()]
+        if step.id not in reachable_ids:
+            reachable_ids.add(step.id)
+            if not (step.input and step.id == blocking_input_id):
+                pending_ids.extend(step.list_successor_ids())
+    return reachable_ids
