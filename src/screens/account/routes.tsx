@@ -1,6 +1,10 @@
 import { Stack } from '../../navigation/Stack';
 
-export type AccountRouteParams = { Welcome: undefined; SignIn: undefined; LegalText: { document: 'terms' | 'privacy' | 'deviceNotice' } };
+export type AccountRouteParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  LegalText: { document: 'terms' | 'privacy' | 'deviceNotice' };
+};
 
 export const signedOutScreens = <Stack.Group>{null}</Stack.Group>;
 
