@@ -1,0 +1,119 @@
+import { MINUTE_MS } from './localTime';
+import {
+  findReadingToRepeat,
+  findVeryHighRepeat,
+  REPEAT_DELAY_MS,
+  type VeryHighRepeat,
+} from './measurementAdvice';
+import { getEntryDraft, type MeasurementFlow } from './measurementFlow';
+import type { ReadingDraft } from './readingDraft';
+import type { BpReading } from './records';
+
+export const READINGS_PER_SESSION = 2;
+const PAUSE_DURATION_MS = MINUTE_MS;
+const REST_DURATION_MS = 5 * MINUTE_MS;
+
+export interface Countdown {
+  endsAtMs: number;
+  durationMs: number;
+}
+
+export type MeasurementStep =
+  | { name: 'preparation' }
+  | { name: 'rest'; countdown: Countdown }
+  | {
+      name: 'entry';
+      purpose: 'regular' | 'repeat' | 'correction';
+      readingIndex: number;
+      draft: ReadingDraft;
+    }
+  | { name: 'pause'; countdown: Countdown; reading: BpReading }
+  | { name: 'repeatPause'; countdown: Countdown; reading: BpReading }
+  | ({ name: 'urgentAdvice' } & VeryHighRepeat)
+  | { name: 'result' };
+
+export type StepOf<Name extends MeasurementStep['name']> = Extract<
+  MeasurementStep,
+  { name: Name }
+>;
+
+export interface MeasurementContext {
+  /** The saved readings of the flow's session. */
+  readings: readonly BpReading[];
+  /** Recent readings of other sessions. */
+  otherReadings: readonly BpReading[];
+  nowMs: number;
+}
+
+function createCountdown(startedAtMs: number, durationMs: number): Countdown {
+  return { endsAtMs: startedAtMs + durationMs, durationMs };
+}
+
+export function getRemainingSeconds(
+  { endsAtMs, durationMs }: Countdown,
+  nowMs: number,
+): number {
+  return Math.ceil(Math.min(Math.max(endsAtMs - nowMs, 0), durationMs) / 1000);
+}
+
+export function isFinalStep({ name }: MeasurementStep): boolean {
+  return name === 'result' || name === 'urgentAdvice';
+}
+
+export function getMeasurementStep(
+  flow: MeasurementFlow,
+  { readings, otherReadings, nowMs }: MeasurementContext,
+): MeasurementStep {
+  const createEntryStep = (purpose: 'regular' | 'repeat'): MeasurementStep => ({
+    name: 'entry',
+    purpose,
+    readingIndex: readings.length,
+    draft: getEntryDraft(flow, readings.length),
+  });
+
+  if (flow.correction) {
+    return { name: 'entry', purpose: 'correction', ...flow.correction };
+  }
+
+  const veryHighRepeat = findVeryHighRepeat(readings, otherReadings);
+  if (veryHighRepeat) {
+    return { name: 'urgentAdvice', ...veryHighRepeat };
+  }
+
+  const peak = findReadingToRepeat(readings);
+  if (peak) {
+    const countdown = createCountdown(
+      Date.parse(peak.takenAt),
+      REPEAT_DELAY_MS,
+    );
+    return nowMs < countdown.endsAtMs
+      ? { name: 'repeatPause', countdown, reading: peak }
+      : createEntryStep('repeat');
+  }
+
+  if (readings.length >= READINGS_PER_SESSION) {
+    return { name: 'result' };
+  }
+
+  const [firstReading] = readings;
+  if (firstReading) {
+    const countdown = createCountdown(
+      Date.parse(firstReading.takenAt),
+      PAUSE_DURATION_MS,
+    );
+    return nowMs < countdown.endsAtMs && !flow.isPauseSkipped
+      ? { name: 'pause', countdown, reading: firstReading }
+      : createEntryStep('regular');
+  }
+
+  if (flow.isPrepared) {
+    return createEntryStep('regular');
+  }
+  if (flow.restStartedAtMs === null) {
+    return { name: 'preparation' };
+  }
+  const countdown = createCountdown(flow.restStartedAtMs, REST_DURATION_MS);
+  return nowMs < countdown.endsAtMs
+    ? { name: 'rest', countdown }
+    : createEntryStep('regular');
+}
