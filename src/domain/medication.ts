@@ -1,0 +1,195 @@
+import { reuseDoseTimeIds, sortDoseTimes } from './doseTimes';
+import {
+  getIsoWeekday,
+  resolveLocalTime,
+  toLocalDateTime,
+  type LocalDate,
+} from './localTime';
+import { ISO_WEEKDAYS, type MedicationInput } from './medicationInput';
+import type {
+  DoseTime,
+  MedicationSchedule,
+  MedicationStock,
+  RecordDraft,
+} from './records';
+
+export type MedicationDraft = RecordDraft<'medications'>;
+
+export interface ChangeContext {
+  now: Date;
+  timeZone: string;
+  createId(): string;
+}
+
+type ScheduleDays = Pick<
+  MedicationSchedule,
+  'weekdays' | 'startDate' | 'endDate'
+>;
+
+export function getCurrentSchedule({
+  id,
+  schedules,
+}: MedicationDraft): MedicationSchedule {
+  const schedule = schedules.at(-1);
+  if (!schedule) {
+    throw new Error(`Medication ${id} has an empty schedules array`);
+  }
+  return schedule;
+}
+
+export function isScheduledOnDate(
+  { weekdays, startDate, endDate }: ScheduleDays,
+  date: LocalDate,
+): boolean {
+  return (
+    startDate <= date &&
+    (endDate === null || date <= endDate) &&
+    weekdays.includes(getIsoWeekday(date))
+  );
+}
+
+export function toMedicationInput(
+  medication: MedicationDraft,
+): MedicationInput {
+  const { name, doseText, times, weekdays, startDate, endDate } =
+    getCurrentSchedule(medication);
+  const stockQuantity = medication.stock?.quantity ?? null;
+  return { name, doseText, times, weekdays, startDate, endDate, stockQuantity };
+}
+
+/** Returns today's times of `input` that lie before the current minute. */
+export function listPassedTimes(
+  input: MedicationInput,
+  now: Date,
+  timeZone: string,
+): DoseTime[] {
+  const { date, time: currentTime } = toLocalDateTime(now, timeZone);
+  if (!isScheduledOnDate(input, date)) {
+    return [];
+  }
+  const currentMinute = resolveLocalTime(date, currentTime, timeZone);
+  return sortDoseTimes(input.times).filter(
+    ({ time }) => resolveLocalTime(date, time, timeZone) < currentMinute,
+  );
+}
+
+/** Case and surrounding spaces don't matter; stopped medications don't count. */
+export function isDuplicateName(
+  medications: readonly MedicationDraft[],
+  name: string,
+): boolean {
+  const normalizeName = (text: string) => text.trim().toLowerCase();
+  return medications
+    .map(getCurrentSchedule)
+    .some(
+      schedule =>
+        schedule.active && normalizeName(schedule.name) === normalizeName(name),
+    );
+}
+
+function getEffectiveFields({ now, timeZone }: ChangeContext) {
+  const { date, time } = toLocalDateTime(now, timeZone);
+  return { effectiveDate: date, effectiveTime: time };
+}
+
+/** The field and element order is fixed, so equal content has equal JSON. */
+function toScheduleContent(input: Omit<MedicationInput, 'stockQuantity'>) {
+  return {
+    name: input.name,
+    doseText: input.doseText,
+    times: sortDoseTimes(input.times).map(({ id, time, quantity }) => ({
+      id,
+      time,
+      quantity,
+    })),
+    weekdays: ISO_WEEKDAYS.filter(weekday => input.weekdays.includes(weekday)),
+    startDate: input.startDate,
+    endDate: input.endDate,
+  };
+}
+
+function createStock(
+  quantity: number | null,
+  now: Date,
+): MedicationStock | null {
+  return quantity === null ? null : { quantity, countedAt: now.toISOString() };
+}
+
+/**
+ * Today's passed times become ordinary doses, except those in
+ * `excludedTimeIds`, whose first dose is on the next scheduled day.
+ */
+export function createMedication(
+  input: MedicationInput,
+  excludedTimeIds: readonly string[],
+  context: ChangeContext,
+): MedicationDraft {
+  const { now, timeZone, createId } = context;
+  const fromNow: MedicationSchedule = {
+    ...getEffectiveFields(context),
+    ...toScheduleContent(input),
+    active: true,
+  };
+  const passedTimes = listPassedTimes(input, now, timeZone);
+  const includedTimes = passedTimes.filter(
+    ({ id }) => !excludedTimeIds.includes(id),
+  );
+  const fromMidnight = { ...fromNow, effectiveTime: '00:00' };
+
+  let schedules: MedicationSchedule[];
+  if (includedTimes.length === 0) {
+    schedules = [fromNow];
+  } else if (includedTimes.length === passedTimes.length) {
+    schedules = [fromMidnight];
+  } else {
+    // One effective time cannot include 08:00 and exclude 12:00.
+    schedules = [{ ...fromMidnight, times: includedTimes }, fromNow];
+  }
+  return {
+    id: createId(),
+    schedules,
+    stock: createStock(input.stockQuantity, now),
+  };
+}
+
+/** Appends a schedule version, unless `input` leaves the schedule unchanged. */
+export function editMedication(
+  medication: MedicationDraft,
+  input: MedicationInput,
+  context: ChangeContext,
+): MedicationDraft {
+  const current = getCurrentSchedule(medication);
+  const content = toScheduleContent({
+    ...input,
+    times: reuseDoseTimeIds(current.times, input.times, context.createId),
+  });
+  const isScheduleUnchanged =
+    JSON.stringify(content) === JSON.stringify(toScheduleContent(current));
+  return {
+    id: medication.id,
+    schedules: isScheduleUnchanged
+      ? medication.schedules
+      : [
+          ...medication.schedules,
+          { ...current, ...getEffectiveFields(context), ...content },
+        ],
+    stock:
+      input.stockQuantity === medication.stock?.quantity
+        ? medication.stock
+        : createStock(input.stockQuantity, context.now),
+  };
+}
+
+/** Ends the doses that are not due yet and keeps the history. */
+export function stopMedication(
+  medication: MedicationDraft,
+  context: ChangeContext,
+): MedicationDraft {
+  const { id, schedules, stock } = medication;
+  const stopped: MedicationSchedule = {
+    ...getCurrentSchedule(medication),
+    ...getEffectiveFields(context),
+    active: false,
+  };
+  return { id, schedules: [...schedules, stopped], stock };
+}
