@@ -1,0 +1,85 @@
+from pathlib import Path
+
+import pytest
+from pydantic import ValidationError
+
+from app.content.script_schema import CoachScript
+
+SCRIPT_PATHS = sorted((Path(__file__).parents[1] / "content" / "scripts").glob("*.json"))
+TEXT = {"en": "Hello", "de": "Hallo"}
+
+Json = dict[str, object]
+
+
+def parse_steps(*steps: Json) -> CoachScript:
+    return CoachScript.model_validate({"id": "sample", "version": 1, "title": TEXT, "steps": steps})
+
+
+def create_replies(**reply: object) -> Json:
+    return {"type": "replies", "replies": [{"label": TEXT, **reply}]}
+
+
+def create_branches(**operand: str) -> list[Json]:
+    return [{"when": [{**operand, "operator": "equals", "value": True}], "next": "start"}]
+
+
+def test_shipped_scripts_are_valid() -> None:
+    scripts = [CoachScript.model_validate_json(path.read_bytes()) for path in SCRIPT_PATHS]
+
+    assert [script.id for script in scripts] == ["menu", "onboarding"]
+
+
+def test_accepts_a_loop_through_an_input() -> None:
+    script = parse_steps(
+        {"id": "start", "next": "question"},
+        {"id": "question", "input": create_replies(value=True), "next": "start"},
+    )
+
+    assert script.steps[1].next == "start"
+
+
+def test_names_the_steps_of_a_loop_without_an_input() -> None:
+    with pytest.raises(ValidationError, match="loop without an input: start -> end -> start"):
+        parse_steps({"id": "start", "next": "end"}, {"id": "end", "next": "start"})
+
+
+def test_names_a_duplicate_step_id() -> None:
+    with pytest.raises(ValidationError, match="duplicate step id 'start'"):
+        parse_steps({"id": "start"}, {"id": "start"})
+
+
+def test_names_an_unreachable_step() -> None:
+    with pytest.raises(ValidationError, match="step 'other' is unreachable"):
+        parse_steps({"id": "start"}, {"id": "other"})
+
+
+@pytest.mark.parametrize(
+    ("step", "expected_message"),
+    [
+        ({"next": "end"}, "step 'start' refers to missing step 'end'"),
+        ({"nxet": "end"}, r"steps\.0\.nxet\s+Extra inputs"),
+        ({"text": {"en": "Hello"}}, r"steps\.0\.text\.de\s+Field required"),
+        ({"text": {"en": "{{fact.age}}", "de": "Hallo"}}, "unknown placeholder 'fact.age'"),
+        ({"text": {"en": "Hello", "de": "{{answer.age}}"}}, "unknown placeholder 'answer.age'"),
+        ({"branches": create_branches(fact="age")}, r"when\.0\.fact\s+Input should be.*'age'"),
+        ({"branches": create_branches(answer="age")}, "step 'start' tests unknown answer 'age'"),
+        ({"branches": create_branches()}, "exactly one of fact and answer"),
+        ({"input": create_replies(action="print")}, r"action\s+Input should be.*'print'"),
+        ({"input": create_replies()}, "a reply needs a value or an action"),
+        (
+            {"input": create_replies(value=1, when=create_branches(answer="start")[0]["when"])},
+            "at least one reply must have no condition",
+        ),
+        (
+            {"input": {"type": "number", "label": TEXT, "minimum": 5, "maximum": 1}},
+            "minimum 5 is greater than maximum 1",
+        ),
+        (
+            {"input": create_replies(value=True, action="completeOnboarding")},
+            "can run 'completeOnboarding' without answer 'morningTime'",
+        ),
+    ],
+)
+def test_names_the_fault_in_a_step(step: Json, expected_message: str) -> None:
+    with pytest.raises(ValidationError, match=expected_message):
+        parse_steps({"id": "start", **step})

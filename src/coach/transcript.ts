@@ -1,0 +1,65 @@
+import type { ChatMessage } from '../domain/records';
+import type { Language } from '../localization/language';
+import type { Answer, Conversation, ScriptRun } from './interpreter';
+import type { CoachInput, ScriptScope } from './script';
+
+export const PLACEHOLDER_PATTERN = /\{\{(fact|answer)\.(\w+)\}\}/g;
+
+export type TranscriptMessage = Pick<ChatMessage, 'sender' | 'text' | 'card'>;
+
+function fillPlaceholders(template: string, scope: ScriptScope): string {
+  return template.replace(PLACEHOLDER_PATTERN, (_, source, name: string) => {
+    const values: ScriptScope['answers'] =
+      source === 'fact' ? scope.facts : scope.answers;
+    return String(values[name] ?? '–');
+  });
+}
+
+function getAnswerText(
+  input: CoachInput,
+  { value, replyIndex = 0 }: Answer,
+  language: Language,
+): string {
+  if (input.type === 'replies') {
+    return input.replies[replyIndex]?.label[language] ?? String(value);
+  }
+  return input.type === 'text' && input.skipLabel && value === null
+    ? input.skipLabel[language]
+    : String(value);
+}
+
+/** Returns the messages of `run`, oldest first. */
+export function buildTranscript(
+  { turns }: ScriptRun,
+  language: Language,
+): TranscriptMessage[] {
+  return turns.flatMap(({ step, scope, answer }) => {
+    const messages: TranscriptMessage[] = [];
+    if (step.text || step.card) {
+      messages.push({
+        sender: 'coach',
+        text: step.text ? fillPlaceholders(step.text[language], scope) : '',
+        card: step.card ? { kind: step.card, reference: '' } : null,
+      });
+    }
+    if (step.input && answer) {
+      messages.push({
+        sender: 'user',
+        text: getAnswerText(step.input, answer, language),
+        card: null,
+      });
+    }
+    return messages;
+  });
+}
+
+/**
+ * Returns a UUID that ends in `index`. Storing a transcript again overwrites
+ * it, and messages with the same `createdAt` sort by id into their order.
+ */
+export function getMessageId(
+  conversationId: Conversation['id'],
+  index: number,
+): string {
+  return conversationId.slice(0, -4) + index.toString(16).padStart(4, '0');
+}
