@@ -25,6 +25,7 @@ interface IndexedDraft {
  */
 export interface MeasurementFlow {
   sessionId: string;
+  /** Countdowns are evaluated at this time; `resumed` advances it. */
   lastEventAtMs: number;
   checkedItems: ChecklistItem[];
   restStartedAtMs: number | null;
@@ -38,6 +39,7 @@ export interface MeasurementFlow {
 }
 
 export type MeasurementEvent =
+  | { type: 'resumed' }
   | { type: 'checklistItemToggled'; item: ChecklistItem }
   | { type: 'restStarted' }
   | { type: 'preparationConfirmed' }
@@ -84,6 +86,8 @@ function getFlowChanges(
   nowMs: number,
 ): Partial<MeasurementFlow> {
   switch (event.type) {
+    case 'resumed':
+      return {};
     case 'checklistItemToggled':
       return {
         checkedItems: flow.checkedItems.includes(event.item)

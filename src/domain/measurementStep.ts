@@ -6,7 +6,7 @@ import {
   type VeryHighRepeat,
 } from './measurementAdvice';
 import { getEntryDraft, type MeasurementFlow } from './measurementFlow';
-import type { ReadingDraft } from './readingDraft';
+import { isDraftEmpty, type ReadingDraft } from './readingDraft';
 import type { BpReading } from './records';
 
 export const READINGS_PER_SESSION = 2;
@@ -37,14 +37,6 @@ export type StepOf<Name extends MeasurementStep['name']> = Extract<
   { name: Name }
 >;
 
-export interface MeasurementContext {
-  /** The saved readings of the flow's session. */
-  readings: readonly BpReading[];
-  /** Recent readings of other sessions. */
-  otherReadings: readonly BpReading[];
-  nowMs: number;
-}
-
 function createCountdown(startedAtMs: number, durationMs: number): Countdown {
   return { endsAtMs: startedAtMs + durationMs, durationMs };
 }
@@ -60,10 +52,13 @@ export function isFinalStep({ name }: MeasurementStep): boolean {
   return name === 'result' || name === 'urgentAdvice';
 }
 
+/** `readings` are saved in the session of `flow`, `otherReadings` in recent other sessions. */
 export function getMeasurementStep(
   flow: MeasurementFlow,
-  { readings, otherReadings, nowMs }: MeasurementContext,
+  readings: readonly BpReading[],
+  otherReadings: readonly BpReading[],
 ): MeasurementStep {
+  const nowMs = flow.lastEventAtMs;
   const createEntryStep = (purpose: 'regular' | 'repeat'): MeasurementStep => ({
     name: 'entry',
     purpose,
@@ -116,4 +111,26 @@ export function getMeasurementStep(
   return nowMs < countdown.endsAtMs
     ? { name: 'rest', countdown }
     : createEntryStep('regular');
+}
+
+export type ExitWarning = 'unsavedDraft' | 'incomplete' | 'repeatPending';
+
+/** Returns what the user must know before closing the flow at `step`, if anything. */
+export function getExitWarning(step: MeasurementStep): ExitWarning | null {
+  switch (step.name) {
+    case 'pause':
+      return 'incomplete';
+    case 'repeatPause':
+      return 'repeatPending';
+    case 'entry':
+      if (step.purpose === 'repeat') {
+        return 'repeatPending';
+      }
+      if (!isDraftEmpty(step.draft)) {
+        return 'unsavedDraft';
+      }
+      return step.readingIndex > 0 ? 'incomplete' : null;
+    default:
+      return null;
+  }
 }

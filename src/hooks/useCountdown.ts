@@ -1,0 +1,47 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Vibration } from 'react-native';
+import { getRemainingSeconds, type Countdown } from '../domain/measurementStep';
+import { useServices } from '../services/ServicesContext';
+
+// Shorter than a second, so timer drift never skips a displayed value.
+const TICK_INTERVAL_MS = 250;
+
+/**
+ * Returns the remaining seconds of `countdown`, read from the clock because
+ * timers stop in the background. Keeps the screen awake while mounted, and
+ * vibrates and calls `onFinish` at zero.
+ */
+export function useCountdown(
+  { endsAtMs, durationMs }: Countdown,
+  onFinish: () => void,
+): number {
+  const services = useServices();
+  const [remainingSeconds, setRemainingSeconds] = useState(() =>
+    getRemainingSeconds(
+      { endsAtMs, durationMs },
+      services.clock.getNow().getTime(),
+    ),
+  );
+  const notifyFinish = useEffectEvent(onFinish);
+
+  useEffect(() => {
+    services.setKeepAwake(true);
+    return () => services.setKeepAwake(false);
+  }, [services]);
+
+  useEffect(() => {
+    const intervalId = setInterval(() => {
+      const nowMs = services.clock.getNow().getTime();
+      const seconds = getRemainingSeconds({ endsAtMs, durationMs }, nowMs);
+      setRemainingSeconds(seconds);
+      if (seconds === 0) {
+        clearInterval(intervalId);
+        Vibration.vibrate();
+        notifyFinish();
+      }
+    }, TICK_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [services, endsAtMs, durationMs]);
+
+  return remainingSeconds;
+}
