@@ -1,0 +1,51 @@
+import type { AxiosAdapter } from 'axios';
+import type { Services } from '../../src/services/types';
+import { FakeAppLifecycle } from './FakeAppLifecycle';
+import { FakeClock } from './FakeClock';
+import { FakeCrashReporter } from './FakeCrashReporter';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeNetwork } from './FakeNetwork';
+import { FakeStorage } from './FakeStorage';
+import { FakeTokenStore } from './FakeTokenStore';
+
+export interface FakeServicesOptions {
+  /** Answers API requests. Without it, every request is rejected. */
+  adapter?: AxiosAdapter;
+  /** The phone's language tag. */
+  language?: string;
+  now?: Date | string;
+  timeZone?: string;
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+const rejectRequest: AxiosAdapter = async ({ url }) => {
+  throw new Error(`No adapter was passed to answer the request to ${url}`);
+};
+
+export function createFakeServices({
+  adapter = rejectRequest,
+  language = 'en',
+  now,
+  timeZone,
+}: FakeServicesOptions = {}) {
+  const network = new FakeNetwork();
+  const storage = new FakeStorage();
+  const services = {
+    apiConnection: {
+      baseUrl: 'https://api.ebbwell.test',
+      adapter: network.wrapAdapter(adapter),
+    },
+    appLifecycle: new FakeAppLifecycle(),
+    clock: new FakeClock(now, timeZone),
+    crashReporter: new FakeCrashReporter(),
+    network,
+    tokenStore: new FakeTokenStore(),
+    DateTimePicker: FakeDateTimePicker,
+    getLanguageTags: () => [language],
+    hideSplashScreen: jest.fn<void, []>(),
+    openStorage: (databaseName: string) => storage.openDatabase(databaseName),
+    setKeepAwake: jest.fn<void, [boolean]>(),
+  } satisfies Services;
+  return { ...services, storage };
+}

@@ -1,0 +1,16 @@
+import { Platform } from 'react-native';
+
+// The native provider renders nothing until it has measured the insets.
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// gifted-charts selects its gradient implementation by this version at import.
+Object.assign(Platform.constants, {
+  reactNativeVersion: { major: 0, minor: 88, patch: 2 },
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
