@@ -1,0 +1,156 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type Role } from 'react-native';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
+import type { Tone } from '../theme/colors';
+import { size, spacing } from '../theme/metrics';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Draws `icon` on a tile of this tone. */
+  tone?: Tone;
+  leading?: ReactNode;
+  value?: string;
+  /** Non-interactive content, such as a badge. It replaces the chevron. */
+  trailing?: ReactNode;
+  trailingIcon?: IconName;
+  /** A button that stays outside the row's own touch and focus target. */
+  control?: ReactNode;
+  onPress?(): void;
+  destructive?: boolean;
+  disabled?: boolean;
+  role?: Role;
+  'aria-checked'?: boolean;
+  'aria-label'?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  trailing,
+  trailingIcon,
+  control,
+  onPress,
+  destructive = false,
+  disabled = false,
+  role = 'button',
+  ...ariaProps
+}: ListRowProps) {
+  const isNarrow = useIsNarrowLayout();
+  const hasChevron =
+    onPress && !trailing && !control && !destructive && role === 'button';
+  const endIcon = trailingIcon ?? (hasChevron ? 'chevron-right' : undefined);
+
+  const content = (
+    <>
+      {leading}
+      {icon && tone && <IconTile icon={icon} tone={tone} />}
+      {icon && !tone && (
+        <Icon
+          name={icon}
+          size={22}
+          color={destructive ? 'veryHigh' : 'textMuted'}
+        />
+      )}
+      <View style={[styles.body, isNarrow && styles.stackedBody]}>
+        <View style={!isNarrow && styles.texts}>
+          <Typography
+            variant={tone || subtitle ? 'label' : 'bodyMedium'}
+            color={destructive ? 'veryHigh' : 'text'}
+          >
+            {title}
+          </Typography>
+          {subtitle ? (
+            <Typography variant="caption" color="textMuted">
+              {subtitle}
+            </Typography>
+          ) : null}
+        </View>
+        {value ? (
+          <Typography
+            variant={tone ? 'label' : 'caption'}
+            color={tone ? 'text' : 'textMuted'}
+            style={!isNarrow && styles.value}
+          >
+            {value}
+          </Typography>
+        ) : null}
+        {trailing ? (
+          <View style={isNarrow && styles.stackedTrailing}>{trailing}</View>
+        ) : null}
+      </View>
+      {endIcon && <Icon name={endIcon} size={22} color="textMuted" />}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, disabled && styles.disabled]}>
+      {onPress ? (
+        <Touchable
+          role={role}
+          {...ariaProps}
+          disabled={disabled}
+          onPress={() => onPress()}
+          style={[styles.main, isNarrow && styles.narrowMain]}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View
+          accessible
+          {...ariaProps}
+          style={[styles.main, isNarrow && styles.narrowMain]}
+        >
+          {content}
+        </View>
+      )}
+      {control ? <View style={styles.control}>{control}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  main: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 160,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: size.buttonHeight,
+    paddingVertical: spacing.md,
+  },
+  narrowMain: { flexBasis: '75%' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  stackedBody: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    gap: spacing.xs,
+  },
+  stackedTrailing: { alignSelf: 'flex-start' },
+  texts: { flex: 1 },
+  value: { maxWidth: '50%', textAlign: 'right' },
+  control: { maxWidth: '100%', paddingVertical: spacing.xs },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../theme/colors';
+import { radius } from '../theme/metrics';
+import { useTheme } from '../theme/useTheme';
+import { clampProgress, getProgressAccessibilityProps } from './progress';
+
+interface ProgressBarProps {
+  progress: number;
+  label: string;
+  tone?: Tone;
+}
+
+export function ProgressBar({
+  progress,
+  label,
+  tone = 'accent',
+}: ProgressBarProps) {
+  const { colors, tones } = useTheme();
+  return (
+    <View
+      {...getProgressAccessibilityProps(label, progress)}
+      style={[styles.bar, { backgroundColor: colors.border }]}
+    >
+      <View
+        style={[
+          styles.bar,
+          {
+            width: `${clampProgress(progress) * 100}%`,
+            backgroundColor: tones[tone].color,
+          },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: 8, borderRadius: radius.pill },
+});

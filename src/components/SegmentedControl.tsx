@@ -1,0 +1,93 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radius, spacing } from '../theme/metrics';
+import { useTheme } from '../theme/useTheme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  accessibilityLabel?: string;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value | null;
+  onChange(value: Value): void;
+  role?: 'radiogroup' | 'tablist';
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  role = 'radiogroup',
+  style,
+}: SegmentedControlProps<Value>) {
+  const { colors } = useTheme();
+  return (
+    <View
+      role={role}
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.surfaceMuted }, style]}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'text' : 'textMuted';
+        return (
+          <Touchable
+            key={option.value}
+            {...(role === 'tablist'
+              ? { role: 'tab', 'aria-selected': isSelected }
+              : { role: 'radio', 'aria-checked': isSelected })}
+            aria-label={option.accessibilityLabel ?? option.label}
+            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              option.icon && styles.iconSegment,
+              isSelected && {
+                backgroundColor: colors.surface,
+                boxShadow: `0 1px 3px 1px ${colors.shadow}`,
+              },
+            ]}
+          >
+            {option.icon && <Icon name={option.icon} size={18} color={color} />}
+            <Typography
+              variant={option.icon ? 'badge' : 'captionStrong'}
+              color={color}
+              align="center"
+            >
+              {option.label}
+            </Typography>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: spacing.xs,
+    borderRadius: 14,
+  },
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 40,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.input - 1,
+  },
+  iconSegment: { minHeight: 48, paddingHorizontal: 6 },
+});

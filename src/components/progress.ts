@@ -1,0 +1,14 @@
+export function clampProgress(progress: number): number {
+  return Math.min(1, Math.max(0, progress));
+}
+
+export function getProgressAccessibilityProps(label: string, progress: number) {
+  return {
+    accessible: true,
+    role: 'progressbar',
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': Math.round(clampProgress(progress) * 100),
+  } as const;
+}
