@@ -1,8 +1,10 @@
+import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
+  type ToastShowParams,
 } from 'react-native-toast-message';
 import { radius, size, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
@@ -21,17 +23,19 @@ interface ToastOptions {
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
 
+let latestToast: ToastShowParams = {};
+
 export function displayToast({
   message,
   kind = 'success',
   action,
 }: ToastOptions): void {
-  Toast.show({
-    type: 'message',
+  latestToast = {
     visibilityTime:
       action || kind === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
     props: { message, kind, action },
-  });
+  };
+  Toast.show(latestToast);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -70,20 +74,38 @@ function ToastCard({ message, kind = 'success', action }: ToastOptions) {
   );
 }
 
+// `success` is the library's default type; every kind renders through it.
 // The library keeps a hidden toast mounted off screen, where screen readers would still find it.
 const TOAST_CONFIG: ToastConfig = {
-  message: ({ isVisible, props }: ToastConfigParams<ToastOptions>) =>
+  success: ({ isVisible, props }: ToastConfigParams<ToastOptions>) =>
     isVisible ? <ToastCard {...props} /> : null,
 };
 
 /** Toasts appear at the top, clear of the keyboard and each screen's main action. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const isToastVisibleRef = useRef(false);
+
+  // A sheet has its own host. When it closes, the next host takes over its toast.
+  useEffect(
+    () => () => {
+      if (isToastVisibleRef.current) {
+        Toast.show(latestToast);
+      }
+    },
+    [],
+  );
+
   return (
     <Toast
       config={TOAST_CONFIG}
-      type="message"
       topOffset={insets.top + spacing.sm}
+      onShow={() => {
+        isToastVisibleRef.current = true;
+      }}
+      onHide={() => {
+        isToastVisibleRef.current = false;
+      }}
     />
   );
 }

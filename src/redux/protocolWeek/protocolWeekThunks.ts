@@ -1,0 +1,27 @@
+import { toLocalDateTime } from '../../domain/localTime';
+import { getProtocolWeekStartDate } from '../../domain/protocolWeek';
+import { createNaturalId } from '../../domain/recordIds';
+import type { ProtocolWeek } from '../../domain/records';
+import { selectProfile } from '../records/recordSelectors';
+import { saveRecord } from '../records/recordThunks';
+import type { AppThunk } from '../types';
+
+/** The id derives from the start date, so two phones that start the same week create one record. */
+export function startProtocolWeek(): AppThunk<Promise<ProtocolWeek>> {
+  return async (dispatch, getState, { services: { clock } }) => {
+    const profile = selectProfile(getState());
+    if (!profile) {
+      throw new Error('startProtocolWeek requires a saved profile.');
+    }
+    const startDate = getProtocolWeekStartDate(
+      toLocalDateTime(clock.getNow(), clock.getTimeZone()),
+      profile,
+    );
+    return dispatch(
+      saveRecord('protocolWeeks', {
+        id: createNaturalId('protocolWeek', startDate),
+        startDate,
+      }),
+    );
+  };
+}
