@@ -1,0 +1,32 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import type { Services } from '../types';
+import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { appLifecycle } from './appLifecycle';
+import { clock } from './clock';
+import { loadConfiguration } from './configuration';
+import { createCrashReporter } from './crashReporter';
+import { IosDateTimePicker } from './IosDateTimePicker';
+import { setKeepAwake } from './keepAwake';
+import { getLanguageTags } from './languageTags';
+import { createNetworkMonitor } from './networkMonitor';
+import { hideSplashScreen } from './splashScreen';
+import { tokenStore } from './tokenStore';
+
+export function createNativeServices(): Services {
+  const { apiBaseUrl, sentryDsn } = loadConfiguration();
+  return {
+    apiConnection: { baseUrl: apiBaseUrl },
+    appLifecycle,
+    clock,
+    crashReporter: createCrashReporter(sentryDsn),
+    network: createNetworkMonitor(apiBaseUrl),
+    tokenStore,
+    DateTimePicker:
+      Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
+    getLanguageTags,
+    hideSplashScreen,
+    openStorage: createAsyncStorage,
+    setKeepAwake,
+  };
+}
