@@ -1,0 +1,52 @@
+from dataclasses import dataclass
+from datetime import UTC, datetime
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from pydantic import SecretStr
+from sqlmodel import Session, col, exists, select
+
+from app.auth.errors import AccountDeletedError, InvalidTokenError
+from app.auth.models import SignIn, User
+from app.auth.tokens import decode_token
+from app.dependencies import SessionDependency, SettingsDependency
+
+AUTHENTICATION_ERRORS = (InvalidTokenError, AccountDeletedError)
+
+
+@dataclass(frozen=True)
+class Principal:
+    user: User
+    sign_in_id: UUID
+
+
+def authenticate_token(session: Session, secret: SecretStr, token: str) -> Principal:
+    claims = decode_token(secret, token)
+    sign_in_exists = exists().where(
+        col(SignIn.user_id) == claims.user_id, col(SignIn.id) == claims.sign_in_id
+    )
+    row = session.exec(select(User, sign_in_exists).where(User.id == claims.user_id)).first()
+    # Checked before the expiry, so that a phone that was unused for months still wipes its data.
+    if row is None:
+        raise AccountDeletedError
+    user, is_signed_in = row
+    if not is_signed_in or claims.expires_at <= datetime.now(UTC):
+        raise InvalidTokenError
+    return Principal(user, claims.sign_in_id)
+
+
+def authenticate_request(
+    credentials: Annotated[
+        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+    ],
+    session: SessionDependency,
+    settings: SettingsDependency,
+) -> Principal:
+    if credentials is None:
+        raise InvalidTokenError
+    return authenticate_token(session, settings.jwt_secret, credentials.credentials)
+
+
+PrincipalDependency = Annotated[Principal, Depends(authenticate_request)]

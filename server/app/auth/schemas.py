@@ -1,0 +1,54 @@
+from datetime import date
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, EmailStr, Field, StringConstraints
+
+from app.schemas import ApiModel
+
+# EmailStr strips surrounding spaces and lowercases only the domain.
+Email = Annotated[EmailStr, AfterValidator(str.lower)]
+NewPassword = Annotated[str, Field(min_length=10, max_length=128, repr=False)]
+# passlib and PostgreSQL both refuse NUL.
+WITHOUT_NUL = StringConstraints(pattern=r"^[^\x00]*$")
+
+
+class Language(StrEnum):
+    EN = "en"
+    DE = "de"
+
+
+class RegisterRequest(ApiModel):
+    insurance_number: str = Field(max_length=40, repr=False)
+    date_of_birth: date
+    email: Email
+    password: Annotated[NewPassword, WITHOUT_NUL]
+    consent_version: Annotated[str, Field(min_length=1, max_length=50), WITHOUT_NUL]
+
+
+class LoginRequest(ApiModel):
+    email: Email
+    password: Annotated[str, Field(max_length=128, repr=False), WITHOUT_NUL]
+
+
+class ResetRequest(ApiModel):
+    email: Email
+    language: Language
+
+
+class ResetConfirmRequest(ApiModel):
+    email: Email
+    code: str = Field(pattern=r"^[0-9]{6}$", repr=False)
+    password: Annotated[NewPassword, WITHOUT_NUL]
+
+
+class UserResponse(ApiModel):
+    id: UUID
+    email: str
+    date_of_birth: date
+
+
+class AuthResponse(ApiModel):
+    token: str
+    user: UserResponse

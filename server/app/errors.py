@@ -1,0 +1,81 @@
+"""API errors and the handlers that render them. No message contains an input value."""
+
+from collections.abc import Mapping
+from http import HTTPStatus
+from typing import Any, ClassVar
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+
+from app.schemas import ApiModel
+
+MAX_DESCRIBED_ERROR_COUNT = 5
+HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "request_too_large"}
+
+
+class ErrorResponse(ApiModel):
+    code: str
+    message: str
+
+
+class ApiError(Exception):
+    status_code: ClassVar[int]
+    code: ClassVar[str]
+    message: ClassVar[str]
+    headers: Mapping[str, str] | None = None
+
+
+def document_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, Any]]:
+    """Build the `responses` argument of a route that raises `error_types`."""
+    return {
+        status_code: {
+            "model": ErrorResponse,
+            "description": ", ".join(
+                error_type.code
+                for error_type in error_types
+                if error_type.status_code == status_code
+            ),
+        }
+        for status_code in sorted({error_type.status_code for error_type in error_types})
+    }
+
+
+def build_error_response(
+    status_code: int, code: str, message: str, headers: Mapping[str, str] | None = None
+) -> JSONResponse:
+    body = ErrorResponse(code=code, message=message)
+    return JSONResponse(body.model_dump(), status_code, headers)
+
+
+def describe_validation_error(error: RequestValidationError) -> str:
+    descriptions = []
+    for detail in error.errors()[:MAX_DESCRIBED_ERROR_COUNT]:
+        # The location of an unknown key ends with that key, which is input.
+        location = detail["loc"][:-1] if detail["type"] == "extra_forbidden" else detail["loc"]
+        # Pydantic's own messages can quote input; those of this package's validators do not.
+        cause = detail.get("ctx", {}).get("error")
+        reason = str(cause) if isinstance(cause, ValueError) else detail["type"]
+        descriptions.append(f"{'.'.join(map(str, location))}: {reason}")
+    return "; ".join(descriptions)
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def render_api_error(_: Request, error: ApiError) -> JSONResponse:
+        return build_error_response(error.status_code, error.code, error.message, error.headers)
+
+    @app.exception_handler(RequestValidationError)
+    async def render_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
+        return build_error_response(422, "invalid_request", describe_validation_error(error))
+
+    @app.exception_handler(HTTPException)
+    async def render_http_error(_: Request, error: HTTPException) -> JSONResponse:
+        code = HTTP_ERROR_CODES.get(error.status_code, "invalid_request")
+        message = HTTPStatus(error.status_code).phrase
+        return build_error_response(error.status_code, code, message, error.headers)
+
+    @app.exception_handler(Exception)
+    async def render_unexpected_error(_: Request, error: Exception) -> JSONResponse:
+        return build_error_response(500, "internal_error", "Internal Server Error")

@@ -1,0 +1,18 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlmodel import Field, SQLModel
+
+from app.columns import TIMESTAMP
+
+
+class QueuedMail(SQLModel, table=True):
+    __tablename__ = "queued_mail"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    recipient: str
+    subject: str
+    body: str
+    attempt_count: int = 0
+    next_attempt_at: datetime = Field(sa_type=TIMESTAMP, index=True)
+    expires_at: datetime = Field(sa_type=TIMESTAMP)

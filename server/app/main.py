@@ -1,0 +1,55 @@
+"""The application factory: `uvicorn app.main:create_app --factory`."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from app.auth.router import router as auth_router
+from app.body_limit import BodyLimitMiddleware
+from app.content.router import router as content_router
+from app.database import create_database_engine
+from app.errors import ErrorResponse, add_error_handlers
+from app.health.router import router as health_router
+from app.jobs import create_scheduler
+from app.mail.mailer import Mailer, SmtpMailer
+from app.settings import Settings
+from app.sync.router import router as sync_router
+
+
+@asynccontextmanager
+async def run_background_jobs(app: FastAPI) -> AsyncIterator[None]:
+    scheduler = create_scheduler(app.state.engine, app.state.mailer)
+    scheduler.start()
+    yield
+    scheduler.shutdown()
+    app.state.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Create the routes without any resources, which suffices to export the OpenAPI document."""
+    app = FastAPI(
+        title="Ebbwell",
+        version="1.0.0",
+        lifespan=run_background_jobs,
+        openapi_url=None,
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: route.name,
+        responses={422: {"model": ErrorResponse, "description": "invalid_request"}},
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    add_error_handlers(app)
+    for router in (auth_router, sync_router, content_router, health_router):
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -> FastAPI:
+    settings = settings or Settings()
+    app = create_api()
+    app.state.settings = settings
+    app.state.mailer = mailer or SmtpMailer(settings)
+    app.state.engine = create_database_engine(settings.database_url, settings.database_pool_size)
+    app.state.connection_semaphore = asyncio.Semaphore(settings.database_pool_size)
+    return app

@@ -1,0 +1,85 @@
+"""Fixed-window rate limits, counted in PostgreSQL so that all workers share them."""
+
+import math
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy import case, delete
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, col
+
+from app.dependencies import EngineDependency, SettingsDependency
+from app.errors import ApiError
+from app.hashing import compute_hmac
+from app.rate_limits.models import AttemptCounter
+
+
+class RateLimitedError(ApiError):
+    status_code = 429
+    code = "rate_limited"
+    message = "Too many attempts. Retry after the number of seconds in Retry-After."
+
+    def __init__(self, retry_delay: timedelta) -> None:
+        self.headers = {"Retry-After": str(math.ceil(retry_delay.total_seconds()))}
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    window: timedelta
+    max_attempts_per_subject: int
+    # Higher than the subject's limit, because mobile carriers put many phones behind one address.
+    max_attempts_per_address: int
+
+
+class RateLimiter:
+    def __init__(
+        self, request: Request, engine: EngineDependency, settings: SettingsDependency
+    ) -> None:
+        self.client_address = request.client.host if request.client else ""
+        self.engine = engine
+        self.settings = settings
+
+    def count_attempt(self, limit: RateLimit, subject: str) -> None:
+        """Count an attempt for `subject` and the client address, or raise RateLimitedError.
+
+        Call this before the request's session runs a statement, so that the request never holds
+        two connections.
+        """
+        self._increment(limit, f"address:{self.client_address}", limit.max_attempts_per_address)
+        self._increment(limit, f"subject:{subject}", limit.max_attempts_per_subject)
+
+    def clear_attempts(self, session: Session, limit: RateLimit, subject: str) -> None:
+        key_hash = self._hash_key(limit, f"subject:{subject}")
+        session.exec(delete(AttemptCounter).where(col(AttemptCounter.key_hash) == key_hash))
+
+    def _hash_key(self, limit: RateLimit, key: str) -> bytes:
+        return compute_hmac(self.settings.insurance_number_key, f"{limit.name}:{key}")
+
+    def _increment(self, limit: RateLimit, key: str, max_attempts: int) -> None:
+        now = datetime.now(UTC)
+        window_end = now + limit.window
+        count_column = col(AttemptCounter.attempt_count)
+        expiry_column = col(AttemptCounter.expires_at)
+        statement = (
+            insert(AttemptCounter)
+            .values(key_hash=self._hash_key(limit, key), attempt_count=1, expires_at=window_end)
+            .on_conflict_do_update(
+                index_elements=["key_hash"],
+                set_={
+                    "attempt_count": case((expiry_column <= now, 1), else_=count_column + 1),
+                    "expires_at": case((expiry_column <= now, window_end), else_=expiry_column),
+                },
+            )
+            .returning(count_column, expiry_column)
+        )
+        # A separate transaction, because a failed attempt rolls back the request's own.
+        with self.engine.begin() as connection:
+            attempt_count, expires_at = connection.execute(statement).one()
+        if attempt_count > max_attempts * self.settings.rate_limit_factor:
+            raise RateLimitedError(expires_at - now)
+
+
+RateLimiterDependency = Annotated[RateLimiter, Depends(scope="function")]

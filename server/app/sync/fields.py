@@ -1,0 +1,42 @@
+"""Field types that the synced collections share."""
+
+from datetime import UTC, datetime
+from typing import Annotated
+
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    PlainSerializer,
+    StringConstraints,
+    WithJsonSchema,
+)
+
+MIN_INSTANT = datetime(1900, 1, 1, tzinfo=UTC)
+MAX_INSTANT = datetime(9999, 1, 1, tzinfo=UTC)
+
+
+def normalize_instant(value: datetime) -> datetime:
+    """Convert `value` to UTC at the millisecond precision of the wire format."""
+    if not MIN_INSTANT <= value < MAX_INSTANT:
+        raise ValueError("instant must be in the years 1900 to 9998")
+    if excess_microseconds := value.microsecond % 1000:
+        value = value.replace(microsecond=value.microsecond - excess_microseconds)
+    return value.astimezone(UTC)
+
+
+def format_instant(value: datetime) -> str:
+    """Format a UTC `value` as JavaScript's Date.toISOString does."""
+    return value.isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+Instant = Annotated[
+    AwareDatetime,
+    AfterValidator(normalize_instant),
+    PlainSerializer(format_instant, when_used="json"),
+    WithJsonSchema({"type": "string", "format": "date-time"}),
+]
+
+TimeOfDay = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
+
+# PostgreSQL cannot store NUL. Pydantic rejects lone surrogates in any constrained string.
+Text = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]

@@ -1,0 +1,27 @@
+from fastapi import APIRouter
+
+from app.auth.dependencies import AUTHENTICATION_ERRORS, PrincipalDependency
+from app.dependencies import SessionDependency
+from app.errors import ErrorResponse, document_errors
+from app.sync.invalid_records import SyncRoute
+from app.sync.schemas import InvalidRecordsError, SyncRequest, SyncResponse
+from app.sync.service import exchange_changes
+
+router = APIRouter(tags=["sync"], route_class=SyncRoute)
+
+
+@router.post(
+    "/sync",
+    response_model_exclude_unset=True,
+    responses={
+        **document_errors(*AUTHENTICATION_ERRORS),
+        422: {
+            "model": InvalidRecordsError | ErrorResponse,
+            "description": "invalid_records, invalid_request",
+        },
+    },
+)
+def sync_records(
+    body: SyncRequest, principal: PrincipalDependency, session: SessionDependency
+) -> SyncResponse:
+    return exchange_changes(session.connection(), principal.user, body)

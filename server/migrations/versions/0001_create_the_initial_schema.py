@@ -1,0 +1,192 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "attempt_counters",
+        sa.Column("key_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash"),
+    )
+    op.create_table(
+        "coach_scripts",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("body", postgresql.JSONB(), nullable=False),
+        sa.Column("shipped_body", postgresql.JSONB(), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "members",
+        sa.Column("insurance_number_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("date_of_birth", sa.Date(), nullable=False),
+        sa.PrimaryKeyConstraint("insurance_number_hash"),
+    )
+    op.create_table(
+        "queued_mail",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.String(), nullable=False),
+        sa.Column("subject", sa.String(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_queued_mail_next_attempt_at"), "queued_mail", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("insurance_number_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("date_of_birth", sa.Date(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("password_hash", sa.String(), nullable=False),
+        sa.Column("consent_version", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("latest_stamp", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("email"),
+        sa.UniqueConstraint("insurance_number_hash"),
+    )
+    op.create_table(
+        "chat_messages",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stamp", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sender", sa.String(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("flow_id", sa.String(), nullable=False),
+        sa.Column("card", postgresql.JSONB(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index("ix_chat_messages_stamp", "chat_messages", ["user_id", "stamp"], unique=False)
+    op.create_table(
+        "measurement_sessions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stamp", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("utc_offset_minutes", sa.Integer(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("slot", sa.String(), nullable=False),
+        sa.Column("avg_sys", sa.Integer(), nullable=False),
+        sa.Column("avg_dia", sa.Integer(), nullable=False),
+        sa.Column("avg_pulse", sa.Integer(), nullable=False),
+        sa.Column("category", sa.String(), nullable=False),
+        sa.Column("readings", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index(
+        "ix_measurement_sessions_stamp", "measurement_sessions", ["user_id", "stamp"], unique=False
+    )
+    op.create_table(
+        "medications",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stamp", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("schedules", postgresql.JSONB(), nullable=False),
+        sa.Column("stock", postgresql.JSONB(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index("ix_medications_stamp", "medications", ["user_id", "stamp"], unique=False)
+    op.create_table(
+        "profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stamp", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("has_hypertension", sa.Boolean(), nullable=False),
+        sa.Column("has_type2_diabetes", sa.Boolean(), nullable=False),
+        sa.Column("glucose_unit", sa.String(), nullable=False),
+        sa.Column("morning_time", sa.String(), nullable=False),
+        sa.Column("evening_time", sa.String(), nullable=False),
+        sa.Column("monitor_model", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index("ix_profiles_stamp", "profiles", ["user_id", "stamp"], unique=False)
+    op.create_table(
+        "protocol_weeks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stamp", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index("ix_protocol_weeks_stamp", "protocol_weeks", ["user_id", "stamp"], unique=False)
+    op.create_table(
+        "reset_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id"),
+    )
+    op.create_table(
+        "sign_ins",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index(op.f("ix_sign_ins_expires_at"), "sign_ins", ["expires_at"], unique=False)
+    op.create_table(
+        "tombstones",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("collection", sa.String(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("stamp", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "collection", "id"),
+    )
+    op.create_index("ix_tombstones_stamp", "tombstones", ["user_id", "stamp"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index("ix_tombstones_stamp", table_name="tombstones")
+    op.drop_table("tombstones")
+    op.drop_index(op.f("ix_sign_ins_expires_at"), table_name="sign_ins")
+    op.drop_table("sign_ins")
+    op.drop_table("reset_codes")
+    op.drop_index("ix_protocol_weeks_stamp", table_name="protocol_weeks")
+    op.drop_table("protocol_weeks")
+    op.drop_index("ix_profiles_stamp", table_name="profiles")
+    op.drop_table("profiles")
+    op.drop_index("ix_medications_stamp", table_name="medications")
+    op.drop_table("medications")
+    op.drop_index("ix_measurement_sessions_stamp", table_name="measurement_sessions")
+    op.drop_table("measurement_sessions")
+    op.drop_index("ix_chat_messages_stamp", table_name="chat_messages")
+    op.drop_table("chat_messages")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_queued_mail_next_attempt_at"), table_name="queued_mail")
+    op.drop_table("queued_mail")
+    op.drop_table("members")
+    op.drop_table("coach_scripts")
+    op.drop_table("attempt_counters")

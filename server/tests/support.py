@@ -1,0 +1,83 @@
+"""Fakes and request helpers that the test modules share."""
+
+from datetime import UTC, datetime, timedelta
+from threading import Event
+from typing import Any
+
+import time_machine
+from fastapi.testclient import TestClient
+from pydantic import SecretStr
+from sqlalchemy import Engine, text
+
+from app.mail.mailer import Mail
+from app.settings import Settings
+
+Json = dict[str, Any]
+# TestClient's response class comes from httpx or httpx2, whichever is installed.
+Response = Any
+
+EMAIL = "member@example.org"
+PASSWORD = "correct password"
+
+
+class RecordingMailer:
+    def __init__(self) -> None:
+        self.mails: list[Mail] = []
+        self.error: Exception | None = None
+        self.sent_event = Event()
+
+    def send_mail(self, mail: Mail) -> None:
+        if self.error:
+            raise self.error
+        self.mails.append(mail)
+        self.sent_event.set()
+
+
+def create_settings(database_url: str) -> Settings:
+    return Settings(
+        _env_file=None,
+        database_url=database_url,
+        jwt_secret=SecretStr("test-only-token-signing-secret-0123"),
+        insurance_number_key=SecretStr("test-only-insurance-number-key-0123"),
+        smtp_host="127.0.0.1",
+        mail_from="ebbwell@example.org",
+        rate_limit_factor=1,
+    )
+
+
+def post_registration(client: TestClient, **overrides: object) -> Response:
+    body = {
+        "insuranceNumber": "A123456780",
+        "dateOfBirth": "1958-03-14",
+        "email": EMAIL,
+        "password": PASSWORD,
+        "consentVersion": "1",
+    }
+    return client.post("/auth/register", json=body | overrides)
+
+
+def post_login(client: TestClient, email: str = EMAIL, password: str = PASSWORD) -> Response:
+    return client.post("/auth/login", json={"email": email, "password": password})
+
+
+def authorize_client(client: TestClient, auth_response: Response) -> TestClient:
+    headers = {"Authorization": f"Bearer {auth_response.json()['token']}"}
+    return TestClient(client.app, headers=headers)
+
+
+def get_error(response: Response) -> tuple[int, str]:
+    return response.status_code, response.json()["code"]
+
+
+def count_rows(engine: Engine, table_name: str) -> int:
+    with engine.connect() as connection:
+        return int(connection.scalar(text(f"SELECT count(*) FROM {table_name}")))
+
+
+def execute_sql(engine: Engine, statement: str) -> None:
+    with engine.begin() as connection:
+        connection.exec_driver_sql(statement)
+
+
+def advance_clock(**duration: float) -> time_machine.travel:
+    return time_machine.travel(datetime.now(UTC) + timedelta(**duration), tick=False)

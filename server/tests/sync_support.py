@@ -1,0 +1,95 @@
+"""A valid example of each collection, and helpers for POST /sync."""
+
+import json
+from uuid import uuid4
+
+from fastapi.testclient import TestClient
+
+from tests.support import Json, Response
+
+EARLIER = "2027-01-05T07:00:00.000Z"
+LATER = "2027-01-05T07:00:00.001Z"
+LATEST = "2027-01-06T07:00:00.000Z"
+
+READING = {
+    "id": "3f0c1c52-6f0e-4f6b-9d55-0d1f6f7c2a10",
+    "sys": 142,
+    "dia": 88,
+    "pulse": 70,
+    "arm": "left",
+    "takenAt": "2027-01-05T06:58:00.120Z",
+    "note": "Größe ≥ 2 🙂 '); DROP TABLE users; -- \\u0000 %s :name",
+}
+DOSE_TIME = {"id": "7b1d8a7e-52c3-4c0b-8a5e-6c9f0e2d4b31", "time": "08:00", "quantity": 0.5}
+SCHEDULE = {
+    "effectiveDate": "2027-01-05",
+    "effectiveTime": "07:00",
+    "name": "Ramipril",
+    "doseText": "5 mg",
+    "times": [DOSE_TIME],
+    "weekdays": [1, 2, 3, 4, 5, 6, 7],
+    "startDate": "2027-01-05",
+    "endDate": None,
+    "active": True,
+}
+EXAMPLES: dict[str, Json] = {
+    "profiles": {
+        "hasHypertension": True,
+        "hasType2Diabetes": False,
+        "glucoseUnit": "mmol",
+        "morningTime": "07:00",
+        "eveningTime": "19:30",
+        "monitorModel": None,
+    },
+    "measurementSessions": {
+        "startedAt": "2027-01-05T06:57:00.000Z",
+        "utcOffsetMinutes": 60,
+        "date": "2027-01-05",
+        "slot": "morning",
+        "avgSys": 140,
+        "avgDia": 86,
+        "avgPulse": 70,
+        "category": "elevated",
+        "readings": [READING, READING | {"sys": 138, "dia": 84, "note": None}],
+    },
+    "protocolWeeks": {"startDate": "2027-01-05"},
+    "medications": {"schedules": [SCHEDULE], "stock": {"quantity": 28.5, "countedAt": EARLIER}},
+    "chatMessages": {"sender": "coach", "text": "Hello", "flowId": "onboarding", "card": None},
+}
+
+
+def build_record(collection: str, **overrides: object) -> Json:
+    metadata = {"id": str(uuid4()), "createdAt": EARLIER, "updatedAt": EARLIER}
+    return metadata | EXAMPLES[collection] | overrides
+
+
+def build_records(collection: str, count: int) -> list[Json]:
+    return [build_record(collection) for _ in range(count)]
+
+
+def build_deletion(collection: str, record: Json, updated_at: str) -> Json:
+    return {"collection": collection, "id": record["id"], "updatedAt": updated_at}
+
+
+def post_sync(
+    client: TestClient,
+    changes: Json | None = None,
+    deletions: list[Json] | None = None,
+    cursor: str | None = None,
+) -> Response:
+    body = {"cursor": cursor, "changes": changes or {}, "deletions": deletions or []}
+    # json.dumps escapes lone surrogates as JavaScript does; the client's own encoder cannot.
+    headers = {"Content-Type": "application/json"}
+    return client.post("/sync", content=json.dumps(body), headers=headers)
+
+
+def run_sync(
+    client: TestClient,
+    changes: Json | None = None,
+    deletions: list[Json] | None = None,
+    cursor: str | None = None,
+) -> Json:
+    response = post_sync(client, changes, deletions, cursor)
+    assert response.status_code == 200, response.text
+    body: Json = response.json()
+    return body
