@@ -1,5 +1,16 @@
-import { toMinuteOfDay } from './localTime';
+import { toMinuteOfDay, type LocalTime } from './localTime';
 import type { DoseTime } from './records';
+
+const COMMON_DOSE_TIMES = ['08:00', '20:00', '12:00', '22:00'] as const;
+
+/** Returns the most common intake time that `times` does not contain yet. */
+export function suggestDoseTime(times: readonly DoseTime[]): LocalTime {
+  return (
+    COMMON_DOSE_TIMES.find(common =>
+      times.every(({ time }) => time !== common),
+    ) ?? COMMON_DOSE_TIMES[0]
+  );
+}
 
 export function sortDoseTimes(times: readonly DoseTime[]): DoseTime[] {
   return [...times].sort(

@@ -1,5 +1,12 @@
 import { Stack } from '../../navigation/Stack';
+import { MedicationFormScreen } from './MedicationFormScreen';
 
-export type MedicationRouteParams = { MedicationForm: { medicationId: string } | undefined };
+export type MedicationRouteParams = {
+  MedicationForm: { medicationId: string } | undefined;
+};
 
-export const medicationScreens = <Stack.Group>{null}</Stack.Group>;
+export const medicationScreens = (
+  <Stack.Group>
+    <Stack.Screen name="MedicationForm" component={MedicationFormScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,154 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ComponentRef } from 'react';
+import { useController, useForm, type FieldErrors } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { TextField } from '../../components/TextField';
+import { Typography } from '../../components/Typography';
+import { suggestDoseTime } from '../../domain/doseTimes';
+import type { LocalDate } from '../../domain/localTime';
+import { toMedicationInput } from '../../domain/medication';
+import {
+  ISO_WEEKDAYS,
+  medicationInputSchema,
+  type MedicationInput,
+} from '../../domain/medicationInput';
+import { createRandomId } from '../../domain/recordIds';
+import type { Medication } from '../../domain/records';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { selectToday } from '../../redux/clock/clockSlice';
+import { useAppSelector } from '../../redux/hooks';
+import { DateRangeFields } from './DateRangeFields';
+import { DeleteMedicationButton } from './DeleteMedicationButton';
+import { DoseTimesField } from './DoseTimesField';
+import { NextReminderNotice } from './NextReminderNotice';
+import { StockField } from './StockField';
+import { useErrorText } from './useErrorText';
+import { useMedicationSubmit } from './useMedicationSubmit';
+import { WeekdaysField } from './WeekdaysField';
+
+function createDefaultInput(today: LocalDate): MedicationInput {
+  return {
+    name: '',
+    doseText: '',
+    times: [
+      { id: createRandomId(), time: suggestDoseTime([]), quantity: null },
+    ],
+    weekdays: ISO_WEEKDAYS,
+    startDate: today,
+    endDate: null,
+    stockQuantity: null,
+  };
+}
+
+/** Edits `medication`, or adds one when it is undefined. */
+export function MedicationForm({
+  medication,
+}: {
+  medication: Medication | undefined;
+}) {
+  const { t } = useTranslation('medication');
+  const navigation = useNavigation();
+  const getErrorText = useErrorText();
+  const today = useAppSelector(selectToday);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [defaultValues] = useState(() =>
+    medication ? toMedicationInput(medication) : createDefaultInput(today),
+  );
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(medicationInputSchema),
+    defaultValues,
+  });
+  const name = useController({ control, name: 'name' });
+  const doseText = useController({ control, name: 'doseText' });
+  const { discardSheet, allowRemoval } = useDiscardGuard(formState.isDirty);
+  const { submitInput, isSaving, questionSheet } = useMedicationSubmit(
+    medication,
+    closeForm,
+  );
+
+  function closeForm() {
+    allowRemoval();
+    navigation.goBack();
+  }
+
+  function scrollToError(errors: FieldErrors<MedicationInput>) {
+    if (errors.name || errors.doseText || errors.times) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    } else {
+      scrollRef.current?.scrollToEnd();
+    }
+  }
+
+  function submitForm() {
+    Keyboard.dismiss();
+    return handleSubmit(submitInput, scrollToError)();
+  }
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={
+        <ScreenHeader
+          title={t(medication ? 'form.editTitle' : 'form.addTitle')}
+          trailing={
+            medication && (
+              <DeleteMedicationButton
+                medication={medication}
+                onDeleted={closeForm}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        <ActionButton
+          label={t('form.save')}
+          loading={isSaving}
+          onPress={submitForm}
+        />
+      }
+    >
+      <TextField
+        ref={name.field.ref}
+        label={t('form.name')}
+        placeholder={t('form.namePlaceholder')}
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="next"
+        submitBehavior="submit"
+        value={name.field.value}
+        error={getErrorText(name.fieldState.error)}
+        onChangeText={name.field.onChange}
+        onSubmitEditing={() => setFocus('doseText')}
+      />
+      <TextField
+        ref={doseText.field.ref}
+        label={t('form.dose')}
+        placeholder={t('form.dosePlaceholder')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+        value={doseText.field.value}
+        error={getErrorText(doseText.fieldState.error)}
+        onChangeText={doseText.field.onChange}
+      />
+      <DoseTimesField control={control} />
+      <WeekdaysField control={control} />
+      <DateRangeFields control={control} />
+      <StockField control={control} />
+      <NextReminderNotice control={control} medication={medication} />
+      {medication && (
+        <Typography variant="caption" color="textMuted">
+          {t('form.editNote')}
+        </Typography>
+      )}
+      {questionSheet}
+      {discardSheet}
+    </Screen>
+  );
+}

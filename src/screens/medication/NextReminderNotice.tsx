@@ -1,0 +1,91 @@
+import { useMemo } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { findNextDose } from '../../domain/doseSchedule';
+import { addDays, type LocalDate } from '../../domain/localTime';
+import { createMedication, editMedication } from '../../domain/medication';
+import type { MedicationInput } from '../../domain/medicationInput';
+import { createRandomId } from '../../domain/recordIds';
+import type { Medication } from '../../domain/records';
+import { useFormatter } from '../../hooks/useFormatter';
+import {
+  selectNowMs,
+  selectTimeZone,
+  selectToday,
+} from '../../redux/clock/clockSlice';
+import { useAppSelector } from '../../redux/hooks';
+
+interface NextReminderNoticeProps {
+  control: Control<MedicationInput>;
+  medication: Medication | undefined;
+}
+
+/** Shows the first dose that saving the form would schedule. */
+export function NextReminderNotice({
+  control,
+  medication,
+}: NextReminderNoticeProps) {
+  const { t } = useTranslation('medication');
+  const { formatRelativeDate } = useFormatter();
+  const nowMs = useAppSelector(selectNowMs);
+  const timeZone = useAppSelector(selectTimeZone);
+  const today = useAppSelector(selectToday);
+  const [times, weekdays, startDate, endDate] = useWatch({
+    control,
+    name: ['times', 'weekdays', 'startDate', 'endDate'],
+  });
+
+  const nextDose = useMemo(() => {
+    const input = {
+      name: '',
+      doseText: '',
+      stockQuantity: null,
+      times,
+      weekdays,
+      startDate,
+      endDate,
+    };
+    const context = {
+      now: new Date(nowMs),
+      timeZone,
+      createId: createRandomId,
+    };
+    const draft = medication
+      ? editMedication(medication, input, context)
+      : createMedication(input, [], context);
+    return findNextDose([draft], context.now, timeZone);
+  }, [medication, times, weekdays, startDate, endDate, nowMs, timeZone]);
+
+  function formatDay(date: LocalDate): string {
+    if (date === today) {
+      return t('reminder.today');
+    }
+    return date === addDays(today, 1)
+      ? t('reminder.tomorrow')
+      : t('reminder.onDate', { date: formatRelativeDate(date, today) });
+  }
+
+  if (times.length === 0 || weekdays.length === 0) {
+    return null;
+  }
+  if (!nextDose) {
+    return (
+      <Notice
+        kind="warning"
+        icon="bell-off-outline"
+        message={t('reminder.none')}
+      />
+    );
+  }
+  return (
+    <Notice
+      kind="success"
+      icon="bell-outline"
+      message={t(medication ? 'reminder.next' : 'reminder.first', {
+        day: formatDay(nextDose.date),
+        time: nextDose.time,
+      })}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { FormField } from '../../components/FormField';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import {
+  ISO_WEEKDAYS,
+  type MedicationInput,
+} from '../../domain/medicationInput';
+import { useFormatter } from '../../hooks/useFormatter';
+import { spacing } from '../../theme/metrics';
+import { formatWeekday } from './medicationText';
+import { useErrorText } from './useErrorText';
+
+const MODES = ['everyDay', 'certainDays'] as const;
+type Mode = (typeof MODES)[number];
+
+export function WeekdaysField({
+  control,
+}: {
+  control: Control<MedicationInput>;
+}) {
+  const { t } = useTranslation('medication');
+  const formatter = useFormatter();
+  const getErrorText = useErrorText();
+  const { field, fieldState } = useController({ control, name: 'weekdays' });
+  const weekdays = field.value;
+  const [mode, setMode] = useState<Mode>(
+    weekdays.length === ISO_WEEKDAYS.length ? 'everyDay' : 'certainDays',
+  );
+
+  function changeMode(nextMode: Mode) {
+    if (nextMode !== mode) {
+      setMode(nextMode);
+      field.onChange(nextMode === 'everyDay' ? ISO_WEEKDAYS : []);
+    }
+  }
+
+  function toggleWeekday(weekday: number) {
+    field.onChange(
+      weekdays.includes(weekday)
+        ? weekdays.filter(other => other !== weekday)
+        : [...weekdays, weekday],
+    );
+  }
+
+  return (
+    <FormField label={t('days.label')} error={getErrorText(fieldState.error)}>
+      <SegmentedControl
+        label={t('days.label')}
+        options={MODES.map(value => ({ value, label: t(`days.${value}`) }))}
+        value={mode}
+        onChange={changeMode}
+      />
+      {mode === 'certainDays' && (
+        <View style={styles.weekdays}>
+          {ISO_WEEKDAYS.map(weekday => (
+            <Chip
+              key={weekday}
+              role="checkbox"
+              label={formatWeekday(formatter, weekday, 'weekdayShort')}
+              aria-label={formatWeekday(formatter, weekday, 'weekday')}
+              selected={weekdays.includes(weekday)}
+              onPress={() => toggleWeekday(weekday)}
+            />
+          ))}
+        </View>
+      )}
+    </FormField>
+  );
+}
+
+const styles = StyleSheet.create({
+  weekdays: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+});
