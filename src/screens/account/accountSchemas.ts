@@ -95,3 +95,5 @@ export function createResetConfirmSchema(t: Translate) {
     password: createNewPasswordSchema(t),
   });
 }
+
+export type RegisterValues = z.infer<ReturnType<typeof createRegisterSchema>>;

@@ -1,4 +1,10 @@
-export type LegalDocumentName = 'terms' | 'privacy' | 'deviceNotice';
+export const LEGAL_DOCUMENTS = {
+  privacy: { icon: 'lock-outline', tone: 'accent' },
+  deviceNotice: { icon: 'shield-check-outline', tone: 'blue' },
+  terms: { icon: 'file-document-outline', tone: 'indigo' },
+} as const;
+
+export type LegalDocumentName = keyof typeof LEGAL_DOCUMENTS;
 
 /**
  * Sent with each registration. Change it whenever the `terms` or `privacy`

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+import { ActionButton } from '../../components/ActionButton';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionHeading } from '../../components/SectionHeading';
+import { displayToast } from '../../components/toast';
+import { Typography } from '../../components/Typography';
+import { useFormatter } from '../../hooks/useFormatter';
+import { selectUser } from '../../redux/account/accountSlice';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectSyncState } from '../../redux/sync/syncSlice';
+import { requestSync } from '../../redux/sync/syncThunks';
+import type { RootState } from '../../redux/types';
+import { BackupSection } from './BackupSection';
+
+export function AccountDetailsScreen() {
+  const { t } = useTranslation('profile');
+  const { formatDate } = useFormatter();
+  const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
+  const user = useAppSelector(selectUser);
+  const { isSyncing } = useAppSelector(selectSyncState);
+  if (!user) {
+    return null;
+  }
+
+  async function syncRecords() {
+    await dispatch(requestSync());
+    if (!selectSyncState(store.getState()).hasLastSyncFailed) {
+      displayToast({ kind: 'success', message: t('account.syncSucceeded') });
+    }
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('account.title')} />}
+      footer={
+        <ActionButton
+          icon="sync"
+          label={t('account.syncNow')}
+          loading={isSyncing}
+          onPress={syncRecords}
+        />
+      }
+    >
+      <SectionHeading title={t('account.personalData')} />
+      <RowGroup>
+        <ListRow
+          icon="email-outline"
+          tone="indigo"
+          title={user.email}
+          subtitle={t('account.email')}
+        />
+        <ListRow
+          icon="cake-variant-outline"
+          tone="rose"
+          title={formatDate(user.dateOfBirth, 'long')}
+          subtitle={t('account.dateOfBirth')}
+        />
+      </RowGroup>
+      <Typography variant="caption" color="textMuted">
+        {t('account.insuranceNumberNote')}
+      </Typography>
+      <BackupSection />
+    </Screen>
+  );
+}

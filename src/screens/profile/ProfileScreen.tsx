@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+import { AccountRows } from './AccountRows';
+import { GeneralRows } from './GeneralRows';
+import { HealthRows } from './HealthRows';
+import { SignOutRows } from './SignOutRows';
+
+export function ProfileScreen() {
+  const { t } = useTranslation('profile');
+  return (
+    <Screen header={<TabHeader title={t('title')} />}>
+      <AccountRows />
+      <HealthRows />
+      <GeneralRows />
+      <SignOutRows />
+    </Screen>
+  );
+}
