@@ -53,6 +53,13 @@ def test_names_an_unreachable_step() -> None:
         parse_steps({"id": "start"}, {"id": "other"})
 
 
+def test_rejects_an_onboarding_script_that_cannot_complete() -> None:
+    script = {"id": "onboarding", "version": 1, "title": TEXT, "steps": [{"id": "start"}]}
+
+    with pytest.raises(ValidationError, match="no reply with action 'completeOnboarding'"):
+        CoachScript.model_validate(script)
+
+
 @pytest.mark.parametrize(
     ("step", "expected_message"),
     [

@@ -1,6 +1,6 @@
 import type { ChatMessage } from '../domain/records';
 import type { Language } from '../localization/language';
-import type { Answer, Conversation, ScriptRun } from './interpreter';
+import type { Answer, ScriptRun } from './interpreter';
 import type { CoachInput, ScriptScope } from './script';
 
 export const PLACEHOLDER_PATTERN = /\{\{(fact|answer)\.(\w+)\}\}/g;
@@ -51,15 +51,4 @@ export function buildTranscript(
     }
     return messages;
   });
-}
-
-/**
- * Returns a UUID that ends in `index`. Storing a transcript again overwrites
- * it, and messages with the same `createdAt` sort by id into their order.
- */
-export function getMessageId(
-  conversationId: Conversation['id'],
-  index: number,
-): string {
-  return conversationId.slice(0, -4) + index.toString(16).padStart(4, '0');
 }

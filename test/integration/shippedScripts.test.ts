@@ -12,7 +12,7 @@ import { createProfileDraft } from '../../src/coach/onboardingProfile';
 import type { CoachFacts, CoachScript } from '../../src/coach/script';
 import { buildTranscript } from '../../src/coach/transcript';
 import { LANGUAGES } from '../../src/localization/language';
-import { loadShippedScripts } from '../factories/coachScript';
+import { readShippedContent } from '../fakes/shippedContent';
 
 const FACT_SAMPLES: CoachFacts[] = [
   { hasMeasurements: false, medicationCount: 0, newWeekStartsToday: true },
@@ -71,7 +71,7 @@ function listTraversedEdges({ turns }: ScriptRun): string[] {
   );
 }
 
-describe.each(loadShippedScripts())('script $id', script => {
+describe.each(readShippedContent().scripts)('script $id', script => {
   const runs = FACT_SAMPLES.flatMap(facts =>
     listCompleteRuns({ id: 'sample', script, answers: [] }, facts),
   );

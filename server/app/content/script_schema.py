@@ -196,6 +196,13 @@ class CoachScript(ScriptModel):
             raise ValueError("; ".join(faults))
         return self
 
+    @model_validator(mode="after")
+    def check_onboarding_completes(self) -> Self:
+        actions = {reply.action for step in self.steps for reply in step.list_replies()}
+        if self.id == "onboarding" and CoachAction.COMPLETE_ONBOARDING not in actions:
+            raise ValueError("script 'onboarding' has no reply with action 'completeOnboarding'")
+        return self
+
 
 def find_reference_faults(steps: list[CoachStep]) -> Iterator[str]:
     step_id_counts = Counter(step.id for step in steps)

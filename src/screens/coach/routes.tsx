@@ -1,7 +1,23 @@
 import { Stack } from '../../navigation/Stack';
+import { CoachConversationScreen } from './CoachConversationScreen';
+import { OnboardingScreen } from './OnboardingScreen';
 
-export type CoachRouteParams = { Onboarding: undefined; CoachConversation: undefined };
+export type CoachRouteParams = {
+  Onboarding: undefined;
+  CoachConversation: undefined;
+};
 
-export const onboardingScreens = <Stack.Group>{null}</Stack.Group>;
+export const onboardingScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+  </Stack.Group>
+);
 
-export const coachScreens = <Stack.Group>{null}</Stack.Group>;
+export const coachScreens = (
+  <Stack.Group>
+    <Stack.Screen
+      name="CoachConversation"
+      component={CoachConversationScreen}
+    />
+  </Stack.Group>
+);

@@ -1,0 +1,38 @@
+import { Screen } from '../../components/Screen';
+import { CoachHeader } from './CoachHeader';
+import { MessageList } from './MessageList';
+import { ScriptControls } from './ScriptControls';
+import { ScriptUnavailableNotice } from './ScriptUnavailableNotice';
+import { useChatHistory } from './useChatHistory';
+import { useScriptChat } from './useScriptChat';
+
+export function CoachConversationScreen() {
+  const history = useChatHistory();
+  const { items: scriptItems, run, subtitle } = useScriptChat('menu');
+
+  const items = [
+    ...history.items,
+    ...scriptItems.map((item, index) => ({
+      ...item,
+      // The script restarts after each stored transcript, with new messages.
+      key: `${history.items.at(-1)?.key}/${item.key}`,
+      dayLabel: index === 0 ? history.nextDayLabel : undefined,
+    })),
+  ];
+
+  return (
+    <Screen scrollable={false} header={<CoachHeader subtitle={subtitle} />}>
+      <MessageList
+        items={items}
+        onOldestReached={history.loadOlderMessages}
+        controls={
+          run ? (
+            <ScriptControls scriptId="menu" run={run} />
+          ) : (
+            <ScriptUnavailableNotice />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CoachAvatar } from '../../components/CoachAvatar';
+import { ScreenHeader } from '../../components/ScreenHeader';
+
+type CoachHeaderProps = Pick<
+  ComponentProps<typeof ScreenHeader>,
+  'subtitle' | 'navigationIcon' | 'trailing'
+>;
+
+export function CoachHeader(props: CoachHeaderProps) {
+  const { t } = useTranslation('coach');
+  return (
+    <ScreenHeader
+      title={t('title')}
+      leading={<CoachAvatar size={44} />}
+      hasDivider
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import type { AnswerValues, CoachAction } from '../../coach/script';
+import { completeOnboarding } from '../../redux/coach/onboardingThunks';
+import { useAppDispatch } from '../../redux/hooks';
+
+type ActionHandler = (answerValues: AnswerValues) => void | Promise<void>;
+
+export function useCoachActions(): Record<CoachAction, ActionHandler> {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  return {
+    addMedication: () => navigation.navigate('MedicationForm'),
+    completeOnboarding: answerValues =>
+      dispatch(completeOnboarding(answerValues)),
+    openBloodPressureDiary: () =>
+      navigation.navigate(
+        'Tabs',
+        { screen: 'Diaries', params: { diary: 'bloodPressure' } },
+        { pop: true },
+      ),
+    startMeasurement: () => navigation.navigate('Measurement'),
+  };
+}

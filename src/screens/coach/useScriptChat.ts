@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { getProgress } from '../../coach/interpreter';
+import type { ScriptId } from '../../coach/script';
+import { buildTranscript } from '../../coach/transcript';
+import {
+  selectScript,
+  selectScriptRun,
+} from '../../redux/coach/coachSelectors';
+import { useAppSelector } from '../../redux/hooks';
+import { selectLanguage } from '../../redux/preferences/preferencesSlice';
+import type { MessageListItem } from './MessageList';
+
+/** `run` is undefined if the script is missing or this app version can't run it. */
+export function useScriptChat(scriptId: ScriptId) {
+  const { t } = useTranslation('coach');
+  const language = useAppSelector(selectLanguage);
+  const script = useAppSelector(state => selectScript(state, scriptId));
+  const run = useAppSelector(state => selectScriptRun(state, scriptId));
+
+  const messages = run ? buildTranscript(run, language) : [];
+  const lastAnswerIndex = messages
+    .map(message => message.sender)
+    .lastIndexOf('user');
+  const items = messages.map((message, index): MessageListItem => ({
+    key: `${scriptId}/${index}`,
+    message,
+    isNew: index > lastAnswerIndex,
+  }));
+
+  const title = script?.title[language];
+  const progress = script && run && getProgress(script, run);
+  const subtitle =
+    title && progress ? t('progress', { title, ...progress }) : title;
+
+  return { items, run, subtitle };
+}
