@@ -31,6 +31,8 @@ export interface MeasurementFlow {
   restStartedAtMs: number | null;
   isPrepared: boolean;
   isPauseSkipped: boolean;
+  /** A closed flow stays in the state so its screen can animate out. */
+  isClosed: boolean;
   /** The arm that a new draft starts with. */
   arm: Arm;
   entry: IndexedDraft | null;
@@ -47,7 +49,8 @@ export type MeasurementEvent =
   | { type: 'readingSaved'; arm: Arm }
   | { type: 'pauseSkipped' }
   | { type: 'correctionStarted'; readingIndex: number; reading: BpReading }
-  | { type: 'correctionCancelled' };
+  | { type: 'correctionCancelled' }
+  | { type: 'closed' };
 
 export function createMeasurementFlow(
   sessionId: string,
@@ -61,14 +64,15 @@ export function createMeasurementFlow(
     restStartedAtMs: null,
     isPrepared: false,
     isPauseSkipped: false,
+    isClosed: false,
     arm,
     entry: null,
     correction: null,
   };
 }
 
-export function isFlowExpired(flow: MeasurementFlow, nowMs: number): boolean {
-  return nowMs - flow.lastEventAtMs > RESUME_TIMEOUT_MS;
+export function canResumeFlow(flow: MeasurementFlow, nowMs: number): boolean {
+  return !flow.isClosed && nowMs - flow.lastEventAtMs <= RESUME_TIMEOUT_MS;
 }
 
 export function getEntryDraft(
@@ -120,6 +124,8 @@ function getFlowChanges(
       };
     case 'correctionCancelled':
       return { correction: null };
+    case 'closed':
+      return { isClosed: true };
   }
 }
 

@@ -1,7 +1,7 @@
 import { createReadingAt } from '../../test/factories/reading';
 import {
   createMeasurementFlow,
-  isFlowExpired,
+  canResumeFlow,
   reduceMeasurementFlow,
   type MeasurementEvent,
 } from './measurementFlow';
@@ -166,11 +166,11 @@ describe('getRemainingSeconds', () => {
   });
 });
 
-describe('isFlowExpired', () => {
+describe('canResumeFlow', () => {
   it.each([
-    ['07:30:00', false],
-    ['07:30:01', true],
+    ['07:30:00', true],
+    ['07:30:01', false],
   ])('at %s returns %s for a last event at 07:00:00', (time, expected) => {
-    expect(isFlowExpired(initialFlow, parseTime(time))).toBe(expected);
+    expect(canResumeFlow(initialFlow, parseTime(time))).toBe(expected);
   });
 });

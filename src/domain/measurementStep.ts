@@ -5,7 +5,11 @@ import {
   REPEAT_DELAY_MS,
   type VeryHighRepeat,
 } from './measurementAdvice';
-import { getEntryDraft, type MeasurementFlow } from './measurementFlow';
+import {
+  getEntryDraft,
+  type ChecklistItem,
+  type MeasurementFlow,
+} from './measurementFlow';
 import { isDraftEmpty, type ReadingDraft } from './readingDraft';
 import type { BpReading } from './records';
 
@@ -19,7 +23,7 @@ export interface Countdown {
 }
 
 export type MeasurementStep =
-  | { name: 'preparation' }
+  | { name: 'preparation'; checkedItems: ChecklistItem[] }
   | { name: 'rest'; countdown: Countdown }
   | {
       name: 'entry';
@@ -30,7 +34,7 @@ export type MeasurementStep =
   | { name: 'pause'; countdown: Countdown; reading: BpReading }
   | { name: 'repeatPause'; countdown: Countdown; reading: BpReading }
   | ({ name: 'urgentAdvice' } & VeryHighRepeat)
-  | { name: 'result' };
+  | { name: 'result'; readings: readonly BpReading[] };
 
 export type StepOf<Name extends MeasurementStep['name']> = Extract<
   MeasurementStep,
@@ -87,7 +91,7 @@ export function getMeasurementStep(
   }
 
   if (readings.length >= READINGS_PER_SESSION) {
-    return { name: 'result' };
+    return { name: 'result', readings };
   }
 
   const [firstReading] = readings;
@@ -105,7 +109,7 @@ export function getMeasurementStep(
     return createEntryStep('regular');
   }
   if (flow.restStartedAtMs === null) {
-    return { name: 'preparation' };
+    return { name: 'preparation', checkedItems: flow.checkedItems };
   }
   const countdown = createCountdown(flow.restStartedAtMs, REST_DURATION_MS);
   return nowMs < countdown.endsAtMs

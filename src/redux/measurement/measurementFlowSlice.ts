@@ -25,19 +25,13 @@ export const measurementFlowSlice = createSlice({
       const { event, nowMs } = action.payload;
       state.flow &&= reduceMeasurementFlow(state.flow, event, nowMs);
     },
-    measurementEnded(state) {
-      state.flow = null;
-    },
   },
   selectors: {
     selectMeasurementFlow: state => state.flow,
   },
 });
 
-export const {
-  measurementEnded,
-  measurementEventReceived,
-  measurementStarted,
-} = measurementFlowSlice.actions;
+export const { measurementEventReceived, measurementStarted } =
+  measurementFlowSlice.actions;
 
 export const { selectMeasurementFlow } = measurementFlowSlice.selectors;

@@ -1,0 +1,124 @@
+import { useRef, type ComponentRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import {
+  getNextField,
+  READING_FIELDS,
+  type ReadingDraft,
+  type ReadingDraftEvent,
+  type ReadingInput,
+} from '../../domain/readingDraft';
+import {
+  findReadingError,
+  getInvalidFields,
+  parseReadingDraft,
+} from '../../domain/readingValidation';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSaveAction } from '../../hooks/useSaveAction';
+import { spacing } from '../../theme/metrics';
+import { ActionButton } from '../ActionButton';
+import { Keypad } from '../Keypad';
+import { Screen } from '../Screen';
+import { ReadingErrorNotice } from './ReadingErrorNotice';
+import { ReadingOptions } from './ReadingOptions';
+import { ReadingValueField } from './ReadingValueField';
+import { useIsCompactLayout } from './useIsCompactLayout';
+
+interface ReadingFormProps {
+  header: ReactNode;
+  draft: ReadingDraft;
+  /** Apply the event with `reduceReadingDraft`. */
+  onEdit(event: ReadingDraftEvent): void;
+  /** A rejection is shown to the user, and `draft` stays as it is. */
+  onSave(input: ReadingInput): Promise<unknown>;
+  /** Further fields, below the arm and the note. */
+  children?: ReactNode;
+}
+
+/** A whole screen for entering or editing one reading on the keypad. */
+export function ReadingForm({
+  header,
+  draft,
+  onEdit,
+  onSave,
+  children,
+}: ReadingFormProps) {
+  const { t } = useTranslation(['bloodPressure', 'common']);
+  const isCompact = useIsCompactLayout();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { save, isSaving } = useSaveAction(onSave);
+  const error = findReadingError(draft);
+  const input = parseReadingDraft(draft);
+  const nextField =
+    input || error ? undefined : getNextField(draft.focusedField);
+  useAnnouncement(t(`field.${draft.focusedField}`));
+
+  function handlePrimaryPress() {
+    if (input) {
+      save(input);
+    } else if (nextField) {
+      onEdit({ type: 'fieldFocused', field: nextField });
+    } else {
+      onEdit({ type: 'submitted' });
+    }
+  }
+
+  return (
+    <Screen
+      header={header}
+      scrollRef={scrollRef}
+      contentStyle={styles.content}
+      footer={
+        <>
+          <Keypad
+            onDigit={digit => onEdit({ type: 'digitPressed', digit })}
+            onBackspace={() => onEdit({ type: 'deletePressed' })}
+          />
+          <ActionButton
+            label={t(nextField ? 'common:next' : 'entry.save')}
+            disabled={error !== null}
+            loading={isSaving}
+            onPress={handlePrimaryPress}
+          />
+        </>
+      }
+    >
+      <View style={[styles.fields, isCompact && styles.compactFields]}>
+        {READING_FIELDS.map(field => (
+          <ReadingValueField
+            key={field}
+            field={field}
+            digits={draft.digits[field]}
+            isFocused={draft.focusedField === field}
+            isValueSelected={draft.isValueSelected}
+            isInvalid={getInvalidFields(error).includes(field)}
+            isCompact={isCompact}
+            onPress={() => onEdit({ type: 'fieldFocused', field })}
+          />
+        ))}
+      </View>
+      {error ? (
+        // With large text, the error would otherwise appear behind the keypad.
+        <View
+          onLayout={() => scrollRef.current?.scrollToEnd({ animated: false })}
+        >
+          <ReadingErrorNotice
+            error={error}
+            onSwap={() => onEdit({ type: 'valuesSwapped' })}
+          />
+        </View>
+      ) : (
+        <>
+          <ReadingOptions draft={draft} onEdit={onEdit} />
+          {children}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xs },
+  fields: { gap: spacing.sm },
+  compactFields: { flexDirection: 'row' },
+});

@@ -1,0 +1,107 @@
+import {
+  canResumeFlow,
+  createMeasurementFlow,
+  type MeasurementEvent,
+} from '../../domain/measurementFlow';
+import { createSession, upsertReading } from '../../domain/measurementSession';
+import { isFinalStep } from '../../domain/measurementStep';
+import type { ReadingInput } from '../../domain/readingDraft';
+import { createRandomId } from '../../domain/recordIds';
+import { selectLatestRecords, selectProfile } from '../records/recordSelectors';
+import { writeRecords } from '../records/recordThunks';
+import type { AppThunk, RootState } from '../types';
+import {
+  measurementEventReceived,
+  measurementStarted,
+  selectMeasurementFlow,
+} from './measurementFlowSlice';
+import {
+  selectFlowSession,
+  selectMeasurementStep,
+} from './measurementSelectors';
+
+function selectIsAtFinalStep(state: RootState): boolean {
+  const step = selectMeasurementStep(state);
+  return step !== null && isFinalStep(step);
+}
+
+export function sendMeasurementEvent(event: MeasurementEvent): AppThunk {
+  return (dispatch, _getState, { services }) => {
+    const nowMs = services.clock.getNow().getTime();
+    dispatch(measurementEventReceived({ event, nowMs }));
+  };
+}
+
+/** Resumes the current flow, or starts a new one if it is closed or expired. */
+export function openMeasurement(): AppThunk {
+  return (dispatch, getState, { services }) => {
+    const nowMs = services.clock.getNow().getTime();
+    const flow = selectMeasurementFlow(getState());
+    if (flow && canResumeFlow(flow, nowMs)) {
+      dispatch(sendMeasurementEvent({ type: 'resumed' }));
+      return;
+    }
+    const [lastSession] = selectLatestRecords(
+      getState(),
+      'measurementSessions',
+      1,
+    );
+    const arm = lastSession?.readings.at(-1)?.arm ?? 'left';
+    dispatch(
+      measurementStarted(createMeasurementFlow(createRandomId(), arm, nowMs)),
+    );
+  };
+}
+
+/** Brings an open flow up to the current time. A result stays until it is closed. */
+export function refreshMeasurement(): AppThunk {
+  return (dispatch, getState) => {
+    if (!selectIsAtFinalStep(getState())) {
+      dispatch(openMeasurement());
+    }
+  };
+}
+
+/** A session that still lacks a reading stays resumable. */
+export function closeMeasurement(): AppThunk {
+  return (dispatch, getState) => {
+    if (!selectFlowSession(getState()) || selectIsAtFinalStep(getState())) {
+      dispatch(sendMeasurementEvent({ type: 'closed' }));
+    }
+  };
+}
+
+/** Saves `input` at `readingIndex` of the flow's session. Rejects if the write fails. */
+export function saveFlowReading(
+  readingIndex: number,
+  input: ReadingInput,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services: { clock } }) => {
+    const flow = selectMeasurementFlow(getState());
+    if (!flow) {
+      throw new Error('saveFlowReading requires an open measurement flow.');
+    }
+    const reading = {
+      ...input,
+      id: createRandomId(),
+      takenAt: clock.getNow().toISOString(),
+    };
+    const profile = selectProfile(getState());
+    await dispatch(
+      writeRecords('measurementSessions', readRecord => {
+        const session = readRecord(flow.sessionId);
+        return [
+          session
+            ? upsertReading(session, readingIndex, reading)
+            : createSession(
+                flow.sessionId,
+                reading,
+                clock.getTimeZone(),
+                profile,
+              ),
+        ];
+      }),
+    );
+    dispatch(sendMeasurementEvent({ type: 'readingSaved', arm: input.arm }));
+  };
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { StepProgress } from '../../components/StepProgress';
+import { size, spacing } from '../../theme/metrics';
+
+const STAGES = [
+  'preparation',
+  'firstReading',
+  'secondReading',
+  'result',
+] as const;
+
+interface FlowHeaderProps {
+  title: string;
+  /** Without it, the header has no progress bar. */
+  stage?: (typeof STAGES)[number];
+  navigationIcon?: 'back' | 'close';
+  isSaved?: boolean;
+}
+
+export function FlowHeader({
+  title,
+  stage,
+  navigationIcon = 'close',
+  isSaved = false,
+}: FlowHeaderProps) {
+  const { t } = useTranslation('measurement');
+  return (
+    <View>
+      <ScreenHeader
+        title={title}
+        navigationIcon={navigationIcon}
+        trailing={isSaved && <Badge icon="check" label={t('saved')} />}
+      />
+      {stage && (
+        <View style={styles.progress}>
+          <StepProgress
+            step={STAGES.indexOf(stage) + 1}
+            stepCount={STAGES.length}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {
+    paddingHorizontal: size.screenPadding,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+});

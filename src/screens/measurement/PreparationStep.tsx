@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { PostureIllustration } from '../../assets/illustrations/PostureIllustration';
+import { ActionButton } from '../../components/ActionButton';
+import { useIsCompactLayout } from '../../components/bloodPressure/useIsCompactLayout';
+import { CheckboxRow } from '../../components/CheckboxRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { Typography } from '../../components/Typography';
+import { CHECKLIST_ITEMS } from '../../domain/measurementFlow';
+import type { StepOf } from '../../domain/measurementStep';
+import { useAppSelector } from '../../redux/hooks';
+import { selectCurrentSlot } from '../../redux/measurement/measurementSelectors';
+import { FlowHeader } from './FlowHeader';
+import { useSendEvent } from './useSendEvent';
+
+const ITEM_APPEARANCES = {
+  stimulants: { icon: 'coffee-off-outline', tone: 'elevated' },
+  seated: { icon: 'seat-outline', tone: 'accent' },
+  arm: { icon: 'heart-outline', tone: 'rose' },
+} as const;
+
+export function PreparationStep({ step }: { step: StepOf<'preparation'> }) {
+  const { t } = useTranslation('measurement');
+  const sendEvent = useSendEvent();
+  const slot = useAppSelector(selectCurrentSlot);
+  const isCompact = useIsCompactLayout();
+
+  return (
+    <Screen
+      header={
+        <FlowHeader
+          title={t(`preparation.title.${slot}`)}
+          stage="preparation"
+        />
+      }
+      footer={
+        <>
+          <ActionButton
+            label={t('preparation.ready')}
+            onPress={() => sendEvent({ type: 'preparationConfirmed' })}
+          />
+          <ActionButton
+            variant="secondary"
+            icon="timer-outline"
+            label={t('preparation.rest')}
+            onPress={() => sendEvent({ type: 'restStarted' })}
+          />
+        </>
+      }
+    >
+      <PostureIllustration height={isCompact ? 110 : 200} />
+      <Typography role="heading" variant="title">
+        {t('preparation.heading')}
+      </Typography>
+      <RowGroup>
+        {CHECKLIST_ITEMS.map(item => (
+          <CheckboxRow
+            key={item}
+            {...ITEM_APPEARANCES[item]}
+            title={t(`preparation.items.${item}.title`)}
+            subtitle={t(`preparation.items.${item}.hint`)}
+            checked={step.checkedItems.includes(item)}
+            onChange={() => sendEvent({ type: 'checklistItemToggled', item })}
+          />
+        ))}
+      </RowGroup>
+    </Screen>
+  );
+}

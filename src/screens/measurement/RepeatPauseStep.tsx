@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CallButton } from '../../components/bloodPressure/CallButton';
+import { CategoryBadge } from '../../components/bloodPressure/CategoryBadge';
+import { EmergencySymptoms } from '../../components/bloodPressure/EmergencySymptoms';
+import { useIsCompactLayout } from '../../components/bloodPressure/useIsCompactLayout';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Screen } from '../../components/Screen';
+import { Typography } from '../../components/Typography';
+import { formatBloodPressure } from '../../domain/bloodPressure';
+import type { StepOf } from '../../domain/measurementStep';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { spacing } from '../../theme/metrics';
+import { CountdownButton } from './CountdownButton';
+import { CountdownPanel } from './CountdownPanel';
+import { FlowHeader } from './FlowHeader';
+import { useCorrectionProps } from './useCorrectionProps';
+import { useFlowCountdown } from './useFlowCountdown';
+
+export function RepeatPauseStep({ step }: { step: StepOf<'repeatPause'> }) {
+  const { t } = useTranslation(['measurement', 'bloodPressure']);
+  const getCorrectionProps = useCorrectionProps();
+  const { time, progress } = useFlowCountdown(step.countdown);
+  const isCompact = useIsCompactLayout();
+  const isNarrow = useIsNarrowLayout();
+  // Where the content scrolls, the symptoms must be visible before the ring.
+  const isSymptomListFirst = isCompact || isNarrow;
+  const { reading } = step;
+  const symptoms = (
+    <EmergencySymptoms title={t('bloodPressure:emergency.waitingTitle')} />
+  );
+
+  return (
+    <Screen
+      header={<FlowHeader title={t('repeatPause.title')} />}
+      contentStyle={styles.content}
+      footer={
+        <>
+          <CallButton contact="emergency" />
+          <CountdownButton label={t('repeatPause.waiting', { time })} />
+        </>
+      }
+    >
+      <Card style={styles.reading} {...getCorrectionProps(reading)}>
+        <View>
+          <Typography variant="caption" color="textMuted">
+            {t('repeatPause.reading')}
+          </Typography>
+          <View style={styles.value}>
+            <Typography variant="display">
+              {formatBloodPressure(reading)}
+            </Typography>
+            <Icon name="pencil-outline" size={18} color="textMuted" />
+          </View>
+        </View>
+        <CategoryBadge sys={reading.sys} dia={reading.dia} />
+      </Card>
+      {isSymptomListFirst && symptoms}
+      <CountdownPanel
+        isSmall
+        time={time}
+        progress={progress}
+        caption={t('repeatPause.caption')}
+        body={t('repeatPause.body')}
+      />
+      {!isSymptomListFirst && symptoms}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xs },
+  reading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { CategoryBadge } from '../../components/bloodPressure/CategoryBadge';
+import { CategoryScale } from '../../components/bloodPressure/CategoryScale';
+import { PressureValue } from '../../components/bloodPressure/PressureValue';
+import { UnwellSheet } from '../../components/bloodPressure/UnwellSheet';
+import { Card } from '../../components/Card';
+import { CoachBubble } from '../../components/CoachBubble';
+import { Divider } from '../../components/Divider';
+import { Screen } from '../../components/Screen';
+import { Typography } from '../../components/Typography';
+import {
+  calculateSessionAverage,
+  CATEGORY_THRESHOLDS,
+  formatBloodPressure,
+} from '../../domain/bloodPressure';
+import { EMERGENCY_NUMBER } from '../../domain/contacts';
+import { listResultAdvice } from '../../domain/measurementAdvice';
+import type { StepOf } from '../../domain/measurementStep';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { spacing } from '../../theme/metrics';
+import { FlowHeader } from './FlowHeader';
+import { ReadingStats } from './ReadingStats';
+import { useCorrectionProps } from './useCorrectionProps';
+
+const ADVICE_VALUES = {
+  limit: formatBloodPressure(CATEGORY_THRESHOLDS.elevated),
+  emergencyNumber: EMERGENCY_NUMBER,
+};
+
+export function ResultStep({ step: { readings } }: { step: StepOf<'result'> }) {
+  const { t } = useTranslation(['measurement', 'bloodPressure', 'common']);
+  const navigation = useNavigation();
+  const getCorrectionProps = useCorrectionProps();
+  const [isUnwellSheetVisible, setIsUnwellSheetVisible] = useState(false);
+  const {
+    avgSys: sys,
+    avgDia: dia,
+    avgPulse,
+  } = calculateSessionAverage(readings);
+  const adviceTexts = listResultAdvice(readings).map(advice =>
+    t(`advice.${advice}`, ADVICE_VALUES),
+  );
+  useAnnouncement(
+    `${t('bloodPressure:spokenValue', { sys, dia })}. ${adviceTexts.join(' ')}`,
+  );
+
+  const stats = [
+    ...readings.map((reading, index) => ({
+      label: t('readingName', { number: index + 1 }),
+      value: formatBloodPressure(reading),
+      ...getCorrectionProps(reading),
+    })),
+    { label: t('bloodPressure:field.pulse'), value: String(avgPulse) },
+  ];
+
+  return (
+    <Screen
+      header={<FlowHeader title={t('result.title')} stage="result" isSaved />}
+      footer={
+        <View style={styles.actions}>
+          <ActionButton
+            variant="secondary"
+            label={t('result.unwell')}
+            onPress={() => setIsUnwellSheetVisible(true)}
+            style={styles.secondaryAction}
+          />
+          <ActionButton
+            label={t('common:done')}
+            onPress={() => navigation.goBack()}
+            style={styles.primaryAction}
+          />
+        </View>
+      }
+    >
+      <Card large>
+        <View style={styles.summary}>
+          <Typography variant="caption" color="textMuted" align="center">
+            {t('result.average', { readingCount: readings.length })}
+          </Typography>
+          <PressureValue sys={sys} dia={dia} />
+          <CategoryBadge sys={sys} dia={dia} />
+        </View>
+        <CategoryScale sys={sys} dia={dia} />
+        <Divider />
+        <ReadingStats stats={stats} />
+      </Card>
+      {adviceTexts.map(text => (
+        <CoachBubble key={text} hasAvatar text={text} />
+      ))}
+      <UnwellSheet
+        visible={isUnwellSheetVisible}
+        onClose={() => setIsUnwellSheetVisible(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  secondaryAction: { flexGrow: 1, maxWidth: '100%' },
+  primaryAction: { flexGrow: 8 },
+});
