@@ -1,0 +1,36 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { getAdapter } from 'axios';
+import type { Services } from '../../src/services/types';
+import { FakeAppLifecycle } from '../../test/fakes/FakeAppLifecycle';
+import { PreviewClock } from './PreviewClock';
+import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { PreviewNetwork } from './PreviewNetwork';
+import { previewTokenStore } from './previewTokenStore';
+
+const DEFAULT_API_PORT = '8000';
+
+export type PreviewServices = ReturnType<typeof createPreviewServices>;
+
+export function createPreviewServices() {
+  const apiPort =
+    new URLSearchParams(location.search).get('apiPort') ?? DEFAULT_API_PORT;
+  const network = new PreviewNetwork();
+  return {
+    apiConnection: {
+      baseUrl: `http://${location.hostname}:${Number(apiPort)}`,
+      adapter: network.wrapAdapter(getAdapter('xhr')),
+    },
+    appLifecycle: new FakeAppLifecycle(),
+    clock: new PreviewClock(),
+    crashReporter: { reportError: error => console.error(error) },
+    network,
+    tokenStore: previewTokenStore,
+    DateTimePicker: PreviewDateTimePicker,
+    getLanguageTags: () => [...navigator.languages],
+    // The preview has neither a splash screen nor a screen lock.
+    hideSplashScreen: () => {},
+    setKeepAwake: () => {},
+    // In a browser, AsyncStorage uses IndexedDB.
+    openStorage: createAsyncStorage,
+  } satisfies Services;
+}
