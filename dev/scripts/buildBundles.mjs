@@ -1,0 +1,72 @@
+// Builds both release bundles into build/, checks their sources, and compiles
+// them to Hermes bytecode.
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync, rmSync } from 'node:fs';
+import path from 'node:path';
+import { ROOT_DIRECTORY } from './python.mjs';
+
+const PLATFORMS = ['android', 'ios'];
+const FORBIDDEN_SOURCE_PATTERN =
+  /^(dev|e2e|test|node_modules\/(react-dom|react-native-web))\//;
+const HERMESC_PATH = path.join(
+  ROOT_DIRECTORY,
+  'node_modules/hermes-compiler/hermesc',
+  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
+  'hermesc',
+);
+
+/**
+ * @param {string} command
+ * @param {string[]} commandArguments
+ */
+function runCommand(command, commandArguments) {
+  execFileSync(command, commandArguments, {
+    cwd: ROOT_DIRECTORY,
+    stdio: 'inherit',
+  });
+}
+
+/** @param {string} sourceMapPath */
+function findForbiddenSources(sourceMapPath) {
+  /** @type {{sources: string[]}} */
+  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  return sources
+    .map(source => path.relative(ROOT_DIRECTORY, source))
+    .filter(source => FORBIDDEN_SOURCE_PATTERN.test(source));
+}
+
+for (const platform of PLATFORMS) {
+  const outputDirectory = path.join(ROOT_DIRECTORY, 'build', platform);
+  const bundlePath = path.join(outputDirectory, 'index.bundle');
+  const sourceMapPath = `${bundlePath}.map`;
+  rmSync(outputDirectory, { recursive: true, force: true });
+  mkdirSync(outputDirectory, { recursive: true });
+
+  runCommand('react-native', [
+    'bundle',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    '--entry-file=index.js',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${outputDirectory}`,
+  ]);
+
+  const forbiddenSources = findForbiddenSources(sourceMapPath);
+  if (forbiddenSources.length > 0) {
+    throw new Error(
+      `The ${platform} bundle contains development code: ${forbiddenSources.join(', ')}`,
+    );
+  }
+
+  const bytecodePath = path.join(outputDirectory, 'index.hbc');
+  runCommand(HERMESC_PATH, [
+    '-O',
+    '-w',
+    '-emit-binary',
+    `-out=${bytecodePath}`,
+    bundlePath,
+  ]);
+  console.log(`Compiled ${path.relative(ROOT_DIRECTORY, bytecodePath)}`);
+}
