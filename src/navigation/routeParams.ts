@@ -17,6 +17,7 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
+  FirstSync: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & AccountRouteParams &
   CoachRouteParams &

@@ -5,9 +5,11 @@ import common from './common.json';
 import diaries from './diaries.json';
 import formats from './formats.json';
 import home from './home.json';
+import learn from './learn.json';
 import legal from './legal.json';
 import measurement from './measurement.json';
 import medication from './medication.json';
+import plan from './plan.json';
 import profile from './profile.json';
 import status from './status.json';
 
@@ -19,9 +21,11 @@ export const en = {
   diaries,
   formats,
   home,
+  learn,
   legal,
   measurement,
   medication,
+  plan,
   profile,
   status,
 };

@@ -1,0 +1,83 @@
+import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import type { Schemas } from '../domain/records';
+import type { ApiConnection } from '../services/types';
+import { ApiError, convertToApiError } from './apiError';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export interface ApiAuthorization {
+  readToken(): Promise<string | null>;
+  onTokenRejected(): void;
+  onAccountDeleted(): void;
+}
+
+export type ApiClient = ReturnType<typeof createApiClient>;
+
+export function createApiClient(
+  { baseUrl, adapter }: ApiConnection,
+  authorization: ApiAuthorization,
+) {
+  const http = axios.create({
+    baseURL: baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    ...(adapter && { adapter }),
+  });
+  http.interceptors.response.use(undefined, error => {
+    throw isAxiosError(error) ? convertToApiError(error) : error;
+  });
+
+  async function sendAuthorized<Body>(config: AxiosRequestConfig) {
+    try {
+      const token = await authorization.readToken();
+      if (token === null) {
+        throw new ApiError('invalid_token', 401);
+      }
+      return await http.request<Body>({
+        ...config,
+        headers: { ...config.headers, Authorization: `Bearer ${token}` },
+      });
+    } catch (error) {
+      if (error instanceof ApiError && error.code === 'invalid_token') {
+        authorization.onTokenRejected();
+      }
+      if (error instanceof ApiError && error.code === 'account_deleted') {
+        authorization.onAccountDeleted();
+      }
+      throw error;
+    }
+  }
+
+  async function postAuthorized<Body>(url: string, data?: unknown) {
+    return (await sendAuthorized<Body>({ method: 'post', url, data })).data;
+  }
+
+  async function postCredentials(url: string, data: unknown) {
+    return (await http.post<Schemas['AuthResponse']>(url, data)).data;
+  }
+
+  return {
+    registerAccount: (request: Schemas['RegisterRequest']) =>
+      postCredentials('/auth/register', request),
+    signIn: (request: Schemas['LoginRequest']) =>
+      postCredentials('/auth/login', request),
+    requestPasswordReset: (request: Schemas['ResetRequest']) =>
+      http.post<void>('/auth/reset', request),
+    confirmPasswordReset: (request: Schemas['ResetConfirmRequest']) =>
+      postCredentials('/auth/reset/confirm', request),
+    renewToken: () => postAuthorized<Schemas['AuthResponse']>('/auth/refresh'),
+    revokeToken: () => postAuthorized<void>('/auth/logout'),
+    exchangeChanges: (request: Schemas['SyncRequest']) =>
+      postAuthorized<Schemas['SyncResponse']>('/sync', request),
+
+    /** Resolves to null if the content still has the tag `knownEtag`. */
+    async fetchContent(knownEtag: string | null) {
+      const response = await sendAuthorized<Schemas['ContentResponse']>({
+        url: '/content',
+        headers: knownEtag ? { 'If-None-Match': knownEtag } : {},
+        validateStatus: status => status === 200 || status === 304,
+      });
+      const etag: string | null = response.headers.etag ?? null;
+      return response.status === 304 ? null : { content: response.data, etag };
+    },
+  };
+}

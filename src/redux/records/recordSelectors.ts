@@ -1,0 +1,103 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { isDateInRange, type LocalDate } from '../../domain/localTime';
+import { PROFILE_ID } from '../../domain/recordIds';
+import type {
+  AnyRecord,
+  CollectionName,
+  Profile,
+  RecordOf,
+} from '../../domain/records';
+import { getCollection } from '../../storage/collections';
+import type { RootState } from '../types';
+import type { MonthIndex } from './monthIndex';
+
+const EMPTY_INDEX: MonthIndex = {};
+
+function selectMonthIndex(state: RootState, collection: CollectionName) {
+  return state.records.collections[collection] ?? EMPTY_INDEX;
+}
+
+const listMonths = weakMapMemoize((index: MonthIndex) =>
+  Object.keys(index).sort(),
+);
+
+const listLatest = weakMapMemoize((index: MonthIndex, count: number) => {
+  let records: AnyRecord[] = [];
+  for (const month of [...listMonths(index)].reverse()) {
+    if (records.length >= count) {
+      break;
+    }
+    records = [...(index[month] ?? []), ...records];
+  }
+  return records.slice(Math.max(0, records.length - count));
+});
+
+const listInRange = weakMapMemoize(
+  (
+    index: MonthIndex,
+    collection: CollectionName,
+    from: LocalDate,
+    to: LocalDate,
+  ) => {
+    const { getSortKey } = getCollection(collection);
+    return listMonths(index)
+      .filter(month => from.slice(0, 7) <= month && month <= to.slice(0, 7))
+      .flatMap(month => index[month] ?? [])
+      .filter(record =>
+        isDateInRange(getSortKey(record).slice(0, 10), { from, to }),
+      );
+  },
+);
+
+const findById = weakMapMemoize((index: MonthIndex, id: string) => {
+  for (const month of [...listMonths(index)].reverse()) {
+    const match = index[month]?.find(record => record.id === id);
+    if (match) {
+      return match;
+    }
+  }
+  return undefined;
+});
+
+/** Returns the last `count` records, oldest first. */
+export function selectLatestRecords<Name extends CollectionName>(
+  state: RootState,
+  collection: Name,
+  count: number,
+): RecordOf<Name>[] {
+  const index = selectMonthIndex(state, collection);
+  return listLatest(index, count) as RecordOf<Name>[];
+}
+
+/** Returns a whole collection, oldest first. For small collections. */
+export function selectAllRecords<Name extends CollectionName>(
+  state: RootState,
+  collection: Name,
+): RecordOf<Name>[] {
+  return selectLatestRecords(state, collection, Infinity);
+}
+
+/** Returns the records dated `from` to `to` inclusive, oldest first. */
+export function selectRecordsInRange<Name extends CollectionName>(
+  state: RootState,
+  collection: Name,
+  from: LocalDate,
+  to: LocalDate,
+): RecordOf<Name>[] {
+  const index = selectMonthIndex(state, collection);
+  return listInRange(index, collection, from, to) as RecordOf<Name>[];
+}
+
+export function selectRecordById<Name extends CollectionName>(
+  state: RootState,
+  collection: Name,
+  id: string,
+): RecordOf<Name> | undefined {
+  const index = selectMonthIndex(state, collection);
+  return findById(index, id) as RecordOf<Name> | undefined;
+}
+
+/** The profile exists from the end of onboarding on. */
+export function selectProfile(state: RootState): Profile | undefined {
+  return selectRecordById(state, 'profiles', PROFILE_ID);
+}

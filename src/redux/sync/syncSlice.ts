@@ -1,0 +1,70 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { recordsUpdated } from '../records/recordsSlice';
+
+interface SyncState {
+  isOnline: boolean;
+  isSyncing: boolean;
+  hasLastSyncFailed: boolean;
+  /** Null until the content is cached and the first pull has ended. */
+  lastSyncedAt: string | null;
+  /** Records that the current run has pulled. */
+  receivedCount: number;
+  pendingCount: number;
+  /** `<collection>/<id>` of each record that the server refused. */
+  rejectedKeys: string[];
+}
+
+const initialState: SyncState = {
+  isOnline: true,
+  isSyncing: false,
+  hasLastSyncFailed: false,
+  lastSyncedAt: null,
+  receivedCount: 0,
+  pendingCount: 0,
+  rejectedKeys: [],
+};
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    connectivityChanged(state, action: PayloadAction<boolean>) {
+      state.isOnline = action.payload;
+    },
+    syncStarted(state) {
+      state.isSyncing = true;
+      state.receivedCount = 0;
+    },
+    syncPageReceived(state, action: PayloadAction<number>) {
+      state.receivedCount += action.payload;
+    },
+    syncSucceeded(state, action: PayloadAction<string>) {
+      state.isSyncing = false;
+      state.hasLastSyncFailed = false;
+      state.lastSyncedAt = action.payload;
+    },
+    syncFailed(state) {
+      state.isSyncing = false;
+      state.hasLastSyncFailed = true;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(recordsUpdated, (state, { payload }) => {
+      state.pendingCount = payload.pendingCount;
+      state.rejectedKeys = payload.rejectedKeys;
+    });
+  },
+  selectors: {
+    selectSyncState: state => state,
+    selectHasFirstSyncEnded: state => state.lastSyncedAt !== null,
+  },
+});
+
+export const {
+  connectivityChanged,
+  syncFailed,
+  syncPageReceived,
+  syncStarted,
+  syncSucceeded,
+} = syncSlice.actions;
+export const { selectSyncState, selectHasFirstSyncEnded } = syncSlice.selectors;

@@ -1,0 +1,93 @@
+import { ApiError } from '../../api/apiError';
+import type { Unsubscribe } from '../../services/types';
+import { DatabaseClosedError } from '../../storage/Database';
+import { exchangeRecords } from '../../sync/exchangeRecords';
+import { selectIsSignedIn } from '../account/accountSlice';
+import { contentFetched, selectContentEtag } from '../content/contentSlice';
+import { historyLoaded } from '../records/recordsSlice';
+import type { AppThunk } from '../types';
+import {
+  connectivityChanged,
+  selectSyncState,
+  syncFailed,
+  syncPageReceived,
+  syncStarted,
+  syncSucceeded,
+} from './syncSlice';
+
+/** Resolves when a sync has ended; the sync slice holds its outcome. */
+export function requestSync(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { syncScheduler }) => syncScheduler.runNow();
+}
+
+/** One run for the scheduler. Resolves to false if it should be retried. */
+export function runSync(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { api, recordStore, services }) => {
+    dispatch(syncStarted());
+    try {
+      await recordStore.loadHistory();
+      dispatch(historyLoaded());
+      await exchangeRecords(recordStore, api, recordCount =>
+        dispatch(syncPageReceived(recordCount)),
+      );
+      await dispatch(refreshContent());
+      await dispatch(renewTokenDaily());
+      dispatch(syncSucceeded(services.clock.getNow().toISOString()));
+      return true;
+    } catch (error) {
+      dispatch(syncFailed());
+      if (!(
+        error instanceof ApiError || error instanceof DatabaseClosedError
+      )) {
+        services.crashReporter.reportError(error);
+      }
+      // Only a new sign-in helps after the token was rejected.
+      return !selectIsSignedIn(getState());
+    }
+  };
+}
+
+function refreshContent(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api }) => {
+    const result = await api.fetchContent(selectContentEtag(getState()));
+    if (result) {
+      dispatch(contentFetched(result));
+    }
+  };
+}
+
+function renewTokenDaily(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { api, replaceToken, services }) => {
+    const { lastSyncedAt } = selectSyncState(getState());
+    const utcDate = services.clock.getNow().toISOString().slice(0, 10);
+    if (lastSyncedAt !== null && !lastSyncedAt.startsWith(utcDate)) {
+      await replaceToken((await api.renewToken()).token);
+    }
+  };
+}
+
+/** Syncs now, on return to the foreground and when the connection returns. */
+export function watchSyncTriggers(): AppThunk<Unsubscribe> {
+  return (dispatch, getState, { services, syncScheduler }) => {
+    const unsubscribeNetwork = services.network.subscribe(isOnline => {
+      const wasOnline = selectSyncState(getState()).isOnline;
+      dispatch(connectivityChanged(isOnline));
+      if (isOnline && !wasOnline) {
+        syncScheduler.runNow();
+      }
+    });
+    const unsubscribeLifecycle = services.appLifecycle.subscribe(
+      isForeground => {
+        if (isForeground) {
+          syncScheduler.runNow();
+        }
+      },
+    );
+    syncScheduler.runNow();
+    return () => {
+      unsubscribeNetwork();
+      unsubscribeLifecycle();
+      syncScheduler.stop();
+    };
+  };
+}

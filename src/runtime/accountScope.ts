@@ -1,0 +1,121 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { persistStore } from 'redux-persist';
+import { createApiClient } from '../api/apiClient';
+import { addDays } from '../domain/localTime';
+import { accountOpened, tokenRejected } from '../redux/account/accountSlice';
+import { selectToday } from '../redux/clock/clockSlice';
+import { refreshClock } from '../redux/clock/clockThunks';
+import {
+  recordsUpdated,
+  unreadableSliceFound,
+} from '../redux/records/recordsSlice';
+import { createRootReducer } from '../redux/rootReducer';
+import { createSlicePersister } from '../redux/slicePersister';
+import { runSync } from '../redux/sync/syncThunks';
+import type { AccountSwitcher, AppStore, ThunkContext } from '../redux/types';
+import type { Services } from '../services/types';
+import { Database, DatabaseClosedError } from '../storage/Database';
+import { RecordStore } from '../storage/RecordStore';
+import type { User } from '../storage/storedAccount';
+import { SyncScheduler } from '../sync/SyncScheduler';
+import { ScopedToken } from './ScopedToken';
+import { startWatchers } from './watchers';
+
+/** Start-up waits for these days, which cover the longest graph; the rest loads afterwards. */
+const RECENT_DAY_COUNT = 90;
+
+/** The store, database and background work of one user, or of the signed-out state. */
+export interface AccountScope {
+  store: AppStore;
+  close(options: { shouldErase: boolean }): Promise<void>;
+}
+
+interface AccountScopeOptions {
+  user: User | null;
+  services: Services;
+  deviceDatabase: Database;
+  accountSwitcher: AccountSwitcher;
+}
+
+/** Resolves when Home can be shown. Rejects, having written nothing, if a read fails. */
+export async function openAccountScope({
+  user,
+  services,
+  deviceDatabase,
+  accountSwitcher,
+}: AccountScopeOptions): Promise<AccountScope> {
+  const { reportError } = services.crashReporter;
+  const database = new Database(
+    services.openStorage(`ebbwell-${user?.id ?? 'signed-out'}`),
+  );
+  const token = new ScopedToken(services.tokenStore);
+  const readErrors: unknown[] = [];
+  const sliceListener = {
+    onUnreadableValue: () => store.dispatch(unreadableSliceFound()),
+    onReadError: (error: unknown) => readErrors.push(error),
+    onWriteError(error: Error) {
+      if (!(error instanceof DatabaseClosedError)) {
+        reportError(error);
+      }
+    },
+  };
+
+  let isOpen = true;
+  const context: ThunkContext = {
+    services,
+    accountSwitcher,
+    api: createApiClient(services.apiConnection, {
+      readToken: () => token.read(),
+      onTokenRejected: () => isOpen && store.dispatch(tokenRejected()),
+      onAccountDeleted: () =>
+        isOpen && accountSwitcher.eraseAccount().catch(reportError),
+    }),
+    recordStore: new RecordStore(database, update =>
+      store.dispatch(recordsUpdated(update)),
+    ),
+    syncScheduler: new SyncScheduler(() => store.dispatch(runSync())),
+    replaceToken: newToken => token.replace(newToken),
+    flushSlices: () => persistor.flush(),
+  };
+  const store: AppStore = configureStore({
+    reducer: createRootReducer(
+      createSlicePersister(deviceDatabase, sliceListener),
+      createSlicePersister(database, sliceListener),
+    ),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: context },
+        // These development checks walk every record on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+  store.dispatch(accountOpened(user));
+  store.dispatch(refreshClock());
+
+  let handleRehydration = () => {};
+  const rehydration = new Promise<void>(resolve => {
+    handleRehydration = resolve;
+  });
+  const persistor = persistStore(store, null, handleRehydration);
+  await rehydration;
+  if (readErrors.length > 0) {
+    persistor.pause();
+    throw readErrors[0];
+  }
+  const firstDate = addDays(selectToday(store.getState()), -RECENT_DAY_COUNT);
+  await context.recordStore.loadRecent(firstDate.slice(0, 7));
+  const stopWatchers = startWatchers(store, services);
+
+  return {
+    store,
+    async close({ shouldErase }) {
+      await persistor.flush();
+      await database.close({ shouldErase });
+      isOpen = false;
+      persistor.pause();
+      stopWatchers();
+      token.close();
+    },
+  };
+}

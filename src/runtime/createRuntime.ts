@@ -1,0 +1,106 @@
+import type { AccountSwitcher, AppStore } from '../redux/types';
+import type { Services, Unsubscribe } from '../services/types';
+import { Database } from '../storage/Database';
+import { createSerialQueue } from '../storage/serialQueue';
+import { readStoredUser, writeStoredUser } from '../storage/storedAccount';
+import { openAccountScope, type AccountScope } from './accountScope';
+
+export type RuntimeState =
+  | { status: 'starting' }
+  | { status: 'failed' }
+  /** `generation` changes whenever the store is replaced. */
+  | { status: 'ready'; store: AppStore; generation: number };
+
+/**
+ * Owns the store of the current account. Each sign-in and sign-out replaces
+ * the store, so work that is still under way cannot reach another user's data.
+ * The screens and a headless notification handler share one runtime.
+ */
+export interface Runtime {
+  services: Services;
+  /** Opens the stored account unless it is open. Resolves to the state then. */
+  start(): Promise<RuntimeState>;
+  stop(): Promise<void>;
+  getState(): RuntimeState;
+  subscribe(listener: () => void): Unsubscribe;
+}
+
+export function createRuntime(services: Services): Runtime {
+  const deviceDatabase = new Database(services.openStorage('ebbwell-device'));
+  const listeners = new Set<() => void>();
+  let state: RuntimeState = { status: 'starting' };
+  let scope: AccountScope | null = null;
+  let generation = 0;
+  const enqueueTransition = createSerialQueue();
+
+  async function openStoredAccount(): Promise<void> {
+    try {
+      const user = await readStoredUser(deviceDatabase);
+      if (user === null) {
+        // An iOS keychain item can outlive an uninstall.
+        await services.tokenStore.clearToken();
+      }
+      scope = await openAccountScope({
+        user,
+        services,
+        deviceDatabase,
+        accountSwitcher,
+      });
+      generation += 1;
+      state = { status: 'ready', store: scope.store, generation };
+    } catch (error) {
+      services.crashReporter.reportError(error);
+      state = { status: 'failed' };
+    }
+    listeners.forEach(listener => listener());
+  }
+
+  async function closeScope(shouldErase: boolean): Promise<void> {
+    await scope?.close({ shouldErase });
+    scope = null;
+  }
+
+  /** The token is cleared first, so no interruption can pair it with another user. */
+  function switchAccount(
+    shouldErase: boolean,
+    storeAccount: () => Promise<void>,
+  ): Promise<void> {
+    return enqueueTransition(async () => {
+      await closeScope(shouldErase);
+      try {
+        await services.tokenStore.clearToken();
+        await storeAccount();
+      } finally {
+        await openStoredAccount();
+      }
+    });
+  }
+
+  const accountSwitcher: AccountSwitcher = {
+    openAccount: ({ user, token }) =>
+      switchAccount(false, async () => {
+        await writeStoredUser(deviceDatabase, user);
+        await services.tokenStore.writeToken(token);
+      }),
+    eraseAccount: () =>
+      switchAccount(true, () => writeStoredUser(deviceDatabase, null)),
+  };
+
+  return {
+    services,
+    async start() {
+      await enqueueTransition(async () => {
+        if (scope === null) {
+          await openStoredAccount();
+        }
+      });
+      return state;
+    },
+    stop: () => enqueueTransition(() => closeScope(false)),
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

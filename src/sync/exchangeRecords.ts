@@ -1,0 +1,90 @@
+import type { ApiClient } from '../api/apiClient';
+import { ApiError } from '../api/apiError';
+import type { EntryReader, RecordStore } from '../storage/RecordStore';
+import {
+  getEntryKey,
+  type RecordEntry,
+  type SyncStatus,
+} from '../storage/storedFormat';
+import { readCursor, writeCursor } from './syncCursor';
+import { buildSyncRequest, readSyncResponse } from './syncMessages';
+
+const MAX_BATCH_SIZE = 500;
+
+/** Pushes every pending record and pulls every change, page by page. */
+export async function exchangeRecords(
+  store: RecordStore,
+  api: Pick<ApiClient, 'exchangeChanges'>,
+  onPageReceived?: (recordCount: number) => void,
+): Promise<void> {
+  await store.loadHistory();
+  let cursor = await readCursor(store);
+  let hasMore = true;
+
+  while (hasMore || store.listPendingEntries().length > 0) {
+    const sent = store.listPendingEntries().slice(0, MAX_BATCH_SIZE);
+    try {
+      const response = await api.exchangeChanges(
+        buildSyncRequest(cursor, sent),
+      );
+      const received = readSyncResponse(response);
+      await store.writeEntries(read => mergeResponse(sent, received, read));
+      if (response.cursor !== cursor) {
+        await writeCursor(store, response.cursor);
+      }
+      ({ cursor, hasMore } = response);
+      onPageReceived?.(received.length);
+    } catch (error) {
+      const rejected = findRejectedEntries(error, sent);
+      if (rejected.length === 0) {
+        throw error;
+      }
+      await store.writeEntries(read =>
+        markUnchanged(rejected, 'rejected', read),
+      );
+    }
+  }
+}
+
+function findRejectedEntries(error: unknown, sent: RecordEntry[]) {
+  const invalidKeys = new Set(
+    error instanceof ApiError ? error.invalidRecords.map(getEntryKey) : [],
+  );
+  return sent.filter(entry => invalidKeys.has(getEntryKey(entry)));
+}
+
+/** An entry that was edited while its request was under way stays pending. */
+function markUnchanged(
+  sent: RecordEntry[],
+  syncStatus: SyncStatus,
+  readEntry: EntryReader,
+): RecordEntry[] {
+  return sent
+    .filter(entry => readEntry(entry.collection, entry.id) === entry)
+    .map(entry => ({ ...entry, syncStatus }));
+}
+
+function mergeResponse(
+  sent: RecordEntry[],
+  received: RecordEntry[],
+  readEntry: EntryReader,
+): RecordEntry[] {
+  const merged = new Map(
+    markUnchanged(sent, 'synced', readEntry).map(entry => [
+      getEntryKey(entry),
+      entry,
+    ]),
+  );
+  for (const entry of received) {
+    const key = getEntryKey(entry);
+    const local = merged.get(key) ?? readEntry(entry.collection, entry.id);
+    const hasLaterLocalEdit =
+      local &&
+      local.syncStatus !== 'synced' &&
+      local.updatedAt > entry.updatedAt;
+    if (!hasLaterLocalEdit) {
+      merged.set(key, entry);
+    }
+  }
+  return [...merged.values()];
+}
