@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { renderApp } from '../../../test/renderApp';
+
+async function pressMonitorList(name: RegExp) {
+  const { user } = await renderApp({ isSignedIn: false });
+  await user.press(
+    screen.getByRole('button', { name: /You need your own monitor/ }),
+  );
+  await user.press(screen.getByRole('link', { name }));
+}
+
+describe('WelcomeScreen', () => {
+  it.each([
+    [
+      /Hochdruckliga/,
+      'https://www.hochdruckliga.de/betroffene/blutdruckmessung',
+    ],
+    [/STRIDE BP/, 'https://www.stridebp.org'],
+  ])('opens the monitor list %s', async (name, expectedUrl) => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValueOnce();
+
+    await pressMonitorList(name);
+
+    expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
+  });
+
+  it('displays the URL when no browser opens it', async () => {
+    jest
+      .spyOn(Linking, 'openURL')
+      .mockRejectedValueOnce(new Error('No activity handles the URL.'));
+
+    await pressMonitorList(/STRIDE BP/);
+
+    expect(
+      await screen.findByText(/find it at https:\/\/www\.stridebp\.org/),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens the device notice with the emergency number', async () => {
+    const { user } = await renderApp({ isSignedIn: false });
+
+    await user.press(
+      screen.getByRole('button', { name: /Class I medical device/ }),
+    );
+
+    expect(
+      screen.getByRole('heading', { name: 'When to call 112' }),
+    ).toBeOnTheScreen();
+  });
+});
