@@ -7,9 +7,10 @@ import { Typography } from './Typography';
 export function FieldError({ message }: { message: string }) {
   useAnnouncement(message);
   return (
-    <View accessible role="alert" style={styles.row}>
+    <View style={styles.row}>
       <Icon name="alert-circle-outline" size={18} color="veryHigh" />
       <Typography
+        role="alert"
         variant="captionMedium"
         color="veryHigh"
         style={styles.message}

@@ -50,13 +50,16 @@ export function ListRow({
     onPress && !trailing && !control && !destructive && role === 'button';
   const endIcon = trailingIcon ?? (hasChevron ? 'chevron-right' : undefined);
 
+  // The icon is decoration; large text needs its width.
+  const visibleIcon = isNarrow ? undefined : icon;
+
   const content = (
     <>
       {leading}
-      {icon && tone && <IconTile icon={icon} tone={tone} />}
-      {icon && !tone && (
+      {visibleIcon && tone && <IconTile icon={visibleIcon} tone={tone} />}
+      {visibleIcon && !tone && (
         <Icon
-          name={icon}
+          name={visibleIcon}
           size={22}
           color={destructive ? 'veryHigh' : 'textMuted'}
         />

@@ -1,5 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, spacing } from '../theme/metrics';
+import { DEFAULT_MAX_FONT_SCALE } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -20,6 +21,9 @@ interface SegmentedControlProps<Value> {
   role?: 'radiogroup' | 'tablist';
   style?: StyleProp<ViewStyle>;
 }
+
+// Tabs are pinned above their content, so they must stay within two rows.
+const TAB_MAX_FONT_SCALE = 1.4;
 
 export function SegmentedControl<Value extends string | number>({
   label,
@@ -62,6 +66,9 @@ export function SegmentedControl<Value extends string | number>({
               variant={option.icon ? 'badge' : 'captionStrong'}
               color={color}
               align="center"
+              maxFontSizeMultiplier={
+                role === 'tablist' ? TAB_MAX_FONT_SCALE : DEFAULT_MAX_FONT_SCALE
+              }
             >
               {option.label}
             </Typography>

@@ -83,7 +83,7 @@ export function WeekProgressDots({
   );
 }
 
-const DOT_SIZE = 13;
+const DOT_SIZE = 12;
 
 const styles = StyleSheet.create({
   week: { flexDirection: 'row' },
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   dots: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 3,
+    gap: 2,
     height: DOT_SIZE,
   },
   dot: {

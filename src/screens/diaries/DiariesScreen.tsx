@@ -1,0 +1,98 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { IconName } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { TabHeader } from '../../components/TabHeader';
+import type { DiaryName, TabParamList } from '../../navigation/routeParams';
+import { useAppSelector } from '../../redux/hooks';
+import { selectProfile } from '../../redux/records/recordSelectors';
+import { size, spacing } from '../../theme/metrics';
+import { BloodPressureDiary } from './BloodPressureDiary';
+import { GlucoseDiary } from './GlucoseDiary';
+import { MedicationDiary } from './MedicationDiary';
+import { SleepDiary } from './SleepDiary';
+
+const DIARIES: Record<DiaryName, { icon: IconName; Content: ComponentType }> = {
+  bloodPressure: { icon: 'heart-pulse', Content: BloodPressureDiary },
+  glucose: { icon: 'water-outline', Content: GlucoseDiary },
+  sleep: { icon: 'sleep', Content: SleepDiary },
+  medication: { icon: 'pill', Content: MedicationDiary },
+};
+
+const DIARY_NAMES = Object.keys(DIARIES) as DiaryName[];
+
+function AddEntryButton({ diary }: { diary: DiaryName }) {
+  const { t } = useTranslation('diaries');
+  const navigation = useNavigation();
+  if (diary !== 'bloodPressure' && diary !== 'medication') {
+    return null;
+  }
+  return (
+    <IconButton
+      variant="primary"
+      icon="plus"
+      label={t(`${diary}.add`)}
+      onPress={() =>
+        diary === 'medication'
+          ? navigation.navigate('MedicationForm')
+          : navigation.navigate('Measurement')
+      }
+    />
+  );
+}
+
+export function DiariesScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParamList, 'Diaries'>) {
+  const { t } = useTranslation('diaries');
+  const hasDiabetes = useAppSelector(
+    state => selectProfile(state)?.hasType2Diabetes ?? false,
+  );
+  const visibleNames = DIARY_NAMES.filter(
+    name => name !== 'glucose' || hasDiabetes,
+  );
+  const selectedName =
+    visibleNames.find(name => name === route.params?.diary) ?? 'bloodPressure';
+  const { Content } = DIARIES[selectedName];
+
+  return (
+    <Screen
+      scrollable={false}
+      header={
+        <TabHeader
+          title={t('title')}
+          actions={<AddEntryButton diary={selectedName} />}
+        />
+      }
+    >
+      <SegmentedControl
+        role="tablist"
+        label={t('selector')}
+        options={visibleNames.map(name => ({
+          value: name,
+          label: t(`${name}.name`),
+          // Four segments fit one row only in the smaller form with icons.
+          icon: hasDiabetes ? DIARIES[name].icon : undefined,
+        }))}
+        value={selectedName}
+        onChange={diary => navigation.setParams({ diary })}
+        style={styles.selector}
+      />
+      <Content />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  selector: {
+    marginHorizontal: size.screenPadding,
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
+  },
+});
