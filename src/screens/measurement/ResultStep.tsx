@@ -25,6 +25,7 @@ import { spacing } from '../../theme/metrics';
 import { FlowHeader } from './FlowHeader';
 import { ReadingStats } from './ReadingStats';
 import { useCorrectionProps } from './useCorrectionProps';
+import { WeekProgressCard } from './WeekProgressCard';
 
 const ADVICE_VALUES = {
   limit: formatBloodPressure(CATEGORY_THRESHOLDS.elevated),
@@ -91,6 +92,7 @@ export function ResultStep({ step: { readings } }: { step: StepOf<'result'> }) {
       {adviceTexts.map(text => (
         <CoachBubble key={text} hasAvatar text={text} />
       ))}
+      <WeekProgressCard />
       <UnwellSheet
         visible={isUnwellSheetVisible}
         onClose={() => setIsUnwellSheetVisible(false)}
