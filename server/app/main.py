@@ -1,9 +1,9 @@
 """The application factory: `uvicorn app.main:create_app --factory`."""
 
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import anyio
 from fastapi import FastAPI
 
 from app.auth.router import router as auth_router
@@ -51,5 +51,5 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
     app.state.settings = settings
     app.state.mailer = mailer or SmtpMailer(settings)
     app.state.engine = create_database_engine(settings.database_url, settings.database_pool_size)
-    app.state.connection_semaphore = asyncio.Semaphore(settings.database_pool_size)
+    app.state.connection_semaphore = anyio.Semaphore(settings.database_pool_size)
     return app

@@ -2,12 +2,12 @@ from collections.abc import Iterator
 from datetime import date
 
 import pytest
+from fastapi import FastAPI
 from fastapi.testclient import TestClient
-from sqlalchemy import Engine, text
+from sqlalchemy import Engine
 from sqlmodel import Session, SQLModel
 
 from app.auth.passwords import PASSWORD_CONTEXT
-from app.database import create_database_engine
 from app.main import create_app
 from app.members.service import save_members
 from app.settings import Settings
@@ -32,16 +32,15 @@ def settings(database_url: str) -> Settings:
 
 
 @pytest.fixture
-def engine(settings: Settings) -> Iterator[Engine]:
-    """An engine for a database that holds two members and nothing else."""
-    engine = create_database_engine(settings.database_url, pool_size=5)
+def engine(app: FastAPI, settings: Settings) -> Engine:
+    """The application's engine. Its database holds two members and nothing else."""
+    engine: Engine = app.state.engine
     birth_dates = {"A123456780": date(1958, 3, 14), "T012345678": date(1958, 3, 14)}
     with Session(engine) as session, session.begin():
         for table in reversed(SQLModel.metadata.sorted_tables):
-            session.connection().execute(text(f'DELETE FROM "{table.name}"'))
+            session.exec(table.delete())
         save_members(session, settings.insurance_number_key, birth_dates)
-    yield engine
-    engine.dispose()
+    return engine
 
 
 @pytest.fixture
@@ -49,12 +48,18 @@ def mailer() -> RecordingMailer:
     return RecordingMailer()
 
 
-@pytest.fixture
-def client(settings: Settings, engine: Engine, mailer: RecordingMailer) -> Iterator[TestClient]:
-    """A client without a token. The lifespan does not run, so tests start jobs themselves."""
-    app = create_app(settings, mailer)
-    yield TestClient(app)
+@pytest.fixture(scope="session")
+def app(database_url: str) -> Iterator[FastAPI]:
+    app = create_app(create_settings(database_url), RecordingMailer())
+    yield app
     app.state.engine.dispose()
+
+
+@pytest.fixture
+def client(app: FastAPI, engine: Engine, mailer: RecordingMailer) -> TestClient:
+    """A client without a token. Background jobs run only inside `with client`."""
+    app.state.mailer = mailer
+    return TestClient(app)
 
 
 @pytest.fixture
