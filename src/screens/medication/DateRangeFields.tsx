@@ -31,10 +31,13 @@ export function DateRangeFields({
     name: 'endDate',
   });
 
-  const formatShortDate = (date: LocalDate) =>
-    Math.abs(countDaysBetween(today, date)) <= 1
-      ? formatRelativeDate(date, today)
-      : formatDate(date, 'medium');
+  function formatShortDate(date: LocalDate): string {
+    if (Math.abs(countDaysBetween(today, date)) <= 1) {
+      return formatRelativeDate(date, today);
+    }
+    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+    return formatDate(date, isCurrentYear ? 'dayMonthShort' : 'medium');
+  }
 
   return (
     <View style={[styles.fields, !isNarrow && styles.row]}>

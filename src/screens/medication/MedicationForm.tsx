@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ComponentRef } from 'react';
-import { useController, useForm, type FieldErrors } from 'react-hook-form';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -27,6 +27,7 @@ import { DeleteMedicationButton } from './DeleteMedicationButton';
 import { DoseTimesField } from './DoseTimesField';
 import { NextReminderNotice } from './NextReminderNotice';
 import { StockField } from './StockField';
+import { useErrorScroll } from './useErrorScroll';
 import { useErrorText } from './useErrorText';
 import { useMedicationSubmit } from './useMedicationSubmit';
 import { WeekdaysField } from './WeekdaysField';
@@ -55,7 +56,7 @@ export function MedicationForm({
   const navigation = useNavigation();
   const getErrorText = useErrorText();
   const today = useAppSelector(selectToday);
-  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { scrollRef, trackOffset, scrollToError } = useErrorScroll();
   const [defaultValues] = useState(() =>
     medication ? toMedicationInput(medication) : createDefaultInput(today),
   );
@@ -74,14 +75,6 @@ export function MedicationForm({
   function closeForm() {
     allowRemoval();
     navigation.goBack();
-  }
-
-  function scrollToError(errors: FieldErrors<MedicationInput>) {
-    if (errors.name || errors.doseText || errors.times) {
-      scrollRef.current?.scrollTo({ y: 0 });
-    } else {
-      scrollRef.current?.scrollToEnd();
-    }
   }
 
   function submitForm() {
@@ -137,9 +130,15 @@ export function MedicationForm({
         error={getErrorText(doseText.fieldState.error)}
         onChangeText={doseText.field.onChange}
       />
-      <DoseTimesField control={control} />
-      <WeekdaysField control={control} />
-      <DateRangeFields control={control} />
+      <View onLayout={trackOffset('times')}>
+        <DoseTimesField control={control} />
+      </View>
+      <View onLayout={trackOffset('weekdays')}>
+        <WeekdaysField control={control} />
+      </View>
+      <View onLayout={trackOffset('endDate')}>
+        <DateRangeFields control={control} />
+      </View>
       <StockField control={control} />
       <NextReminderNotice control={control} medication={medication} />
       {medication && (

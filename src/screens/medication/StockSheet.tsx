@@ -5,7 +5,6 @@ import { z } from 'zod';
 import { ActionButton } from '../../components/ActionButton';
 import { BottomSheet } from '../../components/BottomSheet';
 import { TextField } from '../../components/TextField';
-import { Typography } from '../../components/Typography';
 import { stockQuantityTextSchema } from '../../domain/medicationInput';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useErrorText } from './useErrorText';
@@ -57,10 +56,10 @@ export function StockSheet({ quantity, onSubmit, onClose }: StockSheetProps) {
         </>
       }
     >
-      <Typography color="textMuted">{t('stock.explanation')}</Typography>
       <TextField
         ref={field.ref}
         label={t('stock.quantity')}
+        hint={t('stock.explanation')}
         inputMode="decimal"
         selectTextOnFocus
         value={field.value}

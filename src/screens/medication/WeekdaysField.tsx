@@ -10,7 +10,7 @@ import {
   type MedicationInput,
 } from '../../domain/medicationInput';
 import { useFormatter } from '../../hooks/useFormatter';
-import { spacing } from '../../theme/metrics';
+import { size, spacing } from '../../theme/metrics';
 import { formatWeekday } from './medicationText';
 import { useErrorText } from './useErrorText';
 
@@ -64,6 +64,7 @@ export function WeekdaysField({
               aria-label={formatWeekday(formatter, weekday, 'weekday')}
               selected={weekdays.includes(weekday)}
               onPress={() => toggleWeekday(weekday)}
+              style={styles.weekday}
             />
           ))}
         </View>
@@ -76,7 +77,9 @@ const styles = StyleSheet.create({
   weekdays: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.sm,
+    columnGap: 2,
+    rowGap: spacing.sm,
     marginTop: spacing.xs,
   },
+  weekday: { minWidth: size.minTouchTarget, paddingHorizontal: spacing.sm },
 });
