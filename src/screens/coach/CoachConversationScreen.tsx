@@ -1,3 +1,7 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { UnwellSheet } from '../../components/bloodPressure/UnwellSheet';
 import { Screen } from '../../components/Screen';
 import { CoachHeader } from './CoachHeader';
 import { MessageList } from './MessageList';
@@ -7,6 +11,8 @@ import { useChatHistory } from './useChatHistory';
 import { useScriptChat } from './useScriptChat';
 
 export function CoachConversationScreen() {
+  const { t } = useTranslation('coach');
+  const [isUnwellSheetVisible, setIsUnwellSheetVisible] = useState(false);
   const history = useChatHistory();
   const { items: scriptItems, run, subtitle } = useScriptChat('menu');
 
@@ -26,12 +32,25 @@ export function CoachConversationScreen() {
         items={items}
         onOldestReached={history.loadOlderMessages}
         controls={
-          run ? (
-            <ScriptControls scriptId="menu" run={run} />
-          ) : (
-            <ScriptUnavailableNotice />
-          )
+          <>
+            {run ? (
+              <ScriptControls scriptId="menu" run={run} />
+            ) : (
+              <ScriptUnavailableNotice />
+            )}
+            {/* Outside the script: urgent advice never depends on content. */}
+            <ActionButton
+              variant="text"
+              compact
+              label={t('feelUnwell')}
+              onPress={() => setIsUnwellSheetVisible(true)}
+            />
+          </>
         }
+      />
+      <UnwellSheet
+        visible={isUnwellSheetVisible}
+        onClose={() => setIsUnwellSheetVisible(false)}
       />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isValidInputValue } from '../../coach/inputValidation';
 import type { ScriptValue } from '../../coach/script';
 import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
 import type { Schemas } from '../../domain/records';
 import { useAppSelector } from '../../redux/hooks';
@@ -52,16 +53,23 @@ export function KeyboardAnswerInput({
           setError(undefined);
         }}
         onSubmitEditing={submitText}
+        trailing={
+          <IconButton
+            variant={trimmedText ? 'primary' : 'plain'}
+            icon="send"
+            label={t('send')}
+            onPress={submitText}
+          />
+        }
       />
-      <ChipRow>
-        <Chip icon="send-outline" label={t('send')} onPress={submitText} />
-        {!isNumeric && input.skipLabel && !trimmedText && (
+      {!isNumeric && input.skipLabel && !trimmedText && (
+        <ChipRow>
           <Chip
             label={input.skipLabel[language]}
             onPress={() => onSubmit(null)}
           />
-        )}
-      </ChipRow>
+        </ChipRow>
+      )}
     </>
   );
 }

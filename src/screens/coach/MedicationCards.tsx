@@ -28,4 +28,4 @@ export function MedicationCards() {
   ));
 }
 
-const styles = StyleSheet.create({ indented: { paddingRight: '6%' } });
+const styles = StyleSheet.create({ indented: { paddingRight: '14%' } });

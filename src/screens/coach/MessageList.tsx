@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { TranscriptMessage } from '../../coach/transcript';
 import { Typography } from '../../components/Typography';
@@ -20,7 +20,7 @@ interface MessageListProps {
   /** Oldest first. */
   items: MessageListItem[];
   /** Scrolls with the messages, so that large text never squeezes them out. */
-  controls: ReactElement;
+  controls: ReactNode;
   onOldestReached?(): void;
 }
 
@@ -45,7 +45,7 @@ export function MessageList({
       // Clipping takes the focus from a text input on Android.
       removeClippedSubviews={false}
       onEndReached={onOldestReached}
-      ListHeaderComponent={controls}
+      ListHeaderComponent={<View style={styles.controls}>{controls}</View>}
       contentContainerStyle={styles.content}
       renderItem={({ item, index }) => (
         <View style={styles.item}>
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: size.screenPadding,
     paddingVertical: spacing.md,
   },
+  controls: { gap: spacing.sm },
   item: { paddingBottom: spacing.md },
   dayLabel: { paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

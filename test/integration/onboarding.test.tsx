@@ -1,0 +1,210 @@
+import { act, screen } from '@testing-library/react-native';
+import type { CoachAction } from '../../src/coach/script';
+import type { CollectionName } from '../../src/domain/records';
+import { selectAllRecords } from '../../src/redux/records/recordSelectors';
+import { requestSync } from '../../src/redux/sync/syncThunks';
+import {
+  finishOnboarding,
+  ONBOARDING_REPLIES,
+  pressReplies,
+} from '../actions/onboarding';
+import { createCoachScript, createCoachText } from '../factories/coachScript';
+import { answerDateTimePicker } from '../fakes/FakeDateTimePicker';
+import { renderApp, type RenderedApp } from '../renderApp';
+import type { TestDeviceOptions } from '../TestDevice';
+
+function renderOnboarding(options?: TestDeviceOptions) {
+  return renderApp({ isOnboarded: false, ...options });
+}
+
+function getRecords<Name extends CollectionName>(app: RenderedApp, name: Name) {
+  return selectAllRecords(app.store.getState(), name);
+}
+
+async function serveOnboardingScript(
+  app: RenderedApp,
+  ...steps: Parameters<typeof createCoachScript>[0]
+) {
+  app.server.content = {
+    ...app.server.content,
+    scripts: [{ ...createCoachScript(steps), id: 'onboarding', version: 2 }],
+  };
+  await act(() => app.store.dispatch(requestSync()));
+}
+
+/** Fails every write to `collection` until the returned function is called. */
+function failWrites(app: RenderedApp, collection: CollectionName) {
+  const { storage } = app.services;
+  const spies = storage.getNonEmptyDatabaseNames().map(name => {
+    const entries = storage.getEntries(name);
+    return jest.spyOn(entries, 'set').mockImplementation((key, value) => {
+      if (key.includes(collection)) {
+        throw new Error(`Write to ${key} failed`);
+      }
+      return Map.prototype.set.call(entries, key, value);
+    });
+  });
+  return () => spies.forEach(spy => spy.mockRestore());
+}
+
+describe('onboarding', () => {
+  it('creates the profile from the answers', async () => {
+    const app = await renderOnboarding();
+
+    await pressReplies(app, 'No', 'Yes', 'mmol/L, such as 6.1', 'No');
+    await pressReplies(app, 'Another time');
+    await answerDateTimePicker('05:45');
+    await pressReplies(app, '21:00');
+    await app.user.type(screen.getByLabelText('Monitor model'), ' M500 ');
+    await pressReplies(app, 'Send', 'Let’s start');
+
+    expect(getRecords(app, 'profiles')).toMatchObject([
+      {
+        hasHypertension: false,
+        hasType2Diabetes: true,
+        glucoseUnit: 'mmol',
+        morningTime: '05:45',
+        eveningTime: '21:00',
+        monitorModel: 'M500',
+      },
+    ]);
+  });
+
+  it('leads to the tabs', async () => {
+    await finishOnboarding(await renderOnboarding());
+
+    expect(await screen.findByRole('tab', { name: 'Diaries' })).toBeVisible();
+  });
+
+  it.each([
+    ['07:30', /starts today/, '2027-01-12'],
+    ['15:00', /starts tomorrow/, '2027-01-13'],
+  ])('at %s starts the week that it announces', async (time, text, date) => {
+    const app = await renderOnboarding({ now: `2027-01-12T${time}:00+01:00` });
+
+    await pressReplies(app, ...ONBOARDING_REPLIES);
+    expect(screen.getByText(text)).toBeOnTheScreen();
+    await pressReplies(app, 'Let’s start');
+
+    expect(getRecords(app, 'protocolWeeks')).toMatchObject([
+      { startDate: date },
+    ]);
+  });
+
+  it('stores the transcript in order', async () => {
+    const app = await renderOnboarding();
+
+    await finishOnboarding(app);
+
+    expect(
+      getRecords(app, 'chatMessages')
+        .filter(message => message.sender === 'user')
+        .map(message => message.text),
+    ).toEqual([...ONBOARDING_REPLIES, 'Let’s start']);
+  });
+
+  it('takes back one answer after another', async () => {
+    const app = await renderOnboarding();
+    await pressReplies(app, 'Yes', 'No', 'No');
+
+    await pressReplies(app, 'Change my last answer', 'Change my last answer');
+
+    expect(screen.getByText('Getting started · 2 of 6')).toBeOnTheScreen();
+  });
+
+  it('refuses a morning time in the evening', async () => {
+    const app = await renderOnboarding();
+    await pressReplies(app, 'Yes', 'No', 'No', 'Another time');
+
+    await answerDateTimePicker('19:00');
+
+    expect(
+      screen.getByText('Please choose a time between 04:00 and 11:59.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('refuses a number outside the range of the step', async () => {
+    const app = await renderOnboarding();
+    const label = createCoachText('Rating');
+    await serveOnboardingScript(app, {
+      id: 'rating',
+      input: { type: 'number', label, minimum: 1, maximum: 5 },
+    });
+
+    await app.user.type(screen.getByLabelText('Rating'), '6');
+    await pressReplies(app, 'Send');
+
+    expect(
+      screen.getByText('Please enter a whole number from 1 to 5.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows an added medication as a card', async () => {
+    const app = await renderOnboarding();
+    await pressReplies(app, 'Yes', 'No', 'Yes', 'Add a medication');
+
+    await app.user.type(await screen.findByLabelText('Name'), 'Ramipril');
+    await app.user.type(screen.getByLabelText('Dose'), '5 mg');
+    await pressReplies(app, 'Save medication', 'That’s all');
+
+    expect(screen.getByRole('button', { name: /Ramipril/ })).toBeOnTheScreen();
+  });
+
+  it('resumes after a restart with the script version that it began with', async () => {
+    const app = await renderOnboarding();
+    await pressReplies(app, 'Yes', 'No', 'No');
+    await serveOnboardingScript(app, { id: 'newGreeting' });
+
+    await app.restart();
+
+    expect(screen.getByText('Getting started · 4 of 6')).toBeOnTheScreen();
+  });
+
+  it('finishes once after a failed profile write and a restart on the next day', async () => {
+    const app = await renderOnboarding();
+    await pressReplies(app, ...ONBOARDING_REPLIES);
+    const restoreWrites = failWrites(app, 'profiles');
+    await pressReplies(app, 'Let’s start');
+    expect(getRecords(app, 'profiles')).toEqual([]);
+    restoreWrites();
+    app.services.clock.setNow('2027-01-13T07:30:00+01:00');
+    await app.restart();
+
+    await pressReplies(app, 'Let’s start');
+
+    expect(getRecords(app, 'profiles')).toHaveLength(1);
+    expect(getRecords(app, 'protocolWeeks')).toMatchObject([
+      { startDate: '2027-01-13' },
+    ]);
+    expect(getRecords(app, 'chatMessages')).toHaveLength(18);
+  });
+
+  it('explains a script that this app version cannot run', async () => {
+    const app = await renderOnboarding();
+
+    await serveOnboardingScript(app, {
+      id: 'start',
+      input: {
+        type: 'replies',
+        replies: [
+          { label: createCoachText('Print'), action: 'print' as CoachAction },
+        ],
+      },
+    });
+
+    expect(
+      screen.getByText('Your coach isn’t available right now'),
+    ).toBeOnTheScreen();
+  });
+
+  it('signs out after a confirmation', async () => {
+    const app = await renderOnboarding();
+
+    await pressReplies(app, 'Sign out');
+    await pressReplies(app, 'Yes, sign out');
+
+    expect(
+      await screen.findByRole('button', { name: 'Register' }),
+    ).toBeOnTheScreen();
+  });
+});
