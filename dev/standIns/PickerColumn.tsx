@@ -29,8 +29,7 @@ export function PickerColumn({
     const select = selectRef.current;
     if (select) {
       const rowHeight = select.clientHeight / VISIBLE_ROW_COUNT;
-      const rowsAbove = Math.floor(VISIBLE_ROW_COUNT / 2);
-      select.scrollTop = (select.selectedIndex - rowsAbove) * rowHeight;
+      select.scrollTop = select.selectedIndex * rowHeight;
     }
   }, [value]);
 

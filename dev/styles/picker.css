@@ -32,13 +32,14 @@
 .picker select {
   flex: 1 1 auto;
   max-width: 150px;
+  height: 220px;
   margin-bottom: 20px;
   border: 0;
   outline: none;
   background: none;
   color: inherit;
   font: 19px Inter-Medium;
-  mask-image: linear-gradient(transparent, #000 8% 92%, transparent);
+  mask-image: linear-gradient(transparent, #000 40% 60%, transparent);
 }
 
 .picker option {
@@ -48,6 +49,15 @@
   border-radius: 12px;
   text-align: center;
   cursor: pointer;
+}
+
+/* Two rows of space let the first and last option scroll to the middle. */
+.picker option:first-child {
+  margin-top: 88px;
+}
+
+.picker option:last-child {
+  margin-bottom: 88px;
 }
 
 /* The browser fixes a selected option's color and background-color. */
