@@ -28,9 +28,10 @@ function runCommand(command, commandArguments) {
 
 /** @param {string} sourceMapPath */
 function findForbiddenSources(sourceMapPath) {
-  /** @type {{sources: string[]}} */
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  return sources
+  /** @type {{sections: {map: {sources: string[]}}[]}} */
+  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  return sections
+    .flatMap(section => section.map.sources)
     .map(source => path.relative(ROOT_DIRECTORY, source))
     .filter(source => FORBIDDEN_SOURCE_PATTERN.test(source));
 }
