@@ -55,7 +55,7 @@ export function KeyboardAnswerInput({
         onSubmitEditing={submitText}
         trailing={
           <IconButton
-            variant={trimmedText ? 'primary' : 'plain'}
+            variant="plain"
             icon="send"
             label={t('send')}
             onPress={submitText}
