@@ -5,22 +5,20 @@ import {
   submitRegistration,
 } from '../actions/registration';
 
-describe('1. Registration mismatch', () => {
-  it('shows the mismatch error and creates no account for a wrong date of birth', async () => {
-    const app = await openRegistration();
+it('Registration mismatch', async () => {
+  const app = await openRegistration();
 
-    await fillRegistration(app, {
-      insuranceNumber: 'A123456780',
-      dateOfBirth: '1958-03-15',
-    });
-    await submitRegistration(app);
-
-    expect(
-      screen.getByRole('alert', {
-        name: /Insurance number and date of birth do not match\./,
-      }),
-    ).toBeOnTheScreen();
-    expect(app.server.accountCount).toBe(0);
-    expect(await app.services.tokenStore.readToken()).toBeNull();
+  await fillRegistration(app, {
+    insuranceNumber: 'A123456780',
+    dateOfBirth: '1958-03-15',
   });
+  await submitRegistration(app);
+
+  expect(
+    screen.getByRole('alert', {
+      name: /Insurance number and date of birth do not match\./,
+    }),
+  ).toBeOnTheScreen();
+  expect(app.server.accountCount).toBe(0);
+  expect(await app.services.tokenStore.readToken()).toBeNull();
 });

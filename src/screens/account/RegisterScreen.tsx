@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { Icon } from '../../components/Icon';
 import { PickerField } from '../../components/PickerField';
@@ -61,13 +61,19 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
     );
   }
 
-  // The picker and the checkboxes take no focus, so the form scrolls instead.
-  function scrollToErrors(errors: FieldErrors<RegisterValues>) {
-    Keyboard.dismiss();
-    if (errors.insuranceNumber || errors.dateOfBirth || errors.email) {
+  // The picker and the checkboxes take no focus, so the form scrolls to them.
+  function revealFirstError(errors: FieldErrors<RegisterValues>) {
+    if (errors.insuranceNumber) {
+      setFocus('insuranceNumber');
+    } else if (errors.dateOfBirth) {
+      Keyboard.dismiss();
       scrollRef.current?.scrollTo({ y: 0 });
+    } else if (errors.email || errors.password) {
+      setFocus(errors.email ? 'email' : 'password');
     } else {
-      scrollRef.current?.scrollToEnd();
+      Keyboard.dismiss();
+      // The error messages add to the content height in the next frame.
+      requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
     }
   }
 
@@ -87,12 +93,12 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
         <ActionButton
           label={t('register.submit')}
           loading={formState.isSubmitting}
-          onPress={handleSubmit(submitRegistration, scrollToErrors)}
+          onPress={handleSubmit(submitRegistration, revealFirstError)}
         />
       }
     >
       {errorCode && !isIdentityError && !isEmailError && (
-        <AccountErrorNotice errorCode={errorCode} />
+        <AccountErrorNotice scrollRef={scrollRef} errorCode={errorCode} />
       )}
       <Typography color="textMuted">{t('register.intro')}</Typography>
       <AccountField
@@ -135,6 +141,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
       />
       {isIdentityError && (
         <AccountErrorNotice
+          scrollRef={scrollRef}
           errorCode={errorCode}
           action={errorCode === 'already_registered' ? signInAction : undefined}
         />
@@ -146,25 +153,27 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
         onSubmitEditing={() => setFocus('password')}
       />
       {isEmailError && (
-        <AccountErrorNotice errorCode={errorCode} action={signInAction} />
+        <AccountErrorNotice
+          scrollRef={scrollRef}
+          errorCode={errorCode}
+          action={signInAction}
+        />
       )}
       <NewPasswordField
         control={control}
         name="password"
         submitBehavior="blurAndSubmit"
       />
-      <View>
-        <ConsentCheckbox
-          control={control}
-          name="hasAcceptedTerms"
-          documentName="terms"
-        />
-        <ConsentCheckbox
-          control={control}
-          name="hasGivenConsent"
-          documentName="privacy"
-        />
-      </View>
+      <ConsentCheckbox
+        control={control}
+        name="hasAcceptedTerms"
+        documentName="terms"
+      />
+      <ConsentCheckbox
+        control={control}
+        name="hasGivenConsent"
+        documentName="privacy"
+      />
       {discardSheet}
     </Screen>
   );

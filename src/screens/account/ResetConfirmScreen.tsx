@@ -58,7 +58,7 @@ export function ResetConfirmScreen({ route }: ScreenProps<'ResetConfirm'>) {
         message={t('resetConfirm.intro', { email })}
       />
       {errorCode && !isCodeError && (
-        <AccountErrorNotice errorCode={errorCode} />
+        <AccountErrorNotice scrollRef={scrollRef} errorCode={errorCode} />
       )}
       {/* No maxLength: it would truncate a pasted code that contains spaces. */}
       <AccountField
@@ -70,10 +70,12 @@ export function ResetConfirmScreen({ route }: ScreenProps<'ResetConfirm'>) {
         })}
         inputMode="numeric"
         autoComplete="one-time-code"
-        error={isCodeError ? t('errors.invalid_code') : undefined}
         onChangeText={clearError}
         onSubmitEditing={() => setFocus('password')}
       />
+      {isCodeError && (
+        <AccountErrorNotice scrollRef={scrollRef} errorCode={errorCode} />
+      )}
       <NewPasswordField
         control={control}
         name="password"

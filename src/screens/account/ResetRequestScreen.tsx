@@ -44,7 +44,9 @@ export function ResetRequestScreen({
         headline={t('resetRequest.headline')}
         message={t('resetRequest.intro')}
       />
-      {errorCode && <AccountErrorNotice errorCode={errorCode} />}
+      {errorCode && (
+        <AccountErrorNotice scrollRef={scrollRef} errorCode={errorCode} />
+      )}
       <EmailField
         control={control}
         name="email"

@@ -54,7 +54,9 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
         headline={t('signIn.headline')}
         message={isTokenExpired ? undefined : t('signIn.intro')}
       />
-      {errorCode && <AccountErrorNotice errorCode={errorCode} />}
+      {errorCode && (
+        <AccountErrorNotice scrollRef={scrollRef} errorCode={errorCode} />
+      )}
       {isTokenExpired && (
         <Notice
           icon="shield-check-outline"

@@ -15,11 +15,9 @@ interface AccountFieldProps<
   name: FieldPathByValue<Values, string>;
 }
 
-/** `error` is a server error; a validation error takes precedence over it. */
 export function AccountField<Values extends FieldValues>({
   control,
   name,
-  error,
   onChangeText,
   ...textFieldProps
 }: AccountFieldProps<Values> & { label: string }) {
@@ -33,7 +31,7 @@ export function AccountField<Values extends FieldValues>({
       {...textFieldProps}
       ref={field.ref}
       value={field.value}
-      error={fieldState.error?.message ?? error}
+      error={fieldState.error?.message}
       onBlur={field.onBlur}
       onChangeText={text => {
         field.onChange(text);

@@ -25,8 +25,8 @@ function getErrorCode(error: unknown): AccountErrorCode {
 }
 
 /**
- * Runs one account request at a time. A failure sets `errorCode` and scrolls
- * `scrollRef` to the top, where the forms display it.
+ * Runs one account request at a time. A failure sets `errorCode`, which
+ * `AccountErrorNotice` displays in the scroll view of `scrollRef`.
  */
 export function useAccountRequest() {
   const dispatch = useAppDispatch();
@@ -58,7 +58,6 @@ export function useAccountRequest() {
         crashReporter.reportError(error);
       }
       setErrorCode(getErrorCode(error));
-      scrollRef.current?.scrollTo({ y: 0 });
       return false;
     } finally {
       isRunningRef.current = false;

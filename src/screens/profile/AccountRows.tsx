@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { selectUser } from '../../redux/account/accountSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { useBackupStatus } from './useBackupStatus';
@@ -10,6 +11,7 @@ export function AccountRows() {
   const navigation = useNavigation();
   const user = useAppSelector(selectUser);
   const backupStatus = useBackupStatus();
+  const isNarrow = useIsNarrowLayout();
   if (!user) {
     return null;
   }
@@ -17,7 +19,7 @@ export function AccountRows() {
   return (
     <RowGroup>
       <ListRow
-        leading={<IconTile isRound icon="account" tone="accent" />}
+        leading={!isNarrow && <IconTile isRound icon="account" tone="accent" />}
         title={user.email}
         subtitle={backupStatus.label}
         onPress={() => navigation.navigate('AccountDetails')}
