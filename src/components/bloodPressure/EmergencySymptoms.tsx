@@ -43,8 +43,8 @@ export function EmergencySymptoms({ title }: { title?: string }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
-  list: { gap: 3 },
+  card: { gap: 6, paddingVertical: spacing.md },
+  list: { gap: 2 },
   item: { flexDirection: 'row', gap: spacing.sm },
   text: { fontSize: 15, lineHeight: 21 },
   symptom: { flex: 1 },

@@ -1,4 +1,4 @@
-import { useRef, type ComponentRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import {
@@ -14,6 +14,7 @@ import {
   parseReadingDraft,
 } from '../../domain/readingValidation';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { spacing } from '../../theme/metrics';
 import { ActionButton } from '../ActionButton';
@@ -45,6 +46,7 @@ export function ReadingForm({
 }: ReadingFormProps) {
   const { t } = useTranslation(['bloodPressure', 'common']);
   const isCompact = useIsCompactLayout();
+  const isNarrow = useIsNarrowLayout();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const { save, isSaving } = useSaveAction(onSave);
   const error = findReadingError(draft);
@@ -52,6 +54,16 @@ export function ReadingForm({
   const nextField =
     input || error ? undefined : getNextField(draft.focusedField);
   useAnnouncement(t(`field.${draft.focusedField}`));
+
+  const hasError = error !== null;
+  useEffect(() => {
+    if (!hasError) {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [hasError]);
+
+  // The full label would wrap at large text sizes and take height from the fields.
+  const saveLabel = t(isNarrow ? 'common:save' : 'entry.save');
 
   function handlePrimaryPress() {
     if (input) {
@@ -75,8 +87,8 @@ export function ReadingForm({
             onBackspace={() => onEdit({ type: 'deletePressed' })}
           />
           <ActionButton
-            label={t(nextField ? 'common:next' : 'entry.save')}
-            disabled={error !== null}
+            label={nextField ? t('common:next') : saveLabel}
+            disabled={hasError}
             loading={isSaving}
             onPress={handlePrimaryPress}
           />

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ReadingField } from '../../domain/readingDraft';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Touchable } from '../Touchable';
@@ -29,7 +28,6 @@ export function ReadingValueField({
 }: ReadingValueFieldProps) {
   const { t } = useTranslation('bloodPressure');
   const { colors } = useTheme();
-  const isNarrow = useIsNarrowLayout();
   const label = t(`field.${field}`);
   const hint = t(`fieldHint.${field}`);
   const isHighlighted = isFocused || isInvalid;
@@ -54,19 +52,16 @@ export function ReadingValueField({
       ]}
     >
       {isCompact ? (
-        <Typography variant="captionStrong" maxFontSizeMultiplier={1.1}>
+        <Typography variant="captionStrong" maxFontSizeMultiplier={1}>
           {label}
         </Typography>
       ) : (
         <View style={styles.labels}>
-          <Typography variant="label" maxFontSizeMultiplier={1.6}>
-            {label}
+          <Typography variant="label">{label}</Typography>
+
+          <Typography variant="caption" color="textMuted">
+            {hint}
           </Typography>
-          {!isNarrow && (
-            <Typography variant="caption" color="textMuted">
-              {hint}
-            </Typography>
-          )}
         </View>
       )}
       <View

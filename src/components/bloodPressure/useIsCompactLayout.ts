@@ -1,8 +1,11 @@
 import { useWindowDimensions } from 'react-native';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 
 const MIN_FULL_HEIGHT = 780;
 
-/** Returns true when the window is too short for the full-size measurement layouts. */
+/** Returns true when a short window or large text leaves no room for the full-size layouts. */
 export function useIsCompactLayout(): boolean {
-  return useWindowDimensions().height < MIN_FULL_HEIGHT;
+  const { height } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
+  return isNarrow || height < MIN_FULL_HEIGHT;
 }

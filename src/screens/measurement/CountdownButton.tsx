@@ -1,6 +1,13 @@
 import { ActionButton } from '../../components/ActionButton';
+import { useIsCompactLayout } from '../../components/bloodPressure/useIsCompactLayout';
 
-/** Holds the primary button's position while a countdown advances the flow by itself. */
+/**
+ * Holds the primary button's position while a countdown advances the flow by itself.
+ * It repeats the ring's time, so a compact layout omits it.
+ */
 export function CountdownButton({ label }: { label: string }) {
-  return <ActionButton disabled label={label} onPress={() => undefined} />;
+  const isCompact = useIsCompactLayout();
+  return isCompact ? null : (
+    <ActionButton disabled label={label} onPress={() => undefined} />
+  );
 }

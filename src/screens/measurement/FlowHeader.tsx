@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
+import { IconTile } from '../../components/IconTile';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { StepProgress } from '../../components/StepProgress';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { size, spacing } from '../../theme/metrics';
 
 const STAGES = [
@@ -20,19 +22,30 @@ interface FlowHeaderProps {
   isSaved?: boolean;
 }
 
+function SavedBadge() {
+  const { t } = useTranslation('measurement');
+  const isNarrow = useIsNarrowLayout();
+  return isNarrow ? (
+    <View accessible role="img" aria-label={t('saved')}>
+      <IconTile isRound icon="check" size={36} />
+    </View>
+  ) : (
+    <Badge icon="check" label={t('saved')} />
+  );
+}
+
 export function FlowHeader({
   title,
   stage,
   navigationIcon = 'close',
   isSaved = false,
 }: FlowHeaderProps) {
-  const { t } = useTranslation('measurement');
   return (
     <View>
       <ScreenHeader
         title={title}
         navigationIcon={navigationIcon}
-        trailing={isSaved && <Badge icon="check" label={t('saved')} />}
+        trailing={isSaved && <SavedBadge />}
       />
       {stage && (
         <View style={styles.progress}>

@@ -8,6 +8,7 @@ import {
   refreshMeasurement,
 } from '../../redux/measurement/measurementThunks';
 import { useServices } from '../../services/ServicesContext';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { EntryStep } from './EntryStep';
 import { ExitGuard } from './ExitGuard';
 import { PauseStep } from './PauseStep';
@@ -59,6 +60,7 @@ export function MeasurementScreen() {
   return (
     <>
       {renderStep(step)}
+      {step.name !== 'entry' && <DoubleTapGuard />}
       <ExitGuard step={step} />
     </>
   );

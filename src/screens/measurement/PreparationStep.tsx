@@ -24,6 +24,14 @@ export function PreparationStep({ step }: { step: StepOf<'preparation'> }) {
   const sendEvent = useSendEvent();
   const slot = useAppSelector(selectCurrentSlot);
   const isCompact = useIsCompactLayout();
+  const restButton = (
+    <ActionButton
+      variant="secondary"
+      icon="timer-outline"
+      label={t('preparation.rest')}
+      onPress={() => sendEvent({ type: 'restStarted' })}
+    />
+  );
 
   return (
     <Screen
@@ -39,12 +47,7 @@ export function PreparationStep({ step }: { step: StepOf<'preparation'> }) {
             label={t('preparation.ready')}
             onPress={() => sendEvent({ type: 'preparationConfirmed' })}
           />
-          <ActionButton
-            variant="secondary"
-            icon="timer-outline"
-            label={t('preparation.rest')}
-            onPress={() => sendEvent({ type: 'restStarted' })}
-          />
+          {!isCompact && restButton}
         </>
       }
     >
@@ -64,6 +67,7 @@ export function PreparationStep({ step }: { step: StepOf<'preparation'> }) {
           />
         ))}
       </RowGroup>
+      {isCompact && restButton}
     </Screen>
   );
 }

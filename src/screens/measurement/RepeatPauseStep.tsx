@@ -10,7 +10,6 @@ import { Screen } from '../../components/Screen';
 import { Typography } from '../../components/Typography';
 import { formatBloodPressure } from '../../domain/bloodPressure';
 import type { StepOf } from '../../domain/measurementStep';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme/metrics';
 import { CountdownButton } from './CountdownButton';
 import { CountdownPanel } from './CountdownPanel';
@@ -23,9 +22,6 @@ export function RepeatPauseStep({ step }: { step: StepOf<'repeatPause'> }) {
   const getCorrectionProps = useCorrectionProps();
   const { time, progress } = useFlowCountdown(step.countdown);
   const isCompact = useIsCompactLayout();
-  const isNarrow = useIsNarrowLayout();
-  // Where the content scrolls, the symptoms must be visible before the ring.
-  const isSymptomListFirst = isCompact || isNarrow;
   const { reading } = step;
   const symptoms = (
     <EmergencySymptoms title={t('bloodPressure:emergency.waitingTitle')} />
@@ -56,7 +52,8 @@ export function RepeatPauseStep({ step }: { step: StepOf<'repeatPause'> }) {
         </View>
         <CategoryBadge sys={reading.sys} dia={reading.dia} />
       </Card>
-      {isSymptomListFirst && symptoms}
+      {/* Where the content scrolls, the symptoms come before the ring. */}
+      {isCompact && symptoms}
       <CountdownPanel
         isSmall
         time={time}
@@ -64,7 +61,7 @@ export function RepeatPauseStep({ step }: { step: StepOf<'repeatPause'> }) {
         caption={t('repeatPause.caption')}
         body={t('repeatPause.body')}
       />
-      {!isSymptomListFirst && symptoms}
+      {!isCompact && symptoms}
     </Screen>
   );
 }

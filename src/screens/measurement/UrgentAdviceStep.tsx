@@ -11,7 +11,6 @@ import { formatBloodPressure } from '../../domain/bloodPressure';
 import { toLocalDateTime } from '../../domain/localTime';
 import type { StepOf } from '../../domain/measurementStep';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { selectTimeZone } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { spacing } from '../../theme/metrics';
@@ -25,8 +24,6 @@ export function UrgentAdviceStep({ step }: { step: StepOf<'urgentAdvice'> }) {
   const timeZone = useAppSelector(selectTimeZone);
   const getCorrectionProps = useCorrectionProps();
   const isCompact = useIsCompactLayout();
-  const isNarrow = useIsNarrowLayout();
-  const isSpaceLimited = isCompact || isNarrow;
   useAnnouncement(`${t('urgent.heading')}. ${t('urgent.body')}`);
 
   const stats = (['first', 'repeat'] as const).map(role => {
@@ -38,6 +35,7 @@ export function UrgentAdviceStep({ step }: { step: StepOf<'urgentAdvice'> }) {
       ...getCorrectionProps(reading),
     };
   });
+  const doctorButton = <CallButton contact="doctor" />;
   const shareButton = (
     <ShareReadingsButton readings={[step.first, step.repeat]} />
   );
@@ -49,20 +47,20 @@ export function UrgentAdviceStep({ step }: { step: StepOf<'urgentAdvice'> }) {
       footer={
         <>
           <CallButton contact="emergency" />
-          <CallButton contact="doctor" />
-          {!isSpaceLimited && shareButton}
+          {!isCompact && doctorButton}
+          {!isCompact && shareButton}
         </>
       }
     >
       <View style={styles.advice}>
-        {!isSpaceLimited && (
-          <IconTile isRound icon="alert-outline" tone="veryHigh" size={60} />
+        {!isCompact && (
+          <IconTile isRound icon="alert-outline" tone="veryHigh" size={52} />
         )}
         <Typography
           role="heading"
-          variant={isSpaceLimited ? 'title' : 'display'}
+          variant={isCompact ? 'title' : 'display'}
           align="center"
-          style={styles.heading}
+          style={!isCompact && styles.heading}
         >
           {t('urgent.heading')}
         </Typography>
@@ -70,11 +68,12 @@ export function UrgentAdviceStep({ step }: { step: StepOf<'urgentAdvice'> }) {
           {t('urgent.body')}
         </Typography>
       </View>
+      {isCompact && doctorButton}
       <Card style={styles.readings}>
         <ReadingStats stats={stats} />
       </Card>
       <EmergencySymptoms />
-      {isSpaceLimited && shareButton}
+      {isCompact && shareButton}
     </Screen>
   );
 }
@@ -87,6 +86,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  heading: { maxWidth: 290 },
+  heading: { maxWidth: 260, fontSize: 27, lineHeight: 32 },
   readings: { paddingVertical: spacing.sm },
 });
