@@ -90,7 +90,7 @@ describe('entry', () => {
     await pressDigits(await renderEntry(), '270');
     expect(getButton('Systolic, 270')).toBeOnTheScreen();
     expect(screen.getByRole('alert')).toHaveTextContent(
-      /between 60 and 260.*get help at once/,
+      /60 to 260.*get help at once/,
     );
   });
 
