@@ -18,7 +18,8 @@ export interface ListRowProps {
   value?: string;
   /** Non-interactive content, such as a badge. It replaces the chevron. */
   trailing?: ReactNode;
-  trailingIcon?: IconName;
+  /** Replaces the chevron; null removes it. */
+  trailingIcon?: IconName | null;
   /** A button that stays outside the row's own touch and focus target. */
   control?: ReactNode;
   onPress?(): void;
@@ -48,7 +49,8 @@ export function ListRow({
   const isNarrow = useIsNarrowLayout();
   const hasChevron =
     onPress && !trailing && !control && !destructive && role === 'button';
-  const endIcon = trailingIcon ?? (hasChevron ? 'chevron-right' : undefined);
+  const defaultIcon = hasChevron ? 'chevron-right' : null;
+  const endIcon = trailingIcon === undefined ? defaultIcon : trailingIcon;
 
   // The icon is decoration; large text needs its width.
   const visibleIcon = isNarrow ? undefined : icon;

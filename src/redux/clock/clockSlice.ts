@@ -1,6 +1,7 @@
 import {
   createSelector,
   createSlice,
+  lruMemoize,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import { toLocalDateTime } from '../../domain/localTime';
@@ -30,6 +31,8 @@ export const { selectNowMs, selectTimeZone } = clockSlice.selectors;
 export const selectLocalNow = createSelector(
   [selectNowMs, selectTimeZone],
   (nowMs, timeZone) => toLocalDateTime(new Date(nowMs), timeZone),
+  // The default memoizer would keep one result for every minute.
+  { memoize: lruMemoize },
 );
 
 export const selectToday = (state: { clock: ClockState }) =>

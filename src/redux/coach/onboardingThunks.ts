@@ -1,8 +1,6 @@
 import { createProfileDraft } from '../../coach/onboardingProfile';
 import type { AnswerValues } from '../../coach/script';
-import { toLocalDateTime } from '../../domain/localTime';
-import { getProtocolWeekStartDate } from '../../domain/protocolWeek';
-import { createNaturalId } from '../../domain/recordIds';
+import { startProtocolWeek } from '../protocolWeek/protocolWeekThunks';
 import { selectAllRecords, selectProfile } from '../records/recordSelectors';
 import { deleteRecord, saveRecord } from '../records/recordThunks';
 import type { AppThunk } from '../types';
@@ -14,22 +12,13 @@ import type { AppThunk } from '../types';
 export function completeOnboarding(
   answerValues: AnswerValues,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services: { clock } }) => {
+  return async (dispatch, getState) => {
     // Another phone may have finished first; its profile and weeks stand.
     if (selectProfile(getState())) {
       return;
     }
     const profile = createProfileDraft(answerValues);
-    const startDate = getProtocolWeekStartDate(
-      toLocalDateTime(clock.getNow(), clock.getTimeZone()),
-      profile,
-    );
-    const week = await dispatch(
-      saveRecord('protocolWeeks', {
-        id: createNaturalId('protocolWeek', startDate),
-        startDate,
-      }),
-    );
+    const week = await dispatch(startProtocolWeek(profile));
     // An interrupted attempt on an earlier day has left a week behind.
     for (const { id } of selectAllRecords(getState(), 'protocolWeeks')) {
       if (id !== week.id) {

@@ -1,4 +1,5 @@
 import { toLocalDateTime } from '../../domain/localTime';
+import type { MeasurementTimes } from '../../domain/measurementSlot';
 import { getProtocolWeekStartDate } from '../../domain/protocolWeek';
 import { createNaturalId } from '../../domain/recordIds';
 import type { ProtocolWeek } from '../../domain/records';
@@ -7,15 +8,17 @@ import { saveRecord } from '../records/recordThunks';
 import type { AppThunk } from '../types';
 
 /** The id derives from the start date, so two phones that start the same week create one record. */
-export function startProtocolWeek(): AppThunk<Promise<ProtocolWeek>> {
+export function startProtocolWeek(
+  times?: MeasurementTimes,
+): AppThunk<Promise<ProtocolWeek>> {
   return async (dispatch, getState, { services: { clock } }) => {
-    const profile = selectProfile(getState());
-    if (!profile) {
-      throw new Error('startProtocolWeek requires a saved profile.');
+    const measurementTimes = times ?? selectProfile(getState());
+    if (!measurementTimes) {
+      throw new Error('startProtocolWeek requires times or a saved profile.');
     }
     const startDate = getProtocolWeekStartDate(
       toLocalDateTime(clock.getNow(), clock.getTimeZone()),
-      profile,
+      measurementTimes,
     );
     return dispatch(
       saveRecord('protocolWeeks', {

@@ -13,6 +13,7 @@ export function SignOutRows() {
       <RowGroup>
         <ListRow
           icon="logout"
+          trailingIcon={null}
           title={t('signOut.row')}
           onPress={() => setIsSheetVisible(true)}
         />
