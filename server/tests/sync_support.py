@@ -40,6 +40,8 @@ EXAMPLES: dict[str, Json] = {
         "morningTime": "07:00",
         "eveningTime": "19:30",
         "monitorModel": None,
+        "doseFollowUp": "once",
+        "measurementFrequency": "daily",
     },
     "measurementSessions": {
         "startedAt": "2027-01-05T06:57:00.000Z",
@@ -54,6 +56,19 @@ EXAMPLES: dict[str, Json] = {
     },
     "protocolWeeks": {"startDate": "2027-01-05"},
     "medications": {"schedules": [SCHEDULE], "stock": {"quantity": 28.5, "countedAt": EARLIER}},
+    "doseEvents": {
+        "medicationId": READING["id"],
+        "timeId": DOSE_TIME["id"],
+        "date": "2027-01-05",
+        "time": "08:00",
+        "scheduledAt": EARLIER,
+        "name": "Ramipril",
+        "doseText": "5 mg",
+        "quantity": 0.5,
+        "status": "taken",
+        "answeredAt": LATER,
+        "takenAt": LATER,
+    },
     "chatMessages": {"sender": "coach", "text": "Hello", "flowId": "onboarding", "card": None},
 }
 

@@ -19,5 +19,10 @@ const onboardingAnswersSchema = z.object({
 export function createProfileDraft(
   answerValues: AnswerValues,
 ): RecordDraft<'profiles'> {
-  return { id: PROFILE_ID, ...onboardingAnswersSchema.parse(answerValues) };
+  return {
+    id: PROFILE_ID,
+    doseFollowUp: 'once',
+    measurementFrequency: 'twiceWeekly',
+    ...onboardingAnswersSchema.parse(answerValues),
+  };
 }

@@ -31,3 +31,7 @@ export type MedicationStock = Schemas['MedicationStock'];
 export type DoseTime = Schemas['DoseTime'];
 export type ChatMessage = Schemas['ChatMessage'];
 export type ChatCard = Schemas['ChatCard'];
+export type DoseEvent = Schemas['DoseEvent'];
+export type DoseAnswer = Schemas['DoseAnswer'];
+export type DoseFollowUp = Schemas['DoseFollowUp'];
+export type MeasurementFrequency = Schemas['MeasurementFrequency'];

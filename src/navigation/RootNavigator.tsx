@@ -16,6 +16,8 @@ import { coachScreens, onboardingScreens } from '../screens/coach/routes';
 import { measurementScreens } from '../screens/measurement/routes';
 import { medicationScreens } from '../screens/medication/routes';
 import { profileScreens } from '../screens/profile/routes';
+import { reminderScreens } from '../screens/reminders/routes';
+import { doseScreens } from '../screens/doses/routes';
 import { FirstSyncScreen } from '../screens/status/FirstSyncScreen';
 import { useRejectionToast } from '../screens/status/useRejectionToast';
 import { useTheme } from '../theme/useTheme';
@@ -39,6 +41,8 @@ const SCREENS_BY_PHASE = {
       {coachScreens}
       {measurementScreens}
       {medicationScreens}
+      {reminderScreens}
+      {doseScreens}
       {profileScreens}
     </>
   ),

@@ -5,6 +5,8 @@ import type { CoachRouteParams } from '../screens/coach/routes';
 import type { MeasurementRouteParams } from '../screens/measurement/routes';
 import type { MedicationRouteParams } from '../screens/medication/routes';
 import type { ProfileRouteParams } from '../screens/profile/routes';
+import type { ReminderRouteParams } from '../screens/reminders/routes';
+import type { DoseRouteParams } from '../screens/doses/routes';
 
 export type DiaryName = 'bloodPressure' | 'glucose' | 'sleep' | 'medication';
 
@@ -23,6 +25,8 @@ export type RootStackParamList = {
   CoachRouteParams &
   MeasurementRouteParams &
   MedicationRouteParams &
+  ReminderRouteParams &
+  DoseRouteParams &
   ProfileRouteParams;
 
 export type ScreenProps<Name extends keyof RootStackParamList> =

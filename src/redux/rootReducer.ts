@@ -6,6 +6,7 @@ import { contentSlice } from './content/contentSlice';
 import { measurementFlowSlice } from './measurement/measurementFlowSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { recordsSlice } from './records/recordsSlice';
+import { remindersSlice } from './reminders/remindersSlice';
 import { syncSlice } from './sync/syncSlice';
 
 /** Wraps a slice so that `fields`, or else all of its state, survive a restart. */
@@ -26,6 +27,11 @@ export function createRootReducer(
     content: persistForUser(contentSlice, ['content', 'etag']),
     conversation: persistForUser(conversationSlice),
     measurementFlow: persistForUser(measurementFlowSlice),
+    reminders: persistForUser(remindersSlice, [
+      'isEnabled',
+      'showsMedicationNames',
+      'snoozes',
+    ]),
     sync: persistForUser(syncSlice, ['lastSyncedAt']),
   });
 }

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
+import type { ReminderScheduler } from './reminderScheduler';
 
 export type Unsubscribe = () => void;
 
@@ -37,7 +38,7 @@ export interface TokenStore {
 }
 
 export interface CrashReporter {
-  reportError(error: unknown): void;
+  reportError: (error: unknown) => void;
 }
 
 export interface ApiConnection {
@@ -64,6 +65,7 @@ export interface Services {
   clock: Clock;
   crashReporter: CrashReporter;
   network: NetworkMonitor;
+  reminderScheduler: ReminderScheduler;
   tokenStore: TokenStore;
   /** A modal picker that is visible while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -11,6 +11,7 @@ interface CollectionDefinition<Name extends CollectionName> {
 }
 
 const getCreatedAt = (record: { createdAt: string }) => record.createdAt;
+const getDate = (record: { date: string }) => record.date;
 
 const COLLECTIONS: { [Name in CollectionName]: CollectionDefinition<Name> } = {
   profiles: { getSortKey: getCreatedAt },
@@ -21,6 +22,10 @@ const COLLECTIONS: { [Name in CollectionName]: CollectionDefinition<Name> } = {
     getPartitionDate: getCreatedAt,
   },
   chatMessages: { getSortKey: getCreatedAt, getPartitionDate: getCreatedAt },
+  doseEvents: {
+    getSortKey: event => `${event.date}/${event.time}`,
+    getPartitionDate: getDate,
+  },
 };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];

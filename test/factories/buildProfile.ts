@@ -14,6 +14,8 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     morningTime: '07:30',
     eveningTime: '19:30',
     monitorModel: null,
+    doseFollowUp: 'once',
+    measurementFrequency: 'twiceWeekly',
     ...overrides,
   };
 }

@@ -3,7 +3,7 @@ import type { CrashReporter } from '../../src/services/types';
 export class FakeCrashReporter implements CrashReporter {
   readonly errors: unknown[] = [];
 
-  reportError(error: unknown): void {
+  readonly reportError = (error: unknown): void => {
     this.errors.push(error);
-  }
+  };
 }

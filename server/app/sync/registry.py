@@ -11,6 +11,7 @@ from sqlmodel import SQLModel
 
 from app.schemas import ApiModel
 from app.sync.collections.chat_messages import ChatMessage
+from app.sync.collections.dose_events import DoseEvent
 from app.sync.collections.measurement_sessions import MeasurementSession
 from app.sync.collections.medications import Medication
 from app.sync.collections.profiles import Profile
@@ -28,6 +29,7 @@ class SyncChanges(ApiModel):
     protocol_weeks: list[ProtocolWeek] = Field(default_factory=list)
     medications: list[Medication] = Field(default_factory=list)
     chat_messages: list[ChatMessage] = Field(default_factory=list)
+    dose_events: list[DoseEvent] = Field(default_factory=list)
 
 
 CollectionName = StrEnum(  # type: ignore[misc]  # mypy needs literal members

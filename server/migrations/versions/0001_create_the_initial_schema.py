@@ -74,6 +74,28 @@ def upgrade() -> None:
     )
     op.create_index("ix_chat_messages_stamp", "chat_messages", ["user_id", "stamp"], unique=False)
     op.create_table(
+        "dose_events",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stamp", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("medication_id", sa.Uuid(), nullable=False),
+        sa.Column("time_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("time", sa.String(), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("dose_text", sa.String(), nullable=False),
+        sa.Column("quantity", sa.Float(), nullable=True),
+        sa.Column("status", sa.String(), nullable=False),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("taken_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index("ix_dose_events_stamp", "dose_events", ["user_id", "stamp"], unique=False)
+    op.create_table(
         "measurement_sessions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("stamp", sa.BigInteger(), nullable=False),
@@ -121,6 +143,8 @@ def upgrade() -> None:
         sa.Column("morning_time", sa.String(), nullable=False),
         sa.Column("evening_time", sa.String(), nullable=False),
         sa.Column("monitor_model", sa.String(), nullable=True),
+        sa.Column("dose_follow_up", sa.String(), nullable=False),
+        sa.Column("measurement_frequency", sa.String(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id", "id"),
     )
@@ -182,6 +206,8 @@ def downgrade() -> None:
     op.drop_table("medications")
     op.drop_index("ix_measurement_sessions_stamp", table_name="measurement_sessions")
     op.drop_table("measurement_sessions")
+    op.drop_index("ix_dose_events_stamp", table_name="dose_events")
+    op.drop_table("dose_events")
     op.drop_index("ix_chat_messages_stamp", table_name="chat_messages")
     op.drop_table("chat_messages")
     op.drop_table("users")

@@ -3,14 +3,17 @@ import bloodPressure from './bloodPressure.json';
 import coach from './coach.json';
 import common from './common.json';
 import diaries from './diaries.json';
+import doses from './doses.json';
 import formats from './formats.json';
 import home from './home.json';
 import learn from './learn.json';
 import legal from './legal.json';
 import measurement from './measurement.json';
 import medication from './medication.json';
+import notifications from './notifications.json';
 import plan from './plan.json';
 import profile from './profile.json';
+import reminders from './reminders.json';
 import status from './status.json';
 
 export const de = {
@@ -19,13 +22,16 @@ export const de = {
   coach,
   common,
   diaries,
+  doses,
   formats,
   home,
   learn,
   legal,
   measurement,
   medication,
+  notifications,
   plan,
   profile,
+  reminders,
   status,
 };

@@ -12,6 +12,20 @@ class GlucoseUnit(StrEnum):
     MGDL = "mgdl"
 
 
+class DoseFollowUp(StrEnum):
+    NONE = "none"
+    ONCE = "once"
+    REPEATED = "repeated"
+
+
+class MeasurementFrequency(StrEnum):
+    """How often measurement reminders come between protocol weeks."""
+
+    NONE = "none"
+    TWICE_WEEKLY = "twiceWeekly"
+    DAILY = "daily"
+
+
 class Profile(SyncRecord):
     has_hypertension: bool
     has_type2_diabetes: bool
@@ -19,6 +33,10 @@ class Profile(SyncRecord):
     morning_time: TimeOfDay
     evening_time: TimeOfDay
     monitor_model: Text | None = Field(max_length=100, sa_type=TEXT)
+    dose_follow_up: DoseFollowUp = Field(default=DoseFollowUp.ONCE, sa_type=TEXT)
+    measurement_frequency: MeasurementFrequency = Field(
+        default=MeasurementFrequency.TWICE_WEEKLY, sa_type=TEXT
+    )
 
 
 class ProfileRow(Profile, SyncRow, table=True):

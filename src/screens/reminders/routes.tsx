@@ -1,0 +1,5 @@
+import { Stack } from '../../navigation/Stack';
+
+export type ReminderRouteParams = { Reminders: undefined };
+
+export const reminderScreens = <Stack.Group>{null}</Stack.Group>;
