@@ -3,6 +3,7 @@ import { MedicationFormScreen } from './MedicationFormScreen';
 
 export type MedicationRouteParams = {
   MedicationForm: { medicationId: string } | undefined;
+  MedicationList: undefined;
 };
 
 export const medicationScreens = (
