@@ -3,6 +3,8 @@ import { AppearanceControl } from './controls/AppearanceControl';
 import { ClockControl } from './controls/ClockControl';
 import { LifecycleControl } from './controls/LifecycleControl';
 import { NetworkControl } from './controls/NetworkControl';
+import { NotificationControl } from './controls/NotificationControl';
+import { PermissionControl } from './controls/PermissionControl';
 import type { PreviewControls } from './previewControls';
 import { renderRoot } from './renderRoot';
 
@@ -28,6 +30,8 @@ function PreviewFrame() {
         {preview ? (
           <>
             <ClockControl preview={preview} />
+            <NotificationControl preview={preview} />
+            <PermissionControl preview={preview} />
             <NetworkControl preview={preview} />
             <LifecycleControl preview={preview} />
             <AppearanceControl isDark={isDark} onChange={setIsDark} />

@@ -1,3 +1,8 @@
+import type {
+  DoseAction,
+  NotificationPermission,
+  ReminderObstacle,
+} from '../src/services/reminderScheduler';
 import type { PreviewServices } from './standIns/createPreviewServices';
 
 export type PreviewControls = ReturnType<typeof createPreviewControls>;
@@ -13,12 +18,14 @@ export function createPreviewControls({
   appLifecycle,
   clock,
   network,
+  reminderScheduler,
 }: PreviewServices) {
-  /** A phone's clock is changed in its settings, with the app in the background. */
-  function runInBackground(changeClock: () => void) {
+  /** A phone's settings are changed with the app in the background. */
+  function runInBackground(changeSetting: () => void) {
     const wasForeground = appLifecycle.isForeground();
     appLifecycle.setForeground(false);
-    changeClock();
+    changeSetting();
+    reminderScheduler.deliverDueReminders();
     appLifecycle.setForeground(wasForeground);
   }
 
@@ -40,6 +47,21 @@ export function createPreviewControls({
     isForeground: () => appLifecycle.isForeground(),
     setForeground: (isForeground: boolean) =>
       appLifecycle.setForeground(isForeground),
+    getReminderState: () => reminderScheduler.getState(),
+    getOpenedSettings: () => reminderScheduler.openedSettings,
+    setNotificationPermission: (permission: NotificationPermission) =>
+      runInBackground(() => reminderScheduler.setPermission(permission)),
+    setPermissionAnswer: (answer: 'granted' | 'denied') =>
+      reminderScheduler.setPermissionAnswer(answer),
+    setObstacles: (obstacles: ReminderObstacle[]) =>
+      runInBackground(() => reminderScheduler.setObstacles(obstacles)),
+    pressNotification: (id: string, action?: DoseAction) => {
+      // On Android a press opens the app, and a button does not.
+      if (!action) {
+        appLifecycle.setForeground(true);
+      }
+      return reminderScheduler.pressNotification(id, action);
+    },
     restartApp: () => location.reload(),
   };
 }

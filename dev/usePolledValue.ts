@@ -12,9 +12,10 @@ function subscribeToChanges(listener: () => void) {
   };
 }
 
-/** Follows a stand-in's state, which time and Playwright also change. */
-export function usePolledValue<Value extends string | number | boolean>(
-  getValue: () => Value,
-): Value {
+/**
+ * Follows a stand-in's state, which time and Playwright also change.
+ * `getValue` must return the same reference until the state changes.
+ */
+export function usePolledValue<Value>(getValue: () => Value): Value {
   return useSyncExternalStore(subscribeToChanges, getValue);
 }

@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';
 import type { Services } from '../../src/services/types';
 import { FakeAppLifecycle } from '../../test/fakes/FakeAppLifecycle';
+import { createPreviewReminderScheduler } from './createPreviewReminderScheduler';
 import { PreviewClock } from './PreviewClock';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { PreviewNetwork } from './PreviewNetwork';
@@ -14,16 +15,19 @@ export type PreviewServices = ReturnType<typeof createPreviewServices>;
 export function createPreviewServices() {
   const apiPort =
     new URLSearchParams(location.search).get('apiPort') ?? DEFAULT_API_PORT;
+  const appLifecycle = new FakeAppLifecycle();
+  const clock = new PreviewClock();
   const network = new PreviewNetwork();
   return {
     apiConnection: {
       baseUrl: `http://${location.hostname}:${Number(apiPort)}`,
       adapter: network.wrapAdapter(getAdapter('xhr')),
     },
-    appLifecycle: new FakeAppLifecycle(),
-    clock: new PreviewClock(),
+    appLifecycle,
+    clock,
     crashReporter: { reportError: error => console.error(error) },
     network,
+    reminderScheduler: createPreviewReminderScheduler(clock, appLifecycle),
     tokenStore: previewTokenStore,
     DateTimePicker: PreviewDateTimePicker,
     getLanguageTags: () => [...navigator.languages],

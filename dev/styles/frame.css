@@ -25,7 +25,9 @@ iframe {
 }
 
 aside {
-  width: 290px;
+  width: 310px;
+  max-height: calc(100vh - 32px);
+  overflow-y: auto;
 }
 
 h1 {
@@ -69,4 +71,22 @@ input[type='datetime-local'] {
 
 button:active {
   background: #e9eff3;
+}
+
+article {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px;
+  width: 100%;
+  padding: 10px;
+  border-radius: 12px;
+  background: #fff;
+}
+
+article h2,
+article p {
+  width: 100%;
+  margin: 0;
+  font-size: inherit;
+  overflow-wrap: anywhere;
 }

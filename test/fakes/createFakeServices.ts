@@ -5,6 +5,10 @@ import { FakeClock } from './FakeClock';
 import { FakeCrashReporter } from './FakeCrashReporter';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeNetwork } from './FakeNetwork';
+import {
+  FakeReminderScheduler,
+  type FakePlatform,
+} from './FakeReminderScheduler';
 import { FakeStorage } from './FakeStorage';
 import { FakeTokenStore } from './FakeTokenStore';
 
@@ -14,6 +18,8 @@ export interface FakeServicesOptions {
   /** The phone's language tag. */
   language?: string;
   now?: Date | string;
+  /** Whose notification behaviour to fake. Default 'android'. */
+  platform?: FakePlatform;
   timeZone?: string;
 }
 
@@ -27,8 +33,11 @@ export function createFakeServices({
   adapter = rejectRequest,
   language = 'en',
   now,
+  platform,
   timeZone,
 }: FakeServicesOptions = {}) {
+  const appLifecycle = new FakeAppLifecycle();
+  const clock = new FakeClock(now, timeZone);
   const network = new FakeNetwork();
   const storage = new FakeStorage();
   const services = {
@@ -36,10 +45,15 @@ export function createFakeServices({
       baseUrl: 'https://api.ebbwell.test',
       adapter: network.wrapAdapter(adapter),
     },
-    appLifecycle: new FakeAppLifecycle(),
-    clock: new FakeClock(now, timeZone),
+    appLifecycle,
+    clock,
     crashReporter: new FakeCrashReporter(),
     network,
+    reminderScheduler: new FakeReminderScheduler({
+      appLifecycle,
+      clock,
+      platform,
+    }),
     tokenStore: new FakeTokenStore(),
     DateTimePicker: FakeDateTimePicker,
     getLanguageTags: () => [language],
