@@ -14,7 +14,7 @@ export function startProtocolWeek(
   return async (dispatch, getState, { services: { clock } }) => {
     const measurementTimes = times ?? selectProfile(getState());
     if (!measurementTimes) {
-      throw new Error('startProtocolWeek requires times or a saved profile.');
+      throw new Error('startProtocolWeek requires a saved profile or times.');
     }
     const startDate = getProtocolWeekStartDate(
       toLocalDateTime(clock.getNow(), clock.getTimeZone()),
