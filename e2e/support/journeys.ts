@@ -60,7 +60,8 @@ export async function signIn(page: Page, login: Login): Promise<void> {
 export function finishOnboarding(page: Page): Promise<void> {
   return pressButtons(
     page,
-    ...['Yes', 'No', 'No', '07:30', '19:30', 'Skip this question'],
+    ...['Yes', 'No', 'No', '07:30', '19:30', 'Allow reminders'],
+    'Skip this question',
     'Let’s start',
   );
 }

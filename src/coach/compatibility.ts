@@ -15,10 +15,16 @@ const ACTIONS: Record<CoachAction, true> = {
   addMedication: true,
   completeOnboarding: true,
   openBloodPressureDiary: true,
+  openExactAlarmSettings: true,
+  requestNotificationPermission: true,
   startMeasurement: true,
 };
 const FACTS: Record<CoachFact, true> = {
+  doseTimeBeforeMeasurement: true,
+  hasDoseBeforeMeasurement: true,
   hasMeasurements: true,
+  hasNotificationPermission: true,
+  isExactAlarmDenied: true,
   medicationCount: true,
   newWeekStartsToday: true,
 };

@@ -1,3 +1,4 @@
+import { isTimeInRange } from '../domain/measurementTimes';
 import type { CoachInput, ScriptValue } from './script';
 
 /** Returns whether `value` is a valid answer to `input`. */
@@ -17,15 +18,8 @@ export function isValidInputValue(
         input.minimum <= value &&
         value <= input.maximum
       );
-    case 'time': {
-      if (typeof value !== 'string') {
-        return false;
-      }
-      const { earliest, latest } = input;
-      return earliest <= latest
-        ? earliest <= value && value <= latest
-        : earliest <= value || value <= latest;
-    }
+    case 'time':
+      return typeof value === 'string' && isTimeInRange(value, input);
     case 'text':
       return value === null
         ? Boolean(input.skipLabel)

@@ -8,6 +8,7 @@ export const ONBOARDING_REPLIES = [
   'No',
   '07:00',
   '19:30',
+  'Allow reminders',
   'Skip this question',
 ];
 

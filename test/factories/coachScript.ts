@@ -14,7 +14,11 @@ export function createCoachScript(steps: CoachStep[]): CoachScript {
 
 export function createCoachFacts(overrides?: Partial<CoachFacts>): CoachFacts {
   return {
+    doseTimeBeforeMeasurement: null,
+    hasDoseBeforeMeasurement: false,
     hasMeasurements: false,
+    hasNotificationPermission: true,
+    isExactAlarmDenied: false,
     medicationCount: 0,
     newWeekStartsToday: true,
     ...overrides,

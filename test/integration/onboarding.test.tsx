@@ -54,7 +54,7 @@ describe('onboarding', () => {
     await pressReplies(app, 'No', 'Yes', 'mmol/L, such as 6.1', 'No');
     await pressReplies(app, 'Another time');
     await answerDateTimePicker('05:45');
-    await pressReplies(app, '21:00');
+    await pressReplies(app, '21:00', 'Allow reminders');
     await app.user.type(screen.getByLabelText('Monitor model'), ' M500 ');
     await pressReplies(app, 'Send', 'Let’s start');
 
@@ -109,7 +109,7 @@ describe('onboarding', () => {
 
     await pressReplies(app, 'Change my last answer', 'Change my last answer');
 
-    expect(screen.getByText('Getting started · 2 of 6')).toBeOnTheScreen();
+    expect(screen.getByText('Getting started · 2 of 7')).toBeOnTheScreen();
   });
 
   it('refuses a morning time in the evening', async () => {
@@ -145,7 +145,7 @@ describe('onboarding', () => {
 
     await app.user.type(await screen.findByLabelText('Name'), 'Ramipril');
     await app.user.type(screen.getByLabelText('Dose'), '5 mg');
-    await pressReplies(app, 'Save medication', 'That’s all');
+    await pressReplies(app, 'Save medication', 'Hide names', 'That’s all');
 
     expect(screen.getByRole('button', { name: /Ramipril/ })).toBeOnTheScreen();
   });
@@ -157,7 +157,7 @@ describe('onboarding', () => {
 
     await app.restart();
 
-    expect(screen.getByText('Getting started · 4 of 6')).toBeOnTheScreen();
+    expect(screen.getByText('Getting started · 4 of 7')).toBeOnTheScreen();
   });
 
   it('finishes once after a failed profile write and a restart on the next day', async () => {
@@ -176,7 +176,7 @@ describe('onboarding', () => {
     expect(getRecords(app, 'protocolWeeks')).toMatchObject([
       { startDate: '2027-01-13' },
     ]);
-    expect(getRecords(app, 'chatMessages')).toHaveLength(18);
+    expect(getRecords(app, 'chatMessages')).toHaveLength(21);
   });
 
   it('explains a script that this app version cannot run', async () => {

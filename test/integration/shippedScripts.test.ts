@@ -1,4 +1,5 @@
 import { isScriptSupported } from '../../src/coach/compatibility';
+import { isValidInputValue } from '../../src/coach/inputValidation';
 import {
   type Answer,
   applyEvent,
@@ -9,15 +10,32 @@ import {
   type Turn,
 } from '../../src/coach/interpreter';
 import { createProfileDraft } from '../../src/coach/onboardingProfile';
-import type { CoachFacts, CoachScript } from '../../src/coach/script';
+import type {
+  CoachFacts,
+  CoachScript,
+  CoachStep,
+} from '../../src/coach/script';
 import { buildTranscript } from '../../src/coach/transcript';
+import { MEASUREMENT_TIME_RANGES } from '../../src/domain/measurementTimes';
 import { LANGUAGES } from '../../src/localization/language';
+import { createCoachFacts } from '../factories/coachScript';
 import { readShippedContent } from '../fakes/shippedContent';
 
 const FACT_SAMPLES: CoachFacts[] = [
-  { hasMeasurements: false, medicationCount: 0, newWeekStartsToday: true },
-  { hasMeasurements: true, medicationCount: 2, newWeekStartsToday: false },
+  createCoachFacts(),
+  createCoachFacts({ hasNotificationPermission: false }),
+  createCoachFacts({
+    doseTimeBeforeMeasurement: '06:00',
+    hasDoseBeforeMeasurement: true,
+    hasMeasurements: true,
+    isExactAlarmDenied: true,
+    medicationCount: 2,
+    newWeekStartsToday: false,
+  }),
 ];
+
+/** Bounds the enumeration of scripts that can return to an earlier step. */
+const MAX_VISIT_COUNT = 2;
 
 function listSampleAnswers(turn: Turn): Answer[] {
   const { id: stepId, input } = turn.step;
@@ -25,7 +43,7 @@ function listSampleAnswers(turn: Turn): Answer[] {
     case 'number':
       return [input.minimum, input.maximum].map(value => ({ stepId, value }));
     case 'time':
-      return input.suggestions.map(value => ({ stepId, value }));
+      return input.suggestions.slice(0, 1).map(value => ({ stepId, value }));
     case 'text':
       return (input.skipLabel ? ['a', null] : ['a']).map(value => ({
         stepId,
@@ -40,6 +58,18 @@ function listSampleAnswers(turn: Turn): Answer[] {
   }
 }
 
+/** Returns the facts that the action of `answer` can lead to, besides `facts`. */
+function listActionResults(
+  { input }: CoachStep,
+  { replyIndex = 0 }: Answer,
+  facts: CoachFacts,
+): CoachFacts[] {
+  return input?.type === 'replies' &&
+    input.replies[replyIndex]?.action === 'openExactAlarmSettings'
+    ? [{ ...facts, isExactAlarmDenied: false }]
+    : [];
+}
+
 function listCompleteRuns(
   conversation: Conversation,
   facts: CoachFacts,
@@ -48,12 +78,18 @@ function listCompleteRuns(
   if (!run.pendingTurn) {
     return [run];
   }
+  const { step } = run.pendingTurn;
+  if (run.turns.filter(turn => turn.step === step).length > MAX_VISIT_COUNT) {
+    return [];
+  }
   return listSampleAnswers(run.pendingTurn).flatMap(answer => {
     const next = applyEvent(conversation, { type: 'answered', answer, facts });
     if (next === conversation) {
       throw new Error(`Step ${answer.stepId} rejects ${answer.value}`);
     }
-    return listCompleteRuns(next, facts);
+    return [facts, ...listActionResults(step, answer, facts)].flatMap(
+      nextFacts => listCompleteRuns(next, nextFacts),
+    );
   });
 }
 
@@ -94,7 +130,26 @@ describe.each(readShippedContent().scripts)('script $id', script => {
     expect(texts.filter(text => /^$|\{\{|–|undefined/.test(text))).toEqual([]);
   });
 
+  it('suggests only times that the step accepts', () => {
+    const invalidTimes = script.steps.flatMap(({ input }) =>
+      input?.type === 'time'
+        ? input.suggestions.filter(time => !isValidInputValue(input, time))
+        : [],
+    );
+
+    expect(invalidTimes).toEqual([]);
+  });
+
   if (script.id === 'onboarding') {
+    it.each(Object.entries(MEASUREMENT_TIME_RANGES))(
+      'accepts the same %s range as the settings',
+      (stepId, range) => {
+        expect(
+          script.steps.find(({ id }) => id === stepId)?.input,
+        ).toMatchObject(range);
+      },
+    );
+
     it('yields a valid profile in every run', () => {
       expect(() =>
         runs.map(run => createProfileDraft(run.answerValues)),

@@ -24,11 +24,17 @@ class CoachAction(StrEnum):
     ADD_MEDICATION = "addMedication"
     COMPLETE_ONBOARDING = "completeOnboarding"
     OPEN_BLOOD_PRESSURE_DIARY = "openBloodPressureDiary"
+    OPEN_EXACT_ALARM_SETTINGS = "openExactAlarmSettings"
+    REQUEST_NOTIFICATION_PERMISSION = "requestNotificationPermission"
     START_MEASUREMENT = "startMeasurement"
 
 
 class CoachFact(StrEnum):
+    DOSE_TIME_BEFORE_MEASUREMENT = "doseTimeBeforeMeasurement"
+    HAS_DOSE_BEFORE_MEASUREMENT = "hasDoseBeforeMeasurement"
     HAS_MEASUREMENTS = "hasMeasurements"
+    HAS_NOTIFICATION_PERMISSION = "hasNotificationPermission"
+    IS_EXACT_ALARM_DENIED = "isExactAlarmDenied"
     MEDICATION_COUNT = "medicationCount"
     NEW_WEEK_STARTS_TODAY = "newWeekStartsToday"
 

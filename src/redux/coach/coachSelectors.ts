@@ -3,14 +3,19 @@ import { isScriptSupported } from '../../coach/compatibility';
 import { runScript } from '../../coach/interpreter';
 import type { CoachFacts, CoachScript, ScriptId } from '../../coach/script';
 import type { MeasurementTimes } from '../../domain/measurementSlot';
+import {
+  findDoseTimeBeforeMeasurement,
+  listOngoingSchedules,
+} from '../../domain/measurementTimes';
 import { getProtocolWeekStartDate } from '../../domain/protocolWeek';
-import { selectLocalNow } from '../clock/clockSlice';
+import { selectLocalNow, selectToday } from '../clock/clockSlice';
 import { selectContent } from '../content/contentSlice';
 import {
   selectAllRecords,
   selectLatestRecords,
   selectProfile,
 } from '../records/recordSelectors';
+import { selectReminderState } from '../reminders/remindersSlice';
 import type { RootState } from '../types';
 import { selectConversation } from './conversationSlice';
 
@@ -22,11 +27,13 @@ const DEFAULT_TIMES: MeasurementTimes = {
 
 const isScriptSupportedMemoized = weakMapMemoize(isScriptSupported);
 
-/** During onboarding the times exist only as answers. */
+/** During onboarding the times exist only as answers, of which the last counts. */
 function selectMeasurementTimes(state: RootState): MeasurementTimes {
   const answers = selectConversation(state, 'onboarding')?.answers;
   const getTime = (stepId: keyof MeasurementTimes) => {
-    const value = answers?.find(answer => answer.stepId === stepId)?.value;
+    const value = answers
+      ?.filter(answer => answer.stepId === stepId)
+      .at(-1)?.value;
     return typeof value === 'string' ? value : DEFAULT_TIMES[stepId];
   };
   return (
@@ -43,15 +50,41 @@ function selectNewWeekStartsToday(state: RootState): boolean {
   return getProtocolWeekStartDate(now, times) === now.date;
 }
 
+function selectDoseTimeBeforeMeasurement(state: RootState) {
+  return findDoseTimeBeforeMeasurement(
+    listOngoingSchedules(
+      selectAllRecords(state, 'medications'),
+      selectToday(state),
+    ),
+    selectMeasurementTimes(state).morningTime,
+  );
+}
+
 export const selectCoachFacts = createSelector(
   [
     (state: RootState) =>
       selectLatestRecords(state, 'measurementSessions', 1).length > 0,
     (state: RootState) => selectAllRecords(state, 'medications').length,
     selectNewWeekStartsToday,
+    selectDoseTimeBeforeMeasurement,
+    (state: RootState) =>
+      selectReminderState(state).access.permission === 'granted',
+    (state: RootState) =>
+      selectReminderState(state).access.obstacles.includes('exactAlarmDenied'),
   ],
-  (hasMeasurements, medicationCount, newWeekStartsToday): CoachFacts => ({
+  (
     hasMeasurements,
+    medicationCount,
+    newWeekStartsToday,
+    doseTimeBeforeMeasurement,
+    hasNotificationPermission,
+    isExactAlarmDenied,
+  ): CoachFacts => ({
+    doseTimeBeforeMeasurement,
+    hasDoseBeforeMeasurement: doseTimeBeforeMeasurement !== null,
+    hasMeasurements,
+    hasNotificationPermission,
+    isExactAlarmDenied,
     medicationCount,
     newWeekStartsToday,
   }),

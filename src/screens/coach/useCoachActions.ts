@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { AnswerValues, CoachAction } from '../../coach/script';
 import { completeOnboarding } from '../../redux/coach/onboardingThunks';
 import { useAppDispatch } from '../../redux/hooks';
+import { requestReminderPermission } from '../../redux/reminders/reminderThunks';
+import { useServices } from '../../services/ServicesContext';
 
 type ActionHandler = (answerValues: AnswerValues) => void | Promise<void>;
 
 export function useCoachActions(): Record<CoachAction, ActionHandler> {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const { reminderScheduler } = useServices();
   return {
     addMedication: () => navigation.navigate('MedicationForm'),
     completeOnboarding: answerValues =>
@@ -18,6 +21,11 @@ export function useCoachActions(): Record<CoachAction, ActionHandler> {
         { screen: 'Diaries', params: { diary: 'bloodPressure' } },
         { pop: true },
       ),
+    openExactAlarmSettings: () =>
+      reminderScheduler.openSettings('exactAlarmDenied'),
+    requestNotificationPermission: async () => {
+      await dispatch(requestReminderPermission());
+    },
     startMeasurement: () => navigation.navigate('Measurement'),
   };
 }

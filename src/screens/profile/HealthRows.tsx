@@ -5,13 +5,15 @@ import { RowGroup } from '../../components/RowGroup';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/records/recordSelectors';
+import { selectReminderState } from '../../redux/reminders/remindersSlice';
 import { GlucoseUnitRow } from './GlucoseUnitRow';
 import { useProfileUpdate } from './useProfileUpdate';
 
 export function HealthRows() {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation(['profile', 'reminders']);
   const navigation = useNavigation();
   const profile = useAppSelector(selectProfile);
+  const { isEnabled } = useAppSelector(selectReminderState);
   const { saveChanges } = useProfileUpdate();
   if (!profile) {
     return null;
@@ -34,6 +36,16 @@ export function HealthRows() {
       {profile.hasType2Diabetes && (
         <GlucoseUnitRow unit={profile.glucoseUnit} />
       )}
+      <ListRow
+        icon="bell-outline"
+        title={t('reminders:title')}
+        value={
+          isEnabled
+            ? `${profile.morningTime}, ${profile.eveningTime}`
+            : t('reminders:phone.off')
+        }
+        onPress={() => navigation.navigate('Reminders')}
+      />
       <ListRow
         icon="gauge"
         title={t('monitor.title')}

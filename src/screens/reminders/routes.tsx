@@ -1,5 +1,10 @@
 import { Stack } from '../../navigation/Stack';
+import { RemindersScreen } from './RemindersScreen';
 
 export type ReminderRouteParams = { Reminders: undefined };
 
-export const reminderScreens = <Stack.Group>{null}</Stack.Group>;
+export const reminderScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Reminders" component={RemindersScreen} />
+  </Stack.Group>
+);
