@@ -106,25 +106,24 @@ describe('a new medication', () => {
 
   it('has no doses before the day it was added', () => {
     expect(
-      listDoses(createMedication(input, [], context), '2026-06-01', MONDAY),
+      listDoses(createMedication(input, context), '2026-06-01', MONDAY),
     ).toEqual([]);
   });
 
-  it.each<[string[], string[]]>([
-    [[], ['00:00', '12:00', '20:00']],
-    [['00:00'], ['12:00', '20:00']],
-    [['12:00'], ['00:00', '20:00']],
-    [['00:00', '12:00'], ['20:00']],
-  ])('omits the excluded times %j today', (excludedTimeIds, expected) => {
-    expect(
-      listTimes(createMedication(input, excludedTimeIds, context), TUESDAY),
-    ).toEqual(expected);
+  it('includes the times that have passed today', () => {
+    expect(listTimes(createMedication(input, context), TUESDAY)).toEqual([
+      '00:00',
+      '12:00',
+      '20:00',
+    ]);
   });
 
   it('has every time from the next day', () => {
-    expect(
-      listTimes(createMedication(input, ['12:00'], context), WEDNESDAY),
-    ).toEqual(['00:00', '12:00', '20:00']);
+    expect(listTimes(createMedication(input, context), WEDNESDAY)).toEqual([
+      '00:00',
+      '12:00',
+      '20:00',
+    ]);
   });
 });
 

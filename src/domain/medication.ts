@@ -37,6 +37,20 @@ export function getCurrentSchedule({
   return schedule;
 }
 
+export type MedicationStatus = 'current' | 'stopped' | 'ended';
+
+/** A medication with a future start date is current. */
+export function getMedicationStatus(
+  medication: MedicationDraft,
+  today: LocalDate,
+): MedicationStatus {
+  const { active, endDate } = getCurrentSchedule(medication);
+  if (!active) {
+    return 'stopped';
+  }
+  return endDate !== null && endDate < today ? 'ended' : 'current';
+}
+
 export function isScheduledOnDate(
   { weekdays, startDate, endDate }: ScheduleDays,
   date: LocalDate,
@@ -108,51 +122,32 @@ function toScheduleContent(input: Omit<MedicationInput, 'stockQuantity'>) {
   };
 }
 
-function createStock(
+export function createStock(
   quantity: number | null,
   now: Date,
 ): MedicationStock | null {
   return quantity === null ? null : { quantity, countedAt: now.toISOString() };
 }
 
-/**
- * Today's passed times become ordinary doses, except those in
- * `excludedTimeIds`, whose first dose is on the next scheduled day.
- */
+/** The schedule takes effect at midnight, so today's passed times are doses too. */
 export function createMedication(
   input: MedicationInput,
-  excludedTimeIds: readonly string[],
   context: ChangeContext,
 ): MedicationDraft {
-  const { now, timeZone, createId } = context;
-  const fromNow: MedicationSchedule = {
+  const schedule: MedicationSchedule = {
     ...getEffectiveFields(context),
+    effectiveTime: '00:00',
     ...toScheduleContent(input),
     active: true,
   };
-  const passedTimes = listPassedTimes(input, now, timeZone);
-  const includedTimes = passedTimes.filter(
-    ({ id }) => !excludedTimeIds.includes(id),
-  );
-  const fromMidnight = { ...fromNow, effectiveTime: '00:00' };
-
-  let schedules: MedicationSchedule[];
-  if (includedTimes.length === 0) {
-    schedules = [fromNow];
-  } else if (includedTimes.length === passedTimes.length) {
-    schedules = [fromMidnight];
-  } else {
-    // One effective time cannot include 08:00 and exclude 12:00.
-    schedules = [{ ...fromMidnight, times: includedTimes }, fromNow];
-  }
   return {
-    id: createId(),
-    schedules,
-    stock: createStock(input.stockQuantity, now),
+    id: context.createId(),
+    schedules: [schedule],
+    stock: createStock(input.stockQuantity, context.now),
   };
 }
 
-/** Appends a schedule version, unless `input` leaves the schedule unchanged. */
+/** Appends a schedule version, unless `input` leaves it unchanged. Keeps the stock. */
 export function editMedication(
   medication: MedicationDraft,
   input: MedicationInput,
@@ -173,11 +168,22 @@ export function editMedication(
           ...medication.schedules,
           { ...current, ...getEffectiveFields(context), ...content },
         ],
-    stock:
-      input.stockQuantity === medication.stock?.quantity
-        ? medication.stock
-        : createStock(input.stockQuantity, context.now),
+    stock: medication.stock,
   };
+}
+
+function appendSchedule(
+  medication: MedicationDraft,
+  changes: Partial<MedicationSchedule>,
+  context: ChangeContext,
+): MedicationDraft {
+  const { id, schedules, stock } = medication;
+  const schedule: MedicationSchedule = {
+    ...getCurrentSchedule(medication),
+    ...getEffectiveFields(context),
+    ...changes,
+  };
+  return { id, schedules: [...schedules, schedule], stock };
 }
 
 /** Ends the doses that are not due yet and keeps the history. */
@@ -185,11 +191,20 @@ export function stopMedication(
   medication: MedicationDraft,
   context: ChangeContext,
 ): MedicationDraft {
-  const { id, schedules, stock } = medication;
-  const stopped: MedicationSchedule = {
-    ...getCurrentSchedule(medication),
-    ...getEffectiveFields(context),
-    active: false,
-  };
-  return { id, schedules: [...schedules, stopped], stock };
+  return appendSchedule(medication, { active: false }, context);
+}
+
+/** Schedules doses from now on and removes an end date that has passed. */
+export function resumeMedication(
+  medication: MedicationDraft,
+  context: ChangeContext,
+): MedicationDraft {
+  const { endDate } = getCurrentSchedule(medication);
+  const { effectiveDate } = getEffectiveFields(context);
+  const hasEnded = endDate !== null && endDate < effectiveDate;
+  return appendSchedule(
+    medication,
+    { active: true, endDate: hasEnded ? null : endDate },
+    context,
+  );
 }

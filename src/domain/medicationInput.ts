@@ -4,6 +4,7 @@ import { z } from 'zod';
 export const MAX_MEDICATION_TEXT_LENGTH = 100;
 export const MAX_DOSE_TIME_COUNT = 12;
 export const MAX_DOSE_QUANTITY = 99;
+export const MAX_STOCK_QUANTITY = 9999;
 export const DOSE_QUANTITY_STEP = 0.5;
 export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -15,7 +16,9 @@ export type MedicationErrorCode =
   | 'timeDuplicate'
   | 'weekdayRequired'
   | 'endBeforeStart'
-  | 'stockInvalid';
+  | 'stockInvalid'
+  | 'packInvalid'
+  | 'stockTooLarge';
 
 const toIssue = (code: MedicationErrorCode) => ({ error: code });
 
@@ -61,3 +64,18 @@ export const stockQuantityTextSchema = z
   .trim()
   .regex(/^\d{1,4}([.,]\d)?$/, toIssue('stockInvalid'))
   .transform(text => Number(text.replace(',', '.')));
+
+/** Accepts a positive integer `packSize` that keeps the stock within its limit. */
+export function createPackSchema(stockQuantity: number) {
+  return z.object({
+    packSize: z
+      .string()
+      .trim()
+      .regex(/^[1-9]\d*$/, toIssue('packInvalid'))
+      .transform(Number)
+      .refine(
+        packSize => stockQuantity + packSize <= MAX_STOCK_QUANTITY,
+        toIssue('stockTooLarge'),
+      ),
+  });
+}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { displayToast } from '../../components/toast';
@@ -8,15 +9,22 @@ import type { Medication } from '../../domain/records';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { useAppDispatch } from '../../redux/hooks';
 import { deleteMedication } from '../../redux/medication/medicationThunks';
+import { useStopAction } from './useStopAction';
 
 interface DeleteMedicationButtonProps {
   medication: Medication;
+  canStop: boolean;
+  onDeletingChange(isDeleting: boolean): void;
   onDeleted(): void;
+  onStopped(): void;
 }
 
 export function DeleteMedicationButton({
   medication,
+  canStop,
+  onDeletingChange,
   onDeleted,
+  onStopped,
 }: DeleteMedicationButtonProps) {
   const { t } = useTranslation('medication');
   const dispatch = useAppDispatch();
@@ -24,14 +32,23 @@ export function DeleteMedicationButton({
   const { save } = useSaveAction(() =>
     dispatch(deleteMedication(medication.id)),
   );
+  const stopMedication = useStopAction(medication, onStopped);
   const { name } = getCurrentSchedule(medication);
 
   async function confirmDeletion() {
     setIsSheetVisible(false);
+    onDeletingChange(true);
     if (await save()) {
       displayToast({ kind: 'success', message: t('delete.done', { name }) });
       onDeleted();
+    } else {
+      onDeletingChange(false);
     }
+  }
+
+  function stopInstead() {
+    setIsSheetVisible(false);
+    return stopMedication();
   }
 
   return (
@@ -50,7 +67,16 @@ export function DeleteMedicationButton({
         cancelLabel={t('delete.cancel')}
         onConfirm={confirmDeletion}
         onCancel={() => setIsSheetVisible(false)}
-      />
+      >
+        {canStop && (
+          <ActionButton
+            variant="secondary"
+            icon="pause-circle-outline"
+            label={t('delete.stopInstead')}
+            onPress={stopInstead}
+          />
+        )}
+      </ConfirmSheet>
     </>
   );
 }

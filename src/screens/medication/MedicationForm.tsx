@@ -11,7 +11,11 @@ import { TextField } from '../../components/TextField';
 import { Typography } from '../../components/Typography';
 import { suggestDoseTime } from '../../domain/doseTimes';
 import type { LocalDate } from '../../domain/localTime';
-import { toMedicationInput } from '../../domain/medication';
+import {
+  getCurrentSchedule,
+  getMedicationStatus,
+  toMedicationInput,
+} from '../../domain/medication';
 import {
   ISO_WEEKDAYS,
   medicationInputSchema,
@@ -22,11 +26,14 @@ import type { Medication } from '../../domain/records';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
+import { selectStockQuantity } from '../../redux/medication/stockSelectors';
 import { DateRangeFields } from './DateRangeFields';
 import { DeleteMedicationButton } from './DeleteMedicationButton';
 import { DoseTimesField } from './DoseTimesField';
 import { NextReminderNotice } from './NextReminderNotice';
+import { ResumeNotice } from './ResumeNotice';
 import { StockField } from './StockField';
+import { StopMedicationButton } from './StopMedicationButton';
 import { useErrorScroll } from './useErrorScroll';
 import { useErrorText } from './useErrorText';
 import { useMedicationSubmit } from './useMedicationSubmit';
@@ -46,35 +53,60 @@ function createDefaultInput(today: LocalDate): MedicationInput {
   };
 }
 
+interface MedicationFormProps {
+  medication: Medication | undefined;
+  onDeletingChange(isDeleting: boolean): void;
+}
+
 /** Edits `medication`, or adds one when it is undefined. */
 export function MedicationForm({
   medication,
-}: {
-  medication: Medication | undefined;
-}) {
+  onDeletingChange,
+}: MedicationFormProps) {
   const { t } = useTranslation('medication');
   const navigation = useNavigation();
   const getErrorText = useErrorText();
   const today = useAppSelector(selectToday);
   const { scrollRef, trackOffset, scrollToError } = useErrorScroll();
-  const [defaultValues] = useState(() =>
-    medication ? toMedicationInput(medication) : createDefaultInput(today),
+  const stockQuantity = useAppSelector(state =>
+    medication ? selectStockQuantity(state, medication.id) : null,
   );
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const status = medication && getMedicationStatus(medication, today);
+  const [defaultValues] = useState(() =>
+    medication
+      ? { ...toMedicationInput(medication), stockQuantity }
+      : createDefaultInput(today),
+  );
+  const { control, formState, handleSubmit, resetField, setFocus } = useForm({
     resolver: zodResolver(medicationInputSchema),
     defaultValues,
   });
   const name = useController({ control, name: 'name' });
   const doseText = useController({ control, name: 'doseText' });
-  const { discardSheet, allowRemoval } = useDiscardGuard(formState.isDirty);
+  const { dirtyFields, isDirty } = formState;
+  const { discardSheet, allowRemoval } = useDiscardGuard(isDirty);
   const { submitInput, isSaving, questionSheet } = useMedicationSubmit(
     medication,
+    defaultValues.stockQuantity,
     closeForm,
   );
 
   function closeForm() {
     allowRemoval();
     navigation.goBack();
+  }
+
+  function closeUnchangedForm() {
+    if (!isDirty) {
+      closeForm();
+    }
+  }
+
+  function resetEndDate(resumed: Medication) {
+    const { endDate } = getCurrentSchedule(resumed);
+    if (!dirtyFields.endDate) {
+      resetField('endDate', { defaultValue: endDate });
+    }
   }
 
   function submitForm() {
@@ -92,7 +124,10 @@ export function MedicationForm({
             medication && (
               <DeleteMedicationButton
                 medication={medication}
+                canStop={status === 'current'}
+                onDeletingChange={onDeletingChange}
                 onDeleted={closeForm}
+                onStopped={closeUnchangedForm}
               />
             )
           }
@@ -106,6 +141,9 @@ export function MedicationForm({
         />
       }
     >
+      {medication && status !== 'current' && (
+        <ResumeNotice medication={medication} onResumed={resetEndDate} />
+      )}
       <TextField
         ref={name.field.ref}
         label={t('form.name')}
@@ -140,11 +178,19 @@ export function MedicationForm({
         <DateRangeFields control={control} />
       </View>
       <StockField control={control} />
-      <NextReminderNotice control={control} medication={medication} />
+      {status !== 'stopped' && (
+        <NextReminderNotice control={control} medication={medication} />
+      )}
       {medication && (
         <Typography variant="caption" color="textMuted">
           {t('form.editNote')}
         </Typography>
+      )}
+      {medication && status === 'current' && (
+        <StopMedicationButton
+          medication={medication}
+          onStopped={closeUnchangedForm}
+        />
       )}
       {questionSheet}
       {discardSheet}

@@ -1,97 +1,24 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
 import {
-  createNavigationContainerRef,
-  NavigationContainer,
-} from '@react-navigation/native';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
-import { Provider } from 'react-redux';
-import { createTestStore } from '../../../test/createTestStore';
+  addTime,
+  fillField,
+  pressButton,
+  renderMedicationScreen,
+} from '../../../test/actions/medicationScreens';
 import {
   buildDoseTime,
   buildMedication,
 } from '../../../test/factories/medication';
 import { answerDateTimePicker } from '../../../test/fakes/FakeDateTimePicker';
-import { ToastHost } from '../../components/toast';
-import { listScheduledDoses } from '../../domain/doseSchedule';
-import type { Medication } from '../../domain/records';
-import { i18n } from '../../localization/i18n';
-import { Stack } from '../../navigation/Stack';
-import { selectAllRecords } from '../../redux/records/recordSelectors';
-import { ServicesContext } from '../../services/ServicesContext';
-import { medicationScreens } from './routes';
+import { selectDoses } from '../../redux/doses/doseSelectors';
+import { deleteRecord } from '../../redux/records/recordThunks';
+import { selectReminderState } from '../../redux/reminders/remindersSlice';
 
 const AFTERNOON = '2027-01-12T14:00:00+01:00';
 
-const PreviousScreen = () => null;
-
-interface FormOptions {
-  now?: string;
-  medications?: Medication[];
-  medicationId?: string;
-}
-
-async function renderForm({
-  now,
-  medications = [],
-  medicationId,
-}: FormOptions = {}) {
-  const { store, services } = await createTestStore({
-    now,
-    records: { medications },
-  });
-  const navigation = createNavigationContainerRef();
-  await render(
-    <ServicesContext.Provider value={services}>
-      <I18nextProvider i18n={i18n}>
-        <Provider store={store}>
-          <NavigationContainer ref={navigation}>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="Tabs" component={PreviousScreen} />
-              {medicationScreens}
-            </Stack.Navigator>
-          </NavigationContainer>
-        </Provider>
-        <ToastHost />
-      </I18nextProvider>
-    </ServicesContext.Provider>,
-  );
-  await act(() =>
-    navigation.navigate(
-      'MedicationForm',
-      medicationId ? { medicationId } : undefined,
-    ),
-  );
-  const getMedications = () =>
-    selectAllRecords(store.getState(), 'medications');
-  return {
-    services,
-    getMedications,
-    getRouteName: () => navigation.getCurrentRoute()?.name,
-    listTodayTimes: () =>
-      listScheduledDoses(
-        getMedications(),
-        { from: '2027-01-12', to: '2027-01-12' },
-        'Europe/Berlin',
-      ).map(({ time }) => time),
-  };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function fillField(label: string, text: string) {
-  await userEvent.paste(screen.getByLabelText(label), text);
-}
-
-async function addTime(time: string) {
-  await pressButton('Add time');
-  await answerDateTimePicker(time);
-}
-
 describe('adding a medication', () => {
   it('stores the entered schedule and stock', async () => {
-    const { getMedications } = await renderForm();
+    const { getMedications } = await renderMedicationScreen();
     await fillField('Name', ' Ramipril ');
     await fillField('Dose', '5 mg');
     await addTime('20:00');
@@ -106,6 +33,7 @@ describe('adding a medication', () => {
     await fillField('Tablets left', '12,5');
     await pressButton('Set reminder');
     await pressButton('Save medication');
+    await pressButton('Hide names');
 
     expect(getMedications()).toMatchObject([
       {
@@ -129,14 +57,15 @@ describe('adding a medication', () => {
   });
 
   it('goes back after saving', async () => {
-    const { getRouteName } = await renderForm();
+    const { getRouteName } = await renderMedicationScreen();
     await fillField('Name', 'Ramipril');
     await pressButton('Save medication');
+    await pressButton('Hide names');
     expect(getRouteName()).toBe('Tabs');
   });
 
   it('says when the first reminder comes', async () => {
-    await renderForm({ now: AFTERNOON });
+    await renderMedicationScreen({ now: AFTERNOON });
     await addTime('20:00');
     expect(
       screen.getByText('Your first reminder is today at 20:00.'),
@@ -144,7 +73,7 @@ describe('adding a medication', () => {
   });
 
   it('says how long the stock lasts', async () => {
-    await renderForm();
+    await renderMedicationScreen();
     await addTime('20:00');
     await pressButton(/Remind me to refill/);
     await fillField('Tablets left', '46');
@@ -155,7 +84,7 @@ describe('adding a medication', () => {
   });
 
   it('shows an error for each missing field', async () => {
-    await renderForm();
+    await renderMedicationScreen();
     await pressButton('Remove 08:00');
     await pressButton('Save medication');
     expect(
@@ -165,24 +94,30 @@ describe('adding a medication', () => {
   });
 
   it('rejects a time that is listed twice', async () => {
-    await renderForm();
+    await renderMedicationScreen();
     await addTime('08:00');
     await pressButton('Save medication');
     expect(screen.getByText(/^One time is listed twice/)).toBeOnTheScreen();
   });
 
-  it('keeps only the passed doses that were not taken', async () => {
-    const { listTodayTimes } = await renderForm({ now: AFTERNOON });
+  it('stores the answer for each passed dose', async () => {
+    const { store } = await renderMedicationScreen({ now: AFTERNOON });
     await fillField('Name', 'Ramipril');
     await addTime('12:00');
     await pressButton('Save medication');
     await pressButton('Not yet');
     await pressButton('Yes, already taken');
-    expect(listTodayTimes()).toEqual(['08:00']);
+    await pressButton('Hide names');
+    expect(
+      selectDoses(store.getState(), '2027-01-12', '2027-01-12'),
+    ).toMatchObject([
+      { time: '08:00', status: 'missed' },
+      { time: '12:00', status: 'taken' },
+    ]);
   });
 
   it('saves nothing when a duplicate name is declined', async () => {
-    const { getMedications } = await renderForm({
+    const { getMedications } = await renderMedicationScreen({
       medications: [buildMedication()],
     });
     await fillField('Name', 'ramipril');
@@ -192,7 +127,7 @@ describe('adding a medication', () => {
   });
 
   it('saves a duplicate name after confirmation', async () => {
-    const { getMedications } = await renderForm({
+    const { getMedications } = await renderMedicationScreen({
       medications: [buildMedication()],
     });
     await fillField('Name', 'Ramipril');
@@ -202,23 +137,24 @@ describe('adding a medication', () => {
   });
 
   it('keeps the input when the write fails', async () => {
-    const { services } = await renderForm();
+    const { services } = await renderMedicationScreen();
     await fillField('Name', 'Ramipril');
     services.storage.shouldFailWrites = true;
     await pressButton('Save medication');
+    await pressButton('Hide names');
     expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ramipril');
   });
 
   it('asks before discarding input', async () => {
-    await renderForm();
+    await renderMedicationScreen();
     await fillField('Name', 'Ramipril');
     await pressButton('Back');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('goes back without a question when nothing was entered', async () => {
-    const { getRouteName } = await renderForm();
+    const { getRouteName } = await renderMedicationScreen();
     await pressButton('Back');
     expect(getRouteName()).toBe('Tabs');
   });
@@ -236,7 +172,7 @@ describe('editing a medication', () => {
   };
 
   it('keeps the time id when a time is removed and another is added', async () => {
-    const { getMedications } = await renderForm(options);
+    const { getMedications } = await renderMedicationScreen(options);
     await pressButton('Remove 16:00');
     await addTime('17:50');
     await pressButton('Save medication');
@@ -247,7 +183,7 @@ describe('editing a medication', () => {
   });
 
   it('shows that a move to a passed time keeps the reminder of today', async () => {
-    await renderForm(options);
+    await renderMedicationScreen(options);
     await pressButton('Change 16:00');
     await pressButton('Time, 16:00');
     await answerDateTimePicker('09:00');
@@ -258,16 +194,52 @@ describe('editing a medication', () => {
   });
 
   it('deletes after confirmation', async () => {
-    const { getMedications } = await renderForm(options);
+    const { getMedications } = await renderMedicationScreen(options);
     await pressButton('Delete medication');
     await pressButton('Delete');
     expect(getMedications()).toEqual([]);
   });
 
-  it('explains that the medication does not exist', async () => {
-    await renderForm({ medicationId: medication.id });
+  it('explains a deletion that arrives while the form is open', async () => {
+    const { store } = await renderMedicationScreen(options);
+    await act(() => store.dispatch(deleteRecord('medications', medication.id)));
     expect(
       screen.getByText('This medication is no longer on your list'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('the name visibility question', () => {
+  it.each([
+    ['Show names', true],
+    ['Hide names', false],
+    ['Close', null],
+  ])(
+    'saves the medication after "%s" and stores %s',
+    async (label, expected) => {
+      const { store, getMedications } = await renderMedicationScreen({
+        hasChosenNameVisibility: false,
+        medications: [buildMedication()],
+      });
+      await fillField('Name', 'Amlodipine');
+      await pressButton('Save medication');
+      await pressButton(label);
+      expect(selectReminderState(store.getState()).showsMedicationNames).toBe(
+        expected,
+      );
+      expect(getMedications()).toHaveLength(2);
+    },
+  );
+});
+
+describe('the reminder notice', () => {
+  it.each([
+    [{ areRemindersEnabled: false }, /^Reminders are turned off/],
+    [{ permission: 'denied' }, /so you get no reminders/],
+    [{ permission: 'undetermined' }, /once you allow notifications/],
+  ] as const)('promises no reminder with %j', async (options, expected) => {
+    await renderMedicationScreen(options);
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+    expect(screen.queryByText(/first reminder/)).toBeNull();
   });
 });

@@ -1,9 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
-import { getCurrentSchedule } from '../../domain/medication';
+import {
+  getCurrentSchedule,
+  getMedicationStatus,
+} from '../../domain/medication';
 import { ISO_WEEKDAYS } from '../../domain/medicationInput';
 import type { Medication } from '../../domain/records';
 import { useFormatter } from '../../hooks/useFormatter';
+import { selectToday } from '../../redux/clock/clockSlice';
+import { useAppSelector } from '../../redux/hooks';
 import { formatWeekday } from './medicationText';
 
 interface MedicationRowProps {
@@ -14,7 +19,8 @@ interface MedicationRowProps {
 export function MedicationRow({ medication, onPress }: MedicationRowProps) {
   const { t } = useTranslation('medication');
   const formatter = useFormatter();
-  const { name, doseText, times, weekdays, active } =
+  const status = getMedicationStatus(medication, useAppSelector(selectToday));
+  const { name, doseText, times, weekdays, endDate } =
     getCurrentSchedule(medication);
 
   const timeList = formatter.formatList(times.map(({ time }) => time));
@@ -28,12 +34,18 @@ export function MedicationRow({ medication, onPress }: MedicationRowProps) {
             .join(', '),
         });
 
+  const pastText =
+    status === 'ended' && endDate
+      ? t('summary.ended', { date: formatter.formatDate(endDate, 'long') })
+      : t('summary.stopped');
+  const isCurrent = status === 'current';
+
   return (
     <ListRow
       icon="pill"
-      tone={active ? 'indigo' : 'neutral'}
+      tone={isCurrent ? 'indigo' : 'neutral'}
       title={name}
-      subtitle={[doseText, active ? scheduleText : t('summary.stopped')]
+      subtitle={[doseText, isCurrent ? scheduleText : pastText]
         .filter(Boolean)
         .join(' · ')}
       trailingIcon="pencil-outline"

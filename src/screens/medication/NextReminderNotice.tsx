@@ -15,6 +15,7 @@ import {
   selectToday,
 } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
+import { selectReminderState } from '../../redux/reminders/remindersSlice';
 
 interface NextReminderNoticeProps {
   control: Control<MedicationInput>;
@@ -31,6 +32,7 @@ export function NextReminderNotice({
   const nowMs = useAppSelector(selectNowMs);
   const timeZone = useAppSelector(selectTimeZone);
   const today = useAppSelector(selectToday);
+  const { isEnabled, access } = useAppSelector(selectReminderState);
   const [times, weekdays, startDate, endDate] = useWatch({
     control,
     name: ['times', 'weekdays', 'startDate', 'endDate'],
@@ -53,7 +55,7 @@ export function NextReminderNotice({
     };
     const draft = medication
       ? editMedication(medication, input, context)
-      : createMedication(input, [], context);
+      : createMedication(input, context);
     return findNextDose([draft], context.now, timeZone);
   }, [medication, times, weekdays, startDate, endDate, nowMs, timeZone]);
 
@@ -69,12 +71,21 @@ export function NextReminderNotice({
   if (times.length === 0 || weekdays.length === 0) {
     return null;
   }
+  if (!isEnabled) {
+    return <NoReminderNotice message={t('reminder.off')} />;
+  }
+  if (access.permission === 'denied') {
+    return <NoReminderNotice message={t('reminder.denied')} />;
+  }
   if (!nextDose) {
+    return <NoReminderNotice message={t('reminder.none')} />;
+  }
+  const values = { day: formatDay(nextDose.date), time: nextDose.time };
+  if (access.permission === 'undetermined') {
     return (
       <Notice
-        kind="warning"
-        icon="bell-off-outline"
-        message={t('reminder.none')}
+        icon="bell-outline"
+        message={t('reminder.undetermined', values)}
       />
     );
   }
@@ -82,10 +93,11 @@ export function NextReminderNotice({
     <Notice
       kind="success"
       icon="bell-outline"
-      message={t(medication ? 'reminder.next' : 'reminder.first', {
-        day: formatDay(nextDose.date),
-        time: nextDose.time,
-      })}
+      message={t(medication ? 'reminder.next' : 'reminder.first', values)}
     />
   );
+}
+
+function NoReminderNotice({ message }: { message: string }) {
+  return <Notice kind="warning" icon="bell-off-outline" message={message} />;
 }

@@ -1,80 +1,133 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Action } from '../../components/action';
 import { ActionButton } from '../../components/ActionButton';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Typography } from '../../components/Typography';
+import type { LocalTime } from '../../domain/localTime';
+import type { MedicationInput } from '../../domain/medicationInput';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { DoseTime } from '../../domain/records';
+import { useAppDispatch } from '../../redux/hooks';
+import { nameVisibilityChosen } from '../../redux/reminders/remindersSlice';
+import { NameVisibilityQuestion } from './NameVisibilityQuestion';
 
 export type SaveQuestion =
-  { kind: 'duplicate' } | { kind: 'passedDose'; doseTime: DoseTime };
+  | { kind: 'duplicate' }
+  | { kind: 'passedDose'; time: LocalTime }
+  | { kind: 'nameVisibility' };
+
+interface QuestionContent {
+  title: string;
+  body: ReactNode;
+  primaryAction: Action;
+  secondaryAction: Action;
+  onClose(): void;
+}
 
 interface SaveQuestionSheetProps {
-  name: string;
+  input: MedicationInput;
   questions: readonly SaveQuestion[];
-  onComplete(takenTimeIds: string[]): void;
+  onComplete(takenTimes: LocalTime[]): void;
   onCancel(): void;
 }
 
 /** Asks all `questions` in one sheet: iOS cannot present a modal while another is closing. */
 export function SaveQuestionSheet({
-  name,
+  input,
   questions,
   onComplete,
   onCancel,
 }: SaveQuestionSheetProps) {
   const { t } = useTranslation('medication');
+  const dispatch = useAppDispatch();
   const [questionIndex, setQuestionIndex] = useState(0);
-  const [takenTimeIds, setTakenTimeIds] = useState<string[]>([]);
-  const question = questions[questionIndex];
-  const passedTime = question?.kind === 'passedDose' ? question.doseTime : null;
-  const title = passedTime
-    ? t('passedDose.title', { time: passedTime.time })
-    : t('duplicate.title', { name });
-  useAnnouncement(title);
+  const [takenTimes, setTakenTimes] = useState<LocalTime[]>([]);
+  const { name } = input;
 
-  function advanceQuestion(nextTakenTimeIds: string[]) {
+  function advanceQuestion(nextTakenTimes = takenTimes) {
     if (questionIndex + 1 < questions.length) {
-      setTakenTimeIds(nextTakenTimeIds);
+      setTakenTimes(nextTakenTimes);
       setQuestionIndex(questionIndex + 1);
     } else {
-      onComplete(nextTakenTimeIds);
+      onComplete(nextTakenTimes);
     }
   }
 
-  const footer = passedTime ? (
-    <>
-      <ActionButton
-        label={t('passedDose.taken')}
-        onPress={() => advanceQuestion([...takenTimeIds, passedTime.id])}
-      />
-      <ActionButton
-        variant="secondary"
-        label={t('passedDose.notYet')}
-        onPress={() => advanceQuestion(takenTimeIds)}
-      />
-    </>
-  ) : (
-    <>
-      <ActionButton
-        label={t('duplicate.confirm')}
-        onPress={() => advanceQuestion(takenTimeIds)}
-      />
-      <ActionButton
-        variant="secondary"
-        label={t('duplicate.cancel')}
-        onPress={onCancel}
-      />
-    </>
-  );
+  function chooseNameVisibility(showsNames: boolean) {
+    dispatch(nameVisibilityChosen(showsNames));
+    advanceQuestion();
+  }
 
+  function getContent(question: SaveQuestion): QuestionContent {
+    switch (question.kind) {
+      case 'duplicate':
+        return {
+          title: t('duplicate.title', { name }),
+          body: (
+            <Typography color="textMuted">{t('duplicate.message')}</Typography>
+          ),
+          primaryAction: {
+            label: t('duplicate.confirm'),
+            onPress: () => advanceQuestion(),
+          },
+          secondaryAction: { label: t('duplicate.cancel'), onPress: onCancel },
+          onClose: onCancel,
+        };
+      case 'passedDose':
+        return {
+          title: t('passedDose.title', { time: question.time }),
+          body: (
+            <Typography color="textMuted">
+              {t('passedDose.message', { name })}
+            </Typography>
+          ),
+          primaryAction: {
+            label: t('passedDose.taken'),
+            onPress: () => advanceQuestion([...takenTimes, question.time]),
+          },
+          secondaryAction: {
+            label: t('passedDose.notYet'),
+            onPress: () => advanceQuestion(),
+          },
+          onClose: onCancel,
+        };
+      case 'nameVisibility':
+        return {
+          title: t('nameVisibility.title'),
+          body: <NameVisibilityQuestion input={input} />,
+          primaryAction: {
+            label: t('nameVisibility.show'),
+            onPress: () => chooseNameVisibility(true),
+          },
+          secondaryAction: {
+            label: t('nameVisibility.hide'),
+            onPress: () => chooseNameVisibility(false),
+          },
+          // The medication does not depend on this answer, so closing still saves it.
+          onClose: () => advanceQuestion(),
+        };
+    }
+  }
+
+  const question = questions[questionIndex];
+  const content = question && getContent(question);
+  useAnnouncement(content?.title ?? '');
+  if (!content) {
+    return null;
+  }
   return (
-    <BottomSheet visible title={title} footer={footer} onClose={onCancel}>
-      <Typography color="textMuted">
-        {passedTime
-          ? t('passedDose.message', { name })
-          : t('duplicate.message')}
-      </Typography>
+    <BottomSheet
+      visible
+      title={content.title}
+      onClose={content.onClose}
+      footer={
+        <>
+          <ActionButton {...content.primaryAction} />
+          <ActionButton variant="secondary" {...content.secondaryAction} />
+        </>
+      }
+    >
+      {content.body}
     </BottomSheet>
   );
 }

@@ -4,30 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import type { MedicationInput } from '../../domain/medicationInput';
-import { calculateStockDays } from '../../domain/medicationStock';
-import { useFormatter } from '../../hooks/useFormatter';
-import { formatQuantity } from './medicationText';
+import { NewPackSheet } from './NewPackSheet';
 import { StockSheet } from './StockSheet';
+import { useStockText } from './useStockText';
 
 export function StockField({ control }: { control: Control<MedicationInput> }) {
   const { t } = useTranslation('medication');
-  const formatter = useFormatter();
+  const describeStock = useStockText();
   const { field } = useController({ control, name: 'stockQuantity' });
   const [times, weekdays] = useWatch({ control, name: ['times', 'weekdays'] });
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  function describeStock(quantity: number): string {
-    const stock = t('stock.left', {
-      count: quantity,
-      quantity: formatQuantity(formatter, quantity),
-    });
-    const dayCount = calculateStockDays(quantity, { times, weekdays });
-    return dayCount ? t('stock.days', { stock, count: dayCount }) : stock;
-  }
+  const [openSheet, setOpenSheet] = useState<'count' | 'pack' | null>(null);
+  const stockQuantity = field.value;
 
   function changeQuantity(quantity: number | null) {
     field.onChange(quantity);
-    setIsSheetVisible(false);
+    setOpenSheet(null);
   }
 
   return (
@@ -38,16 +29,32 @@ export function StockField({ control }: { control: Control<MedicationInput> }) {
           tone="indigo"
           title={t('stock.title')}
           subtitle={
-            field.value === null ? t('stock.off') : describeStock(field.value)
+            stockQuantity === null
+              ? t('stock.off')
+              : describeStock(stockQuantity, { times, weekdays })
           }
-          onPress={() => setIsSheetVisible(true)}
+          onPress={() => setOpenSheet('count')}
         />
+        {stockQuantity !== null && (
+          <ListRow
+            icon="plus"
+            title={t('pack.action')}
+            onPress={() => setOpenSheet('pack')}
+          />
+        )}
       </RowGroup>
-      {isSheetVisible && (
+      {openSheet === 'pack' && stockQuantity !== null && (
+        <NewPackSheet
+          stockQuantity={stockQuantity}
+          onSubmit={packSize => changeQuantity(stockQuantity + packSize)}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'count' && (
         <StockSheet
-          quantity={field.value}
+          quantity={stockQuantity}
           onSubmit={changeQuantity}
-          onClose={() => setIsSheetVisible(false)}
+          onClose={() => setOpenSheet(null)}
         />
       )}
     </>

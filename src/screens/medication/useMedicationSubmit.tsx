@@ -1,11 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { displayToast } from '../../components/toast';
-import {
-  getCurrentSchedule,
-  isDuplicateName,
-  listPassedTimes,
-} from '../../domain/medication';
+import type { LocalTime } from '../../domain/localTime';
+import { getCurrentSchedule, listPassedTimes } from '../../domain/medication';
 import type { MedicationInput } from '../../domain/medicationInput';
 import type { Medication } from '../../domain/records';
 import { useSaveAction } from '../../hooks/useSaveAction';
@@ -15,8 +12,10 @@ import {
   updateMedication,
 } from '../../redux/medication/medicationThunks';
 import { selectAllRecords } from '../../redux/records/recordSelectors';
+import { selectReminderState } from '../../redux/reminders/remindersSlice';
 import { useServices } from '../../services/ServicesContext';
 import { SaveQuestionSheet, type SaveQuestion } from './SaveQuestionSheet';
+import { useDuplicateCheck } from './useDuplicateCheck';
 
 interface PendingSubmission {
   input: MedicationInput;
@@ -26,49 +25,57 @@ interface PendingSubmission {
 /** Asks the questions that a valid input raises, then saves it. Render `questionSheet`. */
 export function useMedicationSubmit(
   medication: Medication | undefined,
+  initialStockQuantity: number | null,
   onSaved: () => void,
 ) {
   const { t } = useTranslation('medication');
   const dispatch = useAppDispatch();
   const { clock } = useServices();
-  const medications = useAppSelector(state =>
-    selectAllRecords(state, 'medications'),
+  const isDuplicate = useDuplicateCheck(medication?.id);
+  const asksNameVisibility = useAppSelector(
+    state =>
+      selectReminderState(state).showsMedicationNames === null ||
+      selectAllRecords(state, 'medications').length === 0,
   );
   const [pending, setPending] = useState<PendingSubmission | null>(null);
   const { save, isSaving } = useSaveAction(
-    (input: MedicationInput, takenTimeIds: string[]) =>
-      dispatch(
-        medication
-          ? updateMedication(medication.id, input)
-          : addMedication(input, takenTimeIds),
-      ),
+    (input: MedicationInput, takenTimes: LocalTime[]) =>
+      medication
+        ? dispatch(
+            updateMedication(
+              medication.id,
+              input,
+              input.stockQuantity !== initialStockQuantity,
+            ),
+          )
+        : dispatch(addMedication(input, takenTimes)),
   );
 
   function listQuestions(input: MedicationInput): SaveQuestion[] {
     const questions: SaveQuestion[] = [];
     const isNewName =
       !medication || getCurrentSchedule(medication).name !== input.name;
-    const otherMedications = medications.filter(
-      ({ id }) => id !== medication?.id,
-    );
-    if (isNewName && isDuplicateName(otherMedications, input.name)) {
+    if (isNewName && isDuplicate(input.name)) {
       questions.push({ kind: 'duplicate' });
     }
     if (!medication) {
-      for (const doseTime of listPassedTimes(
+      for (const { time } of listPassedTimes(
         input,
         clock.getNow(),
         clock.getTimeZone(),
       )) {
-        questions.push({ kind: 'passedDose', doseTime });
+        questions.push({ kind: 'passedDose', time });
       }
+    }
+    if (asksNameVisibility) {
+      questions.push({ kind: 'nameVisibility' });
     }
     return questions;
   }
 
-  async function saveInput(input: MedicationInput, takenTimeIds: string[]) {
+  async function saveInput(input: MedicationInput, takenTimes: LocalTime[]) {
     setPending(null);
-    if (await save(input, takenTimeIds)) {
+    if (await save(input, takenTimes)) {
       displayToast({
         kind: 'success',
         message: t('form.saved', { name: input.name }),
@@ -88,9 +95,9 @@ export function useMedicationSubmit(
 
   const questionSheet = pending && (
     <SaveQuestionSheet
-      name={pending.input.name}
+      input={pending.input}
       questions={pending.questions}
-      onComplete={takenTimeIds => saveInput(pending.input, takenTimeIds)}
+      onComplete={takenTimes => saveInput(pending.input, takenTimes)}
       onCancel={() => setPending(null)}
     />
   );

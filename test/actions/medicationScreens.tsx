@@ -1,0 +1,101 @@
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+import { Provider } from 'react-redux';
+import { createTestStore } from '../createTestStore';
+import { answerDateTimePicker } from '../fakes/FakeDateTimePicker';
+import { ToastHost } from '../../src/components/toast';
+import type { DoseEvent, Medication } from '../../src/domain/records';
+import { i18n } from '../../src/localization/i18n';
+import { Stack } from '../../src/navigation/Stack';
+import { selectAllRecords } from '../../src/redux/records/recordSelectors';
+import {
+  nameVisibilityChosen,
+  reminderAccessRead,
+  remindersToggled,
+} from '../../src/redux/reminders/remindersSlice';
+import type { NotificationPermission } from '../../src/services/reminderScheduler';
+import { ServicesContext } from '../../src/services/ServicesContext';
+import { medicationScreens } from '../../src/screens/medication/routes';
+
+const PreviousScreen = () => null;
+
+interface ScreenOptions {
+  now?: string;
+  medications?: Medication[];
+  medicationId?: string;
+  doseEvents?: DoseEvent[];
+  route?: 'MedicationForm' | 'MedicationList';
+  hasChosenNameVisibility?: boolean;
+  permission?: NotificationPermission;
+  areRemindersEnabled?: boolean;
+}
+
+export async function renderMedicationScreen({
+  now,
+  medications = [],
+  medicationId,
+  doseEvents = [],
+  route = 'MedicationForm',
+  hasChosenNameVisibility = true,
+  permission = 'granted',
+  areRemindersEnabled = true,
+}: ScreenOptions = {}) {
+  const { store, services } = await createTestStore({
+    now,
+    records: { medications, doseEvents },
+  });
+  store.dispatch(reminderAccessRead({ permission, obstacles: [] }));
+  store.dispatch(remindersToggled(areRemindersEnabled));
+  if (hasChosenNameVisibility) {
+    store.dispatch(nameVisibilityChosen(false));
+  }
+  const navigation = createNavigationContainerRef();
+  await render(
+    <ServicesContext.Provider value={services}>
+      <I18nextProvider i18n={i18n}>
+        <Provider store={store}>
+          <NavigationContainer ref={navigation}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Tabs" component={PreviousScreen} />
+              {medicationScreens}
+            </Stack.Navigator>
+          </NavigationContainer>
+        </Provider>
+        <ToastHost />
+      </I18nextProvider>
+    </ServicesContext.Provider>,
+  );
+  await act(() =>
+    route === 'MedicationList'
+      ? navigation.navigate(route)
+      : navigation.navigate(
+          'MedicationForm',
+          medicationId ? { medicationId } : undefined,
+        ),
+  );
+  const getMedications = () =>
+    selectAllRecords(store.getState(), 'medications');
+  return {
+    services,
+    store,
+    getMedications,
+    getRouteName: () => navigation.getCurrentRoute()?.name,
+  };
+}
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function fillField(label: string, text: string) {
+  await userEvent.paste(screen.getByLabelText(label), text);
+}
+
+export async function addTime(time: string) {
+  await pressButton('Add time');
+  await answerDateTimePicker(time);
+}
