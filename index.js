@@ -6,6 +6,7 @@ import { name as appName } from './app.json';
 import { createRuntime } from './src/runtime/createRuntime';
 import { createNativeServices } from './src/services/native/createNativeServices';
 
+// At module level: Android runs notification events headless, without Root.
 const runtime = createRuntime(createNativeServices());
 
 function Root() {

@@ -1,3 +1,4 @@
+import notifee from '@notifee/react-native';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { configure } from '@react-native-community/netinfo';
 import { init } from '@sentry/react-native';
@@ -6,6 +7,9 @@ import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { createNativeServices } from './createNativeServices';
 import { IosDateTimePicker } from './IosDateTimePicker';
 
+jest.mock('@notifee/react-native', () =>
+  jest.requireActual('@notifee/react-native/jest-mock'),
+);
 jest.mock('@react-native-async-storage/async-storage', () => ({
   createAsyncStorage: jest.fn(),
 }));
@@ -45,6 +49,12 @@ test('opens one AsyncStorage database per name', () => {
   createNativeServices().openStorage('ebbwell-device');
 
   expect(createAsyncStorage).toHaveBeenCalledWith('ebbwell-device');
+});
+
+test('registers the background event handler without rendering', () => {
+  createNativeServices();
+
+  expect(notifee.onBackgroundEvent).toHaveBeenCalledWith(expect.any(Function));
 });
 
 test.each([

@@ -10,17 +10,23 @@ import { IosDateTimePicker } from './IosDateTimePicker';
 import { setKeepAwake } from './keepAwake';
 import { getLanguageTags } from './languageTags';
 import { createNetworkMonitor } from './networkMonitor';
+import { createReminderScheduler } from './reminders/createReminderScheduler';
 import { hideSplashScreen } from './splashScreen';
 import { tokenStore } from './tokenStore';
 
 export function createNativeServices(): Services {
   const { apiBaseUrl, sentryDsn } = loadConfiguration();
+  const crashReporter = createCrashReporter(sentryDsn);
   return {
     apiConnection: { baseUrl: apiBaseUrl },
     appLifecycle,
     clock,
-    crashReporter: createCrashReporter(sentryDsn),
+    crashReporter,
     network: createNetworkMonitor(apiBaseUrl),
+    reminderScheduler: createReminderScheduler(
+      createAsyncStorage('ebbwell-notifications'),
+      crashReporter,
+    ),
     tokenStore,
     DateTimePicker:
       Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
