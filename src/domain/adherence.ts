@@ -1,4 +1,10 @@
 import type { Dose, DoseStatus } from './doses';
+import {
+  getCalendarWeek,
+  isDateInRange,
+  listDates,
+  type DateRange,
+} from './localTime';
 
 export const ADHERENCE_TARGET_PERCENT = 80;
 
@@ -6,6 +12,13 @@ export interface DoseCounts {
   takenCount: number;
   skippedCount: number;
   missedCount: number;
+}
+
+export interface AdherenceSummary extends DoseCounts {
+  range: DateRange;
+  /** Pending doses are not counted. */
+  doseCount: number;
+  percent: number | null;
 }
 
 export function countDoses(doses: readonly Dose[]): DoseCounts {
@@ -26,4 +39,49 @@ export function calculateAdherencePercent({
 }: DoseCounts): number | null {
   const doseCount = takenCount + skippedCount + missedCount;
   return doseCount === 0 ? null : Math.round((takenCount * 100) / doseCount);
+}
+
+export function isAdherenceOnTarget(percent: number): boolean {
+  return percent >= ADHERENCE_TARGET_PERCENT;
+}
+
+/** Ignores those of `doses` that are dated outside `range`. */
+export function summarizeAdherence(
+  doses: readonly Dose[],
+  range: DateRange,
+): AdherenceSummary {
+  const counts = countDoses(
+    doses.filter(({ date }) => isDateInRange(date, range)),
+  );
+  return {
+    ...counts,
+    range,
+    doseCount: counts.takenCount + counts.skippedCount + counts.missedCount,
+    percent: calculateAdherencePercent(counts),
+  };
+}
+
+export function summarizeAdherenceByDay(
+  doses: readonly Dose[],
+  range: DateRange,
+): AdherenceSummary[] {
+  return listDates(range).map(date =>
+    summarizeAdherence(doses, { from: date, to: date }),
+  );
+}
+
+/** Returns one summary for each calendar week, clipped to `range`. */
+export function summarizeAdherenceByWeek(
+  doses: readonly Dose[],
+  range: DateRange,
+): AdherenceSummary[] {
+  return listDates(range)
+    .filter(date => date === range.from || date === getCalendarWeek(date).from)
+    .map(from => {
+      const { to } = getCalendarWeek(from);
+      return summarizeAdherence(doses, {
+        from,
+        to: to < range.to ? to : range.to,
+      });
+    });
 }

@@ -4,6 +4,8 @@ import type { DoseAnswer, DoseEvent, RecordDraft } from './records';
 
 export const MISSED_AFTER_MS = 3 * HOUR_MS;
 
+const EARLY_ANSWER_MS = 2 * HOUR_MS;
+
 export type DoseStatus = DoseAnswer | 'pending' | 'missed';
 
 export interface Dose extends ScheduledDose {
@@ -22,6 +24,19 @@ export function getMissedAtMs({ scheduledAt }: ScheduledDose): number {
 
 export function isDoseDue(dose: Dose, nowMs: number): boolean {
   return dose.status === 'pending' && Date.parse(dose.scheduledAt) <= nowMs;
+}
+
+/** True for a pending dose that is due or soon will be. */
+export function isDoseImminent(dose: Dose, nowMs: number): boolean {
+  return isDoseDue(dose, nowMs + EARLY_ANSWER_MS);
+}
+
+export function isDosePending({ status }: Dose): boolean {
+  return status === 'pending';
+}
+
+export function isDoseAnswered({ status }: Dose): boolean {
+  return status === 'taken' || status === 'skipped';
 }
 
 /**

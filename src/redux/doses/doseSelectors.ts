@@ -1,9 +1,9 @@
-import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
-import { resolveDoses, type Dose } from '../../domain/doses';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { getMissedAtMs, resolveDoses, type Dose } from '../../domain/doses';
 import { listScheduledDoses } from '../../domain/doseSchedule';
-import { listDates, type LocalDate } from '../../domain/localTime';
+import { addDays, listDates, type LocalDate } from '../../domain/localTime';
 import type { DoseEvent, Medication } from '../../domain/records';
-import { selectNowMs, selectTimeZone } from '../clock/clockSlice';
+import { selectNowMs, selectTimeZone, selectToday } from '../clock/clockSlice';
 import {
   selectAllRecords,
   selectRecordsInRange,
@@ -53,5 +53,51 @@ export function selectDoses(
     to,
     selectTimeZone(state),
     selectNowMs(state),
+  );
+}
+
+/** Returns today's doses, preceded by last night's until they would be missed. */
+export const selectCurrentDoses = createSelector(
+  [
+    (state: RootState) =>
+      selectDoses(state, addDays(selectToday(state), -1), selectToday(state)),
+    selectToday,
+    selectNowMs,
+  ],
+  (doses, today, nowMs) =>
+    doses.filter(dose => dose.date === today || nowMs < getMissedAtMs(dose)),
+  { memoize: lruMemoize },
+);
+
+// Pages count doses, not days, so a long break in treatment cannot yield an empty page.
+const findHistoryStart = lruMemoize(
+  (
+    medications: Medication[],
+    timeZone: string,
+    today: LocalDate,
+    minimumDoseCount: number,
+  ) => {
+    const [firstDate = today] = medications
+      .flatMap(({ schedules }) =>
+        schedules.map(({ effectiveDate }) => effectiveDate),
+      )
+      .sort();
+    let from = today;
+    let doseCount = 0;
+    while (from > firstDate && doseCount < minimumDoseCount) {
+      from = addDays(from, -1);
+      doseCount += listDateDoses(medications, timeZone, from).length;
+    }
+    return { from, hasOlderDoses: from > firstDate };
+  },
+);
+
+/** Returns the latest date from which `minimumDoseCount` doses precede today. */
+export function selectHistoryStart(state: RootState, minimumDoseCount: number) {
+  return findHistoryStart(
+    selectAllRecords(state, 'medications'),
+    selectTimeZone(state),
+    selectToday(state),
+    minimumDoseCount,
   );
 }

@@ -1,40 +1,47 @@
 import { useTranslation } from 'react-i18next';
+import { CompactDoseRow } from '../../components/doses/CompactDoseRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeading } from '../../components/SectionHeading';
-import { getLocalSlot } from '../../domain/measurementSlot';
-import { selectLocalNow } from '../../redux/clock/clockSlice';
+import { selectNowMs, selectTimeZone } from '../../redux/clock/clockSlice';
+import { selectCurrentDoses } from '../../redux/doses/doseSelectors';
 import { useAppSelector } from '../../redux/hooks';
-import { selectLatestProtocolWeek } from '../../redux/protocolWeek/protocolWeekSelectors';
 import { selectProfile } from '../../redux/records/recordSelectors';
 import { MeasurementTaskRow } from './MeasurementTaskRow';
+import { listTasks } from './tasks';
+import { usePlannedSlots } from './usePlannedSlots';
 
 export function TodayTasks() {
   const { t } = useTranslation('home');
-  const now = useAppSelector(selectLocalNow);
+  const nowMs = useAppSelector(selectNowMs);
+  const timeZone = useAppSelector(selectTimeZone);
   const profile = useAppSelector(selectProfile);
-  const week = useAppSelector(selectLatestProtocolWeek);
-  // After midnight the evening slot of the day before is still open.
-  const slotDate = getLocalSlot(now, profile).date;
-  const slots = week?.slots.filter(({ date }) => date === slotDate) ?? [];
+  const doses = useAppSelector(selectCurrentDoses);
+  const slots = usePlannedSlots();
+  const taskCount = slots.length + doses.length;
 
-  if (!profile || slots.length === 0) {
+  if (!profile || taskCount === 0) {
     return null;
   }
-  const doneCount = slots.filter(({ status }) => status === 'completed').length;
+  const tasks = listTasks(slots, doses, { nowMs, timeZone, times: profile });
+  const doneCount = tasks.filter(({ urgency }) => urgency === 'done').length;
   return (
     <>
       <SectionHeading
         title={t('tasks.title')}
-        detail={t('tasks.progress', { doneCount, taskCount: slots.length })}
+        detail={t('tasks.progress', { doneCount, taskCount })}
       />
       <RowGroup>
-        {slots.map(protocolSlot => (
-          <MeasurementTaskRow
-            key={protocolSlot.slot}
-            protocolSlot={protocolSlot}
-            times={profile}
-          />
-        ))}
+        {tasks.map(task =>
+          'doses' in task ? (
+            <CompactDoseRow key={task.key} doses={task.doses} />
+          ) : (
+            <MeasurementTaskRow
+              key={task.key}
+              protocolSlot={task.protocolSlot}
+              times={profile}
+            />
+          ),
+        )}
       </RowGroup>
     </>
   );

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/metrics';
+import { Card } from '../Card';
+import { Typography } from '../Typography';
+import { RangeSelector, type RangeDayCount } from './RangeSelector';
+
+interface ChartCardProps {
+  title: string;
+  value: string;
+  dayCount: RangeDayCount;
+  onDayCountChange(dayCount: RangeDayCount): void;
+  children: ReactNode;
+}
+
+export function ChartCard({
+  title,
+  value,
+  dayCount,
+  onDayCountChange,
+  children,
+}: ChartCardProps) {
+  return (
+    <Card>
+      <View style={styles.header}>
+        <View accessible style={styles.figure}>
+          <Typography variant="caption" color="textMuted">
+            {title}
+          </Typography>
+          <Typography variant="display">{value}</Typography>
+        </View>
+        <RangeSelector value={dayCount} onChange={onDayCountChange} />
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  figure: { flexShrink: 1 },
+});

@@ -1,0 +1,146 @@
+import { useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import type { DateRange } from '../../domain/localTime';
+import { spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { Typography } from '../Typography';
+import {
+  AXIS_MAX_FONT_SCALE,
+  PLOT_HEIGHT,
+  VALUE_AXIS_WIDTH,
+  type PlotSize,
+} from './chartMetrics';
+import { TimeAxis } from './TimeAxis';
+
+interface ChartFrameProps {
+  /** The sentence that screen readers say in place of the chart. */
+  description: string;
+  /** Displayed until a column is selected. */
+  hint: string;
+  range: DateRange;
+  minValue: number;
+  maxValue: number;
+  ticks: readonly number[];
+  limits: readonly number[];
+  formatValue(value: number): string;
+  /** The text of each column when selected. Columns share the width equally. */
+  columnLabels: readonly string[];
+  selectedIndex: number | null;
+  onSelect(index: number | null): void;
+  renderPlot(plotSize: PlotSize): ReactNode;
+}
+
+const LABEL_HEIGHT = 20;
+
+/** Draws the axes, limit lines and selection around any plot. */
+export function ChartFrame({
+  description,
+  hint,
+  range,
+  minValue,
+  maxValue,
+  ticks,
+  limits,
+  formatValue,
+  columnLabels,
+  selectedIndex,
+  onSelect,
+  renderPlot,
+}: ChartFrameProps) {
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const selectedLabel =
+    selectedIndex === null ? undefined : columnLabels[selectedIndex];
+  const getOffset = (value: number) =>
+    (PLOT_HEIGHT * (maxValue - value)) / (maxValue - minValue);
+
+  return (
+    <>
+      <View accessible role="img" aria-label={description} style={styles.frame}>
+        <View
+          style={styles.plot}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
+          <View style={styles.columns}>
+            {columnLabels.map((label, index) => (
+              <Pressable
+                key={label}
+                testID={`chart-column-${index}`}
+                accessible={false}
+                tabIndex={-1}
+                onPress={() => onSelect(index === selectedIndex ? null : index)}
+                style={[
+                  styles.column,
+                  index === selectedIndex && {
+                    backgroundColor: colors.surfaceMuted,
+                  },
+                ]}
+              />
+            ))}
+          </View>
+          <View style={styles.overlay}>
+            {ticks.map(value => (
+              <View
+                key={value}
+                style={[
+                  styles.gridLine,
+                  { top: getOffset(value), backgroundColor: colors.border },
+                ]}
+              />
+            ))}
+            {width > 0 && renderPlot({ width, height: PLOT_HEIGHT })}
+          </View>
+          <View style={styles.overlay}>
+            <Svg width={width} height={PLOT_HEIGHT}>
+              {limits.map(value => (
+                <Line
+                  key={value}
+                  x1={0}
+                  x2={width}
+                  y1={getOffset(value)}
+                  y2={getOffset(value)}
+                  stroke={colors.text}
+                  strokeWidth={1.25}
+                  strokeDasharray={[4, 4]}
+                />
+              ))}
+            </Svg>
+          </View>
+        </View>
+        {[...new Set([...ticks, ...limits])].map(value => (
+          <Typography
+            key={value}
+            variant={limits.includes(value) ? 'captionStrong' : 'caption'}
+            color={limits.includes(value) ? 'text' : 'textMuted'}
+            maxFontSizeMultiplier={AXIS_MAX_FONT_SCALE}
+            style={[
+              styles.valueLabel,
+              { top: getOffset(value) - LABEL_HEIGHT / 2 },
+            ]}
+          >
+            {formatValue(value)}
+          </Typography>
+        ))}
+        <TimeAxis range={range} />
+      </View>
+      <Typography
+        aria-live="polite"
+        variant={selectedLabel ? 'captionStrong' : 'caption'}
+        color={selectedLabel ? 'text' : 'textMuted'}
+      >
+        {selectedLabel ?? hint}
+      </Typography>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { marginTop: spacing.md },
+  plot: { height: PLOT_HEIGHT, marginRight: VALUE_AXIS_WIDTH },
+  columns: { flex: 1, flexDirection: 'row', marginVertical: -spacing.xs },
+  column: { flex: 1, borderRadius: spacing.xs },
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  gridLine: { position: 'absolute', left: 0, right: 0, height: 1 },
+  valueLabel: { position: 'absolute', right: 0 },
+});

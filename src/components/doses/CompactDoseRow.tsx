@@ -1,0 +1,53 @@
+import { isDoseImminent, type DoseGroup } from '../../domain/doses';
+import { selectNowMs } from '../../redux/clock/clockSlice';
+import { useAppSelector } from '../../redux/hooks';
+import { ActionButton } from '../ActionButton';
+import { ListRow } from '../ListRow';
+import { DoseStatusMark } from './DoseStatusMark';
+import { useDoseAnswers } from './useDoseAnswers';
+import { useDoseNavigation } from './useDoseNavigation';
+import { useDoseText } from './useDoseText';
+import { useMedicationTone } from './useMedicationTone';
+
+/** One row for `doses`, which share a time and a status. It opens their details. */
+export function CompactDoseRow({ doses }: Pick<DoseGroup, 'doses'>) {
+  const { formatStatus, getActionLabels } = useDoseText();
+  const { saveAnswer } = useDoseAnswers(doses);
+  const openDetails = useDoseNavigation();
+  const [dose] = doses;
+  const { status } = dose;
+  const tone = useMedicationTone(dose.medicationId);
+  const isImminent = useAppSelector(state =>
+    isDoseImminent(dose, selectNowMs(state)),
+  );
+  const titles = doses.map(({ name, doseText }) =>
+    `${name} ${doseText}`.trim(),
+  );
+  const statusText = formatStatus(dose);
+  const hasBadge = status === 'missed' || status === 'skipped';
+
+  return (
+    <ListRow
+      icon={doses.length > 1 ? 'pill-multiple' : 'pill'}
+      tone={tone}
+      title={titles.join('\n')}
+      subtitle={hasBadge ? dose.time : statusText}
+      aria-label={[
+        ...titles,
+        ...(hasBadge ? [dose.time] : []),
+        statusText,
+      ].join(', ')}
+      onPress={() => openDetails(doses)}
+      trailing={status !== 'pending' && <DoseStatusMark status={status} />}
+      control={
+        isImminent && (
+          <ActionButton
+            compact
+            {...getActionLabels('take', doses)}
+            onPress={() => saveAnswer('taken')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,154 @@
+import { createTestStore } from '../../../test/createTestStore';
+import {
+  buildDoseTime,
+  buildMedication,
+  buildMedicationSchedule,
+} from '../../../test/factories/medication';
+import { summarizeAdherence } from '../../domain/adherence';
+import { toMedicationInput } from '../../domain/medication';
+import type { Medication } from '../../domain/records';
+import { refreshClock } from '../clock/clockThunks';
+import { updateMedication } from '../medication/medicationThunks';
+import { selectStockQuantity } from '../medication/stockSelectors';
+import {
+  selectCurrentDoses,
+  selectDoses,
+  selectHistoryStart,
+} from './doseSelectors';
+import { answerDoses, correctDose, undoDoseAnswers } from './doseThunks';
+
+const MONDAY = '2027-01-11';
+const TUESDAY = '2027-01-12';
+
+async function createDevice(time: string, ...medications: Medication[]) {
+  const { store, services } = await createTestStore({
+    now: `${TUESDAY}T${time}:00+01:00`,
+    records: { medications },
+  });
+  const getDoses = (date = TUESDAY) =>
+    selectDoses(store.getState(), date, date);
+  return { store, services, getDoses };
+}
+
+it("takes Monday's 23:00 dose at 00:20 and leaves Tuesday's pending", async () => {
+  const { store, getDoses } = await createDevice(
+    '00:20',
+    buildMedication({ times: [buildDoseTime('23:00')] }),
+  );
+  await store.dispatch(answerDoses(getDoses(MONDAY), 'taken'));
+  expect(selectCurrentDoses(store.getState())).toMatchObject([
+    { date: MONDAY, status: 'taken' },
+    { date: TUESDAY, status: 'pending' },
+  ]);
+});
+
+it("drops last night's dose from the current doses once it is missed", async () => {
+  const { store } = await createDevice(
+    '02:00',
+    buildMedication({ times: [buildDoseTime('23:00')] }),
+  );
+  expect(selectCurrentDoses(store.getState())).toMatchObject([
+    { date: TUESDAY },
+  ]);
+});
+
+it('writes one event for two concurrent answers', async () => {
+  const { store, getDoses } = await createDevice('08:00', buildMedication());
+  const doses = getDoses();
+  const results = await Promise.all([
+    store.dispatch(answerDoses(doses, 'taken')),
+    store.dispatch(answerDoses(doses, 'taken')),
+  ]);
+  expect(results.flat()).toHaveLength(1);
+});
+
+it('writes nothing when an 08:00 dose is answered at 19:30', async () => {
+  const { store, getDoses } = await createDevice('19:30', buildMedication());
+  await store.dispatch(answerDoses(getDoses(), 'taken'));
+  expect(getDoses()).toMatchObject([{ status: 'missed' }]);
+});
+
+it('has no second dose that day in New York after 08:00 is taken in Berlin', async () => {
+  const { store, services, getDoses } = await createDevice(
+    '08:00',
+    buildMedication(),
+  );
+  await store.dispatch(answerDoses(getDoses(), 'taken'));
+  services.clock.setTimeZone('America/New_York');
+  store.dispatch(refreshClock());
+  expect(getDoses()).toMatchObject([{ status: 'taken' }]);
+  expect(getDoses('2027-01-13')).toMatchObject([
+    { scheduledAt: '2027-01-13T13:00:00.000Z' },
+  ]);
+});
+
+it('has no second dose when a taken 16:00 dose is moved to 17:50', async () => {
+  const time = buildDoseTime('16:00');
+  const medication = buildMedication({ times: [time] });
+  const { store, getDoses } = await createDevice('15:45', medication);
+  await store.dispatch(answerDoses(getDoses(), 'taken'));
+  await store.dispatch(
+    updateMedication(medication.id, {
+      ...toMedicationInput(medication),
+      times: [{ ...time, time: '17:50' }],
+    }),
+  );
+  expect(getDoses()).toMatchObject([{ time: '16:00', status: 'taken' }]);
+});
+
+it("keeps Monday's 5 mg after an edit to 10 mg on Tuesday", async () => {
+  const medication = buildMedication();
+  const { store, getDoses } = await createDevice('07:00', medication);
+  await store.dispatch(
+    updateMedication(medication.id, {
+      ...toMedicationInput(medication),
+      doseText: '10 mg',
+    }),
+  );
+  expect([...getDoses(MONDAY), ...getDoses()]).toMatchObject([
+    { doseText: '5 mg' },
+    { doseText: '10 mg' },
+  ]);
+});
+
+it('counts a missed dose as taken after its correction', async () => {
+  const { store, getDoses } = await createDevice('17:00', buildMedication());
+  for (const dose of getDoses()) {
+    await store.dispatch(
+      correctDose(dose, 'taken', '2027-01-12T07:10:00.000Z'),
+    );
+  }
+  expect(
+    summarizeAdherence(getDoses(), { from: TUESDAY, to: TUESDAY }),
+  ).toMatchObject({ takenCount: 1, percent: 100 });
+});
+
+it('reduces a stock of 100 to 97 for doses of 1 and 2 tablets, and restores it on undo', async () => {
+  const medication = buildMedication(
+    {
+      times: [
+        buildDoseTime('08:00', { quantity: 1 }),
+        buildDoseTime('09:00', { quantity: 2 }),
+      ],
+    },
+    { stock: { quantity: 100, countedAt: '2027-01-12T05:00:00.000Z' } },
+  );
+  const { store, getDoses } = await createDevice('09:00', medication);
+  const events = await store.dispatch(answerDoses(getDoses(), 'taken'));
+  expect(selectStockQuantity(store.getState(), medication.id)).toBe(97);
+  await store.dispatch(undoDoseAnswers(events.map(({ id }) => id)));
+  expect(selectStockQuantity(store.getState(), medication.id)).toBe(100);
+});
+
+it.each([
+  [10, { from: '2025-01-22', hasOlderDoses: true }],
+  [60, { from: '2025-01-01', hasOlderDoses: false }],
+])('pages %i doses across a two-year break', async (doseCount, expected) => {
+  const schedule = buildMedicationSchedule({
+    effectiveDate: '2025-01-01',
+    startDate: '2025-01-01',
+    endDate: '2025-01-31',
+  });
+  const { store } = await createDevice('07:00', buildMedication(schedule));
+  expect(selectHistoryStart(store.getState(), doseCount)).toEqual(expected);
+});

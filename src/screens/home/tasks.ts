@@ -1,0 +1,109 @@
+import {
+  groupDosesByTime,
+  isDoseDue,
+  isDosePending,
+  type Dose,
+  type DoseGroup,
+} from '../../domain/doses';
+import {
+  addDays,
+  MINUTES_PER_DAY,
+  resolveLocalTime,
+  toLocalDateTime,
+} from '../../domain/localTime';
+import {
+  getPreferredMinute,
+  type MeasurementTimes,
+} from '../../domain/measurementSlot';
+import { isSlotOpen, type ProtocolSlot } from '../../domain/protocolWeek';
+
+const URGENCY_ORDER = ['due', 'upcoming', 'missed', 'done'] as const;
+
+type Urgency = (typeof URGENCY_ORDER)[number];
+
+export type Task = { key: string; urgency: Urgency; scheduledMs: number } & (
+  { doses: DoseGroup['doses'] } | { protocolSlot: ProtocolSlot }
+);
+
+interface TaskContext {
+  nowMs: number;
+  timeZone: string;
+  times: MeasurementTimes;
+}
+
+function getDoseUrgency(dose: Dose, nowMs: number): Urgency {
+  if (isDosePending(dose)) {
+    return isDoseDue(dose, nowMs) ? 'due' : 'upcoming';
+  }
+  return dose.status === 'missed' ? 'missed' : 'done';
+}
+
+function getSlotUrgency(
+  protocolSlot: ProtocolSlot,
+  { nowMs, timeZone, times }: TaskContext,
+): Urgency {
+  if (protocolSlot.status === 'completed') {
+    return 'done';
+  }
+  if (protocolSlot.status === 'missed') {
+    return 'missed';
+  }
+  const now = toLocalDateTime(new Date(nowMs), timeZone);
+  return isSlotOpen(protocolSlot, now, times) ? 'due' : 'upcoming';
+}
+
+function createDoseTask(doses: DoseGroup['doses'], nowMs: number): Task {
+  const [dose] = doses;
+  return {
+    key: dose.id,
+    urgency: getDoseUrgency(dose, nowMs),
+    scheduledMs: Date.parse(dose.scheduledAt),
+    doses,
+  };
+}
+
+function createMeasurementTask(
+  protocolSlot: ProtocolSlot,
+  context: TaskContext,
+): Task {
+  const { date, slot } = protocolSlot;
+  const { times, timeZone } = context;
+  const dayOffset = Math.floor(
+    getPreferredMinute(slot, times) / MINUTES_PER_DAY,
+  );
+  return {
+    key: slot,
+    urgency: getSlotUrgency(protocolSlot, context),
+    scheduledMs: resolveLocalTime(
+      addDays(date, dayOffset),
+      times[`${slot}Time`],
+      timeZone,
+    ).getTime(),
+    protocolSlot,
+  };
+}
+
+/**
+ * Orders by urgency, then by time, with a measurement before a dose of the
+ * same time. Pending doses of one time form one task.
+ */
+export function listTasks(
+  slots: readonly ProtocolSlot[],
+  doses: readonly Dose[],
+  context: TaskContext,
+): Task[] {
+  return [
+    ...slots.map(slot => createMeasurementTask(slot, context)),
+    ...groupDosesByTime(doses.filter(isDosePending)).map(group =>
+      createDoseTask(group.doses, context.nowMs),
+    ),
+    ...doses
+      .filter(dose => !isDosePending(dose))
+      .map(dose => createDoseTask([dose], context.nowMs)),
+  ].sort(
+    (first, second) =>
+      URGENCY_ORDER.indexOf(first.urgency) -
+        URGENCY_ORDER.indexOf(second.urgency) ||
+      first.scheduledMs - second.scheduledMs,
+  );
+}
