@@ -79,7 +79,7 @@ function changeMedication(
 export function updateMedication(
   medicationId: string,
   input: MedicationInput,
-  isStockChanged: boolean,
+  isStockChanged = false,
 ): AppThunk<Promise<Medication>> {
   return changeMedication(medicationId, (current, context) => ({
     ...editMedication(current, input, context),
