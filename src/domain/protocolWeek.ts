@@ -17,7 +17,7 @@ import type { MeasurementSession } from './records';
 
 export const PROTOCOL_DAY_COUNT = 7;
 export const REQUIRED_SESSION_COUNT = 12;
-const MIN_READING_COUNT = 2;
+export const MIN_READING_COUNT = 2;
 const SLOT_NAMES = ['morning', 'evening'] as const;
 
 export type ProtocolSlotName = (typeof SLOT_NAMES)[number];

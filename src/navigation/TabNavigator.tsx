@@ -9,12 +9,14 @@ import { PlanScreen } from '../screens/plan/PlanScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import type { TabParamList } from './routeParams';
 import { TabBar } from './TabBar';
+import { usePendingTarget } from './usePendingTarget';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
+  usePendingTarget();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Coach" component={TodayScreen} />

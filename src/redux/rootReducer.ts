@@ -31,6 +31,7 @@ export function createRootReducer(
       'isEnabled',
       'showsMedicationNames',
       'snoozes',
+      'storedTriggers',
     ]),
     sync: persistForUser(syncSlice, ['lastSyncedAt']),
   });

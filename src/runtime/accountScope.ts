@@ -13,11 +13,13 @@ import { createRootReducer } from '../redux/rootReducer';
 import { createSlicePersister } from '../redux/slicePersister';
 import { runSync } from '../redux/sync/syncThunks';
 import type { AccountSwitcher, AppStore, ThunkContext } from '../redux/types';
+import type { ReminderEvent } from '../services/reminderScheduler';
 import type { Services } from '../services/types';
 import { Database, DatabaseClosedError } from '../storage/Database';
 import { RecordStore } from '../storage/RecordStore';
 import type { User } from '../storage/storedAccount';
 import { SyncScheduler } from '../sync/SyncScheduler';
+import { startReminderEngine } from './reminderEngine';
 import { ScopedToken } from './ScopedToken';
 import { startWatchers } from './watchers';
 
@@ -27,6 +29,7 @@ const RECENT_DAY_COUNT = 90;
 /** The store, database and background work of one user, or of the signed-out state. */
 export interface AccountScope {
   store: AppStore;
+  handleReminderEvent(event: ReminderEvent): Promise<void>;
   close(options: { shouldErase: boolean }): Promise<void>;
 }
 
@@ -106,9 +109,11 @@ export async function openAccountScope({
   const firstDate = addDays(selectToday(store.getState()), -RECENT_DAY_COUNT);
   await context.recordStore.loadRecent(firstDate.slice(0, 7));
   const stopWatchers = startWatchers(store, services);
+  const reminderEngine = startReminderEngine(store, context);
 
   return {
     store,
+    handleReminderEvent: reminderEngine.handleEvent,
     async close({ shouldErase }) {
       await persistor.flush();
       await database.close({ shouldErase });
@@ -116,6 +121,8 @@ export async function openAccountScope({
       persistor.pause();
       stopWatchers();
       token.close();
+      // Last, so that reminders continue if closing the database fails.
+      await reminderEngine.stop();
     },
   };
 }

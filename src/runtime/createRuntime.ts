@@ -1,4 +1,8 @@
+import { findBestLanguage } from '../localization/language';
 import type { AccountSwitcher, AppStore } from '../redux/types';
+import { cancelForeignReminders } from '../reminders/applyPlan';
+import { scheduleAnswerFailureNotice } from '../reminders/oneOffReminders';
+import type { ReminderEvent } from '../services/reminderScheduler';
 import type { Services, Unsubscribe } from '../services/types';
 import { Database } from '../storage/Database';
 import { createSerialQueue } from '../storage/serialQueue';
@@ -60,13 +64,21 @@ export function createRuntime(services: Services): Runtime {
     scope = null;
   }
 
-  /** The token is cleared first, so no interruption can pair it with another user. */
+  /**
+   * A `nextUserId` of null erases the current user's data. The token is cleared
+   * first, so no interruption can pair it with another user.
+   */
   function switchAccount(
-    shouldErase: boolean,
+    nextUserId: string | null,
     storeAccount: () => Promise<void>,
   ): Promise<void> {
     return enqueueTransition(async () => {
-      await closeScope(shouldErase);
+      await closeScope(nextUserId === null);
+      await (
+        nextUserId === null
+          ? services.reminderScheduler.cancelAllReminders()
+          : cancelForeignReminders(services, nextUserId)
+      ).catch(services.crashReporter.reportError);
       try {
         await services.tokenStore.clearToken();
         await storeAccount();
@@ -78,24 +90,41 @@ export function createRuntime(services: Services): Runtime {
 
   const accountSwitcher: AccountSwitcher = {
     openAccount: ({ user, token }) =>
-      switchAccount(false, async () => {
+      switchAccount(user.id, async () => {
         await writeStoredUser(deviceDatabase, user);
         await services.tokenStore.writeToken(token);
       }),
     eraseAccount: () =>
-      switchAccount(true, () => writeStoredUser(deviceDatabase, null)),
+      switchAccount(null, () => writeStoredUser(deviceDatabase, null)),
   };
+
+  async function start(): Promise<RuntimeState> {
+    await enqueueTransition(async () => {
+      if (scope === null) {
+        await openStoredAccount();
+      }
+    });
+    return state;
+  }
+
+  async function handleReminderEvent(event: ReminderEvent): Promise<void> {
+    await start();
+    if (scope) {
+      await scope.handleReminderEvent(event);
+    } else if (event.type !== 'delivered' && event.type !== 'pressed') {
+      const language = findBestLanguage(services.getLanguageTags());
+      await scheduleAnswerFailureNotice(services, event, language);
+    }
+  }
+
+  // A headless task never mounts the app, so the handler is set right here.
+  services.reminderScheduler.setEventHandler(event =>
+    handleReminderEvent(event).catch(services.crashReporter.reportError),
+  );
 
   return {
     services,
-    async start() {
-      await enqueueTransition(async () => {
-        if (scope === null) {
-          await openStoredAccount();
-        }
-      });
-      return state;
-    },
+    start,
     stop: () => enqueueTransition(() => closeScope(false)),
     getState: () => state,
     subscribe(listener) {

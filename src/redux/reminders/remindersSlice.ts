@@ -17,6 +17,8 @@ interface RemindersState {
   showsMedicationNames: boolean | null;
   /** The instant at which each snoozed dose is reminded again, by dose id. */
   snoozes: Record<string, string>;
+  /** The last scheduled instant of each reminder that must not repeat, by id. */
+  storedTriggers: Record<string, number>;
   access: ReminderAccess;
   nextReminderAt: string | null;
   /** What a pressed notification asks the navigator to open. */
@@ -27,6 +29,7 @@ const initialState: RemindersState = {
   isEnabled: true,
   showsMedicationNames: null,
   snoozes: {},
+  storedTriggers: {},
   access: { permission: null, obstacles: [] },
   nextReminderAt: null,
   pendingTarget: null,
@@ -45,6 +48,12 @@ export const remindersSlice = createSlice({
     },
     snoozesChanged(state, action: PayloadAction<Record<string, string>>) {
       state.snoozes = action.payload;
+    },
+    storedTriggersChanged(
+      state,
+      action: PayloadAction<Record<string, number>>,
+    ) {
+      state.storedTriggers = action.payload;
     },
     reminderAccessRead(state, action: PayloadAction<ReminderAccess>) {
       state.access = action.payload;
@@ -69,5 +78,6 @@ export const {
   remindersReconciled,
   remindersToggled,
   snoozesChanged,
+  storedTriggersChanged,
 } = remindersSlice.actions;
 export const { selectReminderState, selectSnoozes } = remindersSlice.selectors;

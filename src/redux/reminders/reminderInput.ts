@@ -1,0 +1,67 @@
+import { addDays } from '../../domain/localTime';
+import { createFormatter } from '../../localization/formatter';
+import { i18n } from '../../localization/i18n';
+import { HORIZON_DAY_COUNT } from '../../reminders/planReminders';
+import type { ReminderInput } from '../../reminders/types';
+import { selectNowMs, selectTimeZone, selectToday } from '../clock/clockSlice';
+import { selectDoses } from '../doses/doseSelectors';
+import { selectRefillDate } from '../medication/stockSelectors';
+import { selectLanguage } from '../preferences/preferencesSlice';
+import {
+  selectAllRecords,
+  selectLatestRecords,
+  selectProfile,
+  selectRecordsInRange,
+} from '../records/recordSelectors';
+import { selectSyncState } from '../sync/syncSlice';
+import type { RootState } from '../types';
+import { selectReminderState } from './remindersSlice';
+
+/** Returns `null` while reminders are off and before onboarding has ended. */
+export function buildReminderInput(state: RootState): ReminderInput | null {
+  const profile = selectProfile(state);
+  const { isEnabled, showsMedicationNames, snoozes, storedTriggers } =
+    selectReminderState(state);
+  if (!profile || !isEnabled) {
+    return null;
+  }
+  const language = selectLanguage(state);
+  const today = selectToday(state);
+  const from = addDays(today, -1);
+  const to = addDays(today, HORIZON_DAY_COUNT);
+  return {
+    nowMs: selectNowMs(state),
+    today,
+    timeZone: selectTimeZone(state),
+    range: { from, to },
+    profile,
+    medications: selectAllRecords(state, 'medications'),
+    doses: selectDoses(state, from, to),
+    weekStartDate: selectLatestRecords(state, 'protocolWeeks', 1)[0]?.startDate,
+    snoozes,
+    storedTriggers,
+    showsMedicationNames: showsMedicationNames === true,
+    t: i18n.getFixedT(language, 'notifications'),
+    formatter: createFormatter(language),
+    getRefillDate: medicationId => selectRefillDate(state, medicationId),
+    listRecords: collection =>
+      selectRecordsInRange(state, collection, from, to),
+  };
+}
+
+/** Lists the values whose change requires a reconciliation. */
+export function listReminderDependencies(state: RootState): unknown[] {
+  const { isEnabled, showsMedicationNames, snoozes, access } =
+    selectReminderState(state);
+  return [
+    isEnabled,
+    showsMedicationNames,
+    snoozes,
+    access,
+    selectLanguage(state),
+    selectTimeZone(state),
+    selectToday(state),
+    selectSyncState(state).lastSyncedAt,
+    ...Object.values(state.records.collections),
+  ];
+}

@@ -1,0 +1,67 @@
+import { shallowEqual } from 'react-redux';
+import { selectLanguage } from '../redux/preferences/preferencesSlice';
+import { applyReminderEvent } from '../redux/reminders/eventThunks';
+import { reconcileReminders } from '../redux/reminders/reconcileThunks';
+import { listReminderDependencies } from '../redux/reminders/reminderInput';
+import type { AppStore, ThunkContext } from '../redux/types';
+import { CoalescingRunner } from '../reminders/CoalescingRunner';
+import { scheduleAnswerFailureNotice } from '../reminders/oneOffReminders';
+import type { ReminderEvent } from '../services/reminderScheduler';
+import { DatabaseClosedError } from '../storage/Database';
+
+export interface ReminderEngine {
+  /** Resolves once the answer, the phone's reminders and the slices are written. */
+  handleEvent(event: ReminderEvent): Promise<void>;
+  /** Resolves when no further reminder will be scheduled. */
+  stop(): Promise<void>;
+}
+
+/** Keeps the phone's reminders in line with `store` until it is stopped. */
+export function startReminderEngine(
+  store: AppStore,
+  { services, flushSlices }: ThunkContext,
+): ReminderEngine {
+  const { reportError } = services.crashReporter;
+  const reconciler = new CoalescingRunner(() =>
+    store.dispatch(reconcileReminders()).catch(reportError),
+  );
+
+  let dependencies = listReminderDependencies(store.getState());
+  const unsubscribeStore = store.subscribe(() => {
+    const previousDependencies = dependencies;
+    dependencies = listReminderDependencies(store.getState());
+    if (!shallowEqual(previousDependencies, dependencies)) {
+      reconciler.requestRun();
+    }
+  });
+  const unsubscribeLifecycle = services.appLifecycle.subscribe(isForeground => {
+    if (isForeground) {
+      reconciler.requestRun();
+    }
+  });
+  reconciler.requestRun();
+
+  return {
+    async handleEvent(event) {
+      try {
+        await store.dispatch(applyReminderEvent(event));
+      } catch (error) {
+        if (error instanceof DatabaseClosedError) {
+          return;
+        }
+        reportError(error);
+        const language = selectLanguage(store.getState());
+        await scheduleAnswerFailureNotice(services, event, language).catch(
+          reportError,
+        );
+      }
+      await reconciler.requestRun();
+      await flushSlices();
+    },
+    stop() {
+      unsubscribeStore();
+      unsubscribeLifecycle();
+      return reconciler.stop();
+    },
+  };
+}
