@@ -1,4 +1,3 @@
-import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import type { Tone } from '../../theme/colors';
 import { useTheme } from '../../theme/useTheme';
@@ -13,8 +12,6 @@ interface BarPlotProps extends PlotSize {
 const BAR_WIDTH_RATIO = 0.6;
 /** Keeps a value of 0 distinct from a gap. */
 const MIN_BAR_RATIO = 0.03;
-/** The space that BarChart reserves above `maxValue`. */
-const CHART_TOP_PADDING = 10;
 
 /** The bars of a `ChartFrame`, which draws the axes and handles taps. */
 export function BarPlot({ bars, maxValue, width, height }: BarPlotProps) {
@@ -24,37 +21,32 @@ export function BarPlot({ bars, maxValue, width, height }: BarPlotProps) {
   const barSpacing = columnWidth - barWidth;
 
   return (
-    <View style={styles.plot}>
-      <BarChart
-        data={bars.map(bar =>
-          bar
-            ? {
-                value: Math.max(bar.value, maxValue * MIN_BAR_RATIO),
-                frontColor: tones[bar.tone].fill,
-              }
-            : { value: 0, frontColor: 'transparent' },
-        )}
-        width={width}
-        height={height}
-        maxValue={maxValue}
-        barWidth={barWidth}
-        spacing={barSpacing}
-        initialSpacing={barSpacing / 2}
-        endSpacing={0}
-        barBorderTopLeftRadius={barWidth / 4}
-        barBorderTopRightRadius={barWidth / 4}
-        yAxisLabelWidth={0}
-        yAxisThickness={0}
-        xAxisThickness={0}
-        hideYAxisText
-        hideRules
-        disablePress
-        disableScroll
-      />
-    </View>
+    <BarChart
+      data={bars.map(bar =>
+        bar
+          ? {
+              value: Math.max(bar.value, maxValue * MIN_BAR_RATIO),
+              frontColor: tones[bar.tone].fill,
+            }
+          : { value: 0, frontColor: 'transparent' },
+      )}
+      width={width}
+      height={height}
+      maxValue={maxValue}
+      barWidth={barWidth}
+      spacing={barSpacing}
+      initialSpacing={barSpacing / 2}
+      endSpacing={0}
+      barBorderTopLeftRadius={barWidth / 4}
+      barBorderTopRightRadius={barWidth / 4}
+      yAxisLabelWidth={0}
+      yAxisThickness={0}
+      yAxisExtraHeight={0}
+      xAxisThickness={0}
+      hideYAxisText
+      hideRules
+      disablePress
+      disableScroll
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  plot: { marginTop: -CHART_TOP_PADDING },
-});

@@ -1,5 +1,5 @@
 export const PLOT_HEIGHT = 130;
-export const VALUE_AXIS_WIDTH = 50;
+export const VALUE_AXIS_WIDTH = 54;
 /** Axis labels have fixed positions; the selected value repeats them at full size. */
 export const AXIS_MAX_FONT_SCALE = 1.1;
 

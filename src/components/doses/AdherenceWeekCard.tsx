@@ -8,6 +8,7 @@ import {
 import type { Dose, DoseStatus } from '../../domain/doses';
 import type { DateRange } from '../../domain/localTime';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme/metrics';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
@@ -46,12 +47,13 @@ export function AdherenceWeekCard({
 }: AdherenceWeekCardProps) {
   const { formatDate } = useFormatter();
   const { formatCounts, formatPercent } = useAdherenceText();
+  const isNarrow = useIsNarrowLayout();
   const summary = summarizeAdherence(doses, week);
   const percent = summary.percent ?? 0;
 
   return (
     <Card>
-      <View style={styles.header}>
+      <View style={isNarrow ? styles.stackedHeader : styles.header}>
         <View aria-hidden={summary.percent === null}>
           <ProgressRing
             label={title}
@@ -64,7 +66,7 @@ export function AdherenceWeekCard({
             </Typography>
           </ProgressRing>
         </View>
-        <View accessible style={styles.texts}>
+        <View accessible style={!isNarrow && styles.texts}>
           <Typography variant="label">{title}</Typography>
           <Typography variant="caption" color="textMuted">
             {formatCounts(summary)}
@@ -101,6 +103,7 @@ export function AdherenceWeekCard({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedHeader: { alignItems: 'flex-start', gap: spacing.sm },
   texts: { flex: 1 },
   days: { flexDirection: 'row' },
   day: { flex: 1, alignItems: 'center', gap: 2 },

@@ -1,6 +1,8 @@
+import { StyleSheet } from 'react-native';
 import { isDoseImminent, type DoseGroup } from '../../domain/doses';
 import { selectNowMs } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
+import { spacing } from '../../theme/metrics';
 import { ActionButton } from '../ActionButton';
 import { ListRow } from '../ListRow';
 import { DoseStatusMark } from './DoseStatusMark';
@@ -45,9 +47,15 @@ export function CompactDoseRow({ doses }: Pick<DoseGroup, 'doses'>) {
             compact
             {...getActionLabels('take', doses)}
             onPress={() => saveAnswer('taken')}
+            style={doses.length > 1 && styles.groupButton}
           />
         )
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The longer label wraps below the row, next to the divider.
+  groupButton: { marginBottom: spacing.sm },
+});

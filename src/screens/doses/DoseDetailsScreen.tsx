@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { isDosePending } from '../../domain/doses';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { selectDoses } from '../../redux/doses/doseSelectors';
@@ -22,6 +23,7 @@ export function DoseDetailsScreen({
   const { t } = useTranslation('doses');
   const { formatRelativeDate } = useFormatter();
   const { formatStatus } = useDoseText();
+  const isNarrow = useIsNarrowLayout();
   const { date, doseIds } = route.params;
   const today = useAppSelector(selectToday);
   const doses = useAppSelector(state => selectDoses(state, date, date)).filter(
@@ -30,6 +32,7 @@ export function DoseDetailsScreen({
   const pendingDoses = doses.filter(isDosePending);
   const [firstDose] = doses;
   const [firstPendingDose] = pendingDoses;
+  const actions = firstPendingDose && <DoseActions doses={pendingDoses} />;
 
   return (
     <Screen
@@ -43,7 +46,8 @@ export function DoseDetailsScreen({
           subtitle={formatRelativeDate(date, today)}
         />
       }
-      footer={firstPendingDose && <DoseActions doses={pendingDoses} />}
+      // Stacked buttons in the footer would leave no room for the content.
+      footer={isNarrow ? undefined : actions}
     >
       {firstPendingDose && (
         <Badge
@@ -58,6 +62,7 @@ export function DoseDetailsScreen({
       {doses.map(dose => (
         <DoseCorrectionCard key={dose.id} dose={dose} />
       ))}
+      {isNarrow && actions}
       {!firstDose && (
         <EmptyState
           illustration={<EmptyDiaryIllustration emblem="pill" />}
