@@ -86,11 +86,11 @@ describe('Reminders screen', () => {
   it('shows the next reminder until reminders are turned off', async () => {
     const app = await renderSettings();
     await app.advanceTime(1000);
-    expect(screen.getByText('Next reminder: today at 08:00')).toBeOnTheScreen();
+    expect(screen.getByText('Next: today at 08:00')).toBeOnTheScreen();
 
     await pressElement(app, 'switch', /Reminders on this phone/);
 
-    expect(screen.queryByText(/Next reminder/)).toBeNull();
+    expect(screen.queryByText(/^Next:/)).toBeNull();
     expect(
       screen.getByRole('button', { name: 'Send a test reminder' }),
     ).toBeDisabled();

@@ -1,17 +1,13 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
-import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { displayToast } from '../../components/toast';
-import { ToggleRow } from '../../components/ToggleRow';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/records/recordSelectors';
-import {
-  remindersToggled,
-  selectReminderState,
-} from '../../redux/reminders/remindersSlice';
+import { selectReminderState } from '../../redux/reminders/remindersSlice';
 import {
   refreshReminderAccess,
   sendTestReminder,
@@ -19,7 +15,7 @@ import {
 import { useServices } from '../../services/ServicesContext';
 import { DoseSettings } from './DoseSettings';
 import { MeasurementSettings } from './MeasurementSettings';
-import { NextReminderText } from './NextReminderText';
+import { PhoneSettings } from './PhoneSettings';
 import { ReminderNotices } from './ReminderNotices';
 import { useErrorToast } from './useErrorToast';
 
@@ -27,9 +23,9 @@ export function RemindersScreen() {
   const { t } = useTranslation('reminders');
   const dispatch = useAppDispatch();
   const { crashReporter } = useServices();
+  const isNarrow = useIsNarrowLayout();
   const profile = useAppSelector(selectProfile);
-  const { isEnabled, access, nextReminderAt } =
-    useAppSelector(selectReminderState);
+  const { isEnabled, access } = useAppSelector(selectReminderState);
   const handleTestError = useErrorToast(t('test.failed'));
   const canNotify = isEnabled && access.permission === 'granted';
 
@@ -45,32 +41,27 @@ export function RemindersScreen() {
     );
   }
 
+  // With large text, a pinned button would cover a quarter of the screen.
+  const testButton = (
+    <ActionButton
+      variant="secondary"
+      icon="bell-outline"
+      label={t('test.action')}
+      disabled={!canNotify}
+      onPress={handleTestPress}
+    />
+  );
+
   return (
     <Screen
       header={<ScreenHeader title={t('title')} />}
-      footer={
-        <ActionButton
-          variant="secondary"
-          icon="bell-outline"
-          label={t('test.action')}
-          disabled={!canNotify}
-          onPress={handleTestPress}
-        />
-      }
+      footer={isNarrow ? undefined : testButton}
     >
       <ReminderNotices />
+      <PhoneSettings />
       {profile && <MeasurementSettings profile={profile} />}
       {profile && <DoseSettings profile={profile} />}
-      <RowGroup>
-        <ToggleRow
-          icon="cellphone"
-          tone="neutral"
-          title={t('phone.toggle')}
-          checked={isEnabled}
-          onChange={isChecked => dispatch(remindersToggled(isChecked))}
-        />
-      </RowGroup>
-      {canNotify && <NextReminderText instant={nextReminderAt} />}
+      {isNarrow && testButton}
     </Screen>
   );
 }
