@@ -11,6 +11,10 @@ Object.assign(Platform.constants, {
   reactNativeVersion: { major: 0, minor: 88, patch: 2 },
 });
 
-afterEach(() => {
+const setRealTimeout = setTimeout;
+
+afterEach(async () => {
+  // An unfinished reconciliation would start real timers and keep Jest alive.
+  await new Promise<void>(resolve => setRealTimeout(resolve, 0));
   jest.useRealTimers();
 });
