@@ -52,6 +52,7 @@ EXAMPLES: dict[str, Json] = {
         "avgDia": 86,
         "avgPulse": 70,
         "category": "elevated",
+        "adviceAcknowledgedAt": None,
         "readings": [READING, READING | {"sys": 138, "dia": 84, "note": None}],
     },
     "protocolWeeks": {"startDate": "2027-01-05"},

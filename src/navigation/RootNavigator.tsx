@@ -18,6 +18,8 @@ import { medicationScreens } from '../screens/medication/routes';
 import { profileScreens } from '../screens/profile/routes';
 import { reminderScreens } from '../screens/reminders/routes';
 import { doseScreens } from '../screens/doses/routes';
+import { protocolWeekScreens } from '../screens/protocolWeek/routes';
+import { sessionScreens } from '../screens/sessions/routes';
 import { FirstSyncScreen } from '../screens/status/FirstSyncScreen';
 import { useRejectionToast } from '../screens/status/useRejectionToast';
 import { useTheme } from '../theme/useTheme';
@@ -43,6 +45,8 @@ const SCREENS_BY_PHASE = {
       {medicationScreens}
       {reminderScreens}
       {doseScreens}
+      {protocolWeekScreens}
+      {sessionScreens}
       {profileScreens}
     </>
   ),

@@ -7,6 +7,8 @@ import type { MedicationRouteParams } from '../screens/medication/routes';
 import type { ProfileRouteParams } from '../screens/profile/routes';
 import type { ReminderRouteParams } from '../screens/reminders/routes';
 import type { DoseRouteParams } from '../screens/doses/routes';
+import type { ProtocolWeekRouteParams } from '../screens/protocolWeek/routes';
+import type { SessionRouteParams } from '../screens/sessions/routes';
 
 export type DiaryName = 'bloodPressure' | 'glucose' | 'sleep' | 'medication';
 
@@ -27,6 +29,8 @@ export type RootStackParamList = {
   MedicationRouteParams &
   ReminderRouteParams &
   DoseRouteParams &
+  ProtocolWeekRouteParams &
+  SessionRouteParams &
   ProfileRouteParams;
 
 export type ScreenProps<Name extends keyof RootStackParamList> =

@@ -111,6 +111,7 @@ def upgrade() -> None:
         sa.Column("avg_pulse", sa.Integer(), nullable=False),
         sa.Column("category", sa.String(), nullable=False),
         sa.Column("readings", postgresql.JSONB(), nullable=False),
+        sa.Column("advice_acknowledged_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id", "id"),
     )

@@ -13,7 +13,9 @@ import medication from './medication.json';
 import notifications from './notifications.json';
 import plan from './plan.json';
 import profile from './profile.json';
+import protocolWeek from './protocolWeek.json';
 import reminders from './reminders.json';
+import sessions from './sessions.json';
 import status from './status.json';
 
 export const de = {
@@ -32,6 +34,8 @@ export const de = {
   notifications,
   plan,
   profile,
+  protocolWeek,
   reminders,
+  sessions,
   status,
 };

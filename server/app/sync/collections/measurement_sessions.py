@@ -61,6 +61,9 @@ class MeasurementSession(SyncRecord):
     avg_pulse: Pulse
     category: BloodPressureCategory = Field(sa_type=TEXT)
     readings: list[BpReading] = Field(min_length=1, max_length=10, sa_type=DOCUMENT)
+    advice_acknowledged_at: Instant | None = Field(
+        default=None, description="When the user acknowledged the urgent advice.", sa_type=TIMESTAMP
+    )
 
 
 class MeasurementSessionRow(MeasurementSession, SyncRow, table=True):
