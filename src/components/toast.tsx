@@ -99,7 +99,8 @@ export function ToastHost() {
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={insets.top + spacing.sm}
+      // Below the header, so that the back button stays reachable.
+      topOffset={insets.top + size.minTouchTarget + spacing.lg}
       onShow={() => {
         isToastVisibleRef.current = true;
       }}

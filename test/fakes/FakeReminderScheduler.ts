@@ -81,7 +81,10 @@ export class FakeReminderScheduler implements ReminderScheduler {
     const triggers = [
       ...excludeId(this.getState().triggers, id),
       { id, payload, triggerAt: triggerAt.toISOString(), isDropped: false },
-    ].sort((a, b) => Date.parse(a.triggerAt) - Date.parse(b.triggerAt));
+    ].sort(
+      (a, b) =>
+        Number(a.triggerAt > b.triggerAt) - Number(a.triggerAt < b.triggerAt),
+    );
     // iOS keeps the earliest triggers and discards the others without an error.
     const limit = this.platform === 'ios' ? IOS_TRIGGER_LIMIT : Infinity;
     this.updateState({ triggers: triggers.slice(0, limit) });
