@@ -1,8 +1,35 @@
 import { calculateSessionAverage } from './bloodPressure';
-import { getMeasurementSlot, type MeasurementTimes } from './measurementSlot';
+import { MINUTE_MS } from './localTime';
+import {
+  getLocalSlot,
+  getMeasurementSlot,
+  type MeasurementTimes,
+} from './measurementSlot';
+import { toWallClock, type RecordedTime } from './recordedTime';
 import type { BpReading, RecordDraft } from './records';
 
 export type SessionDraft = RecordDraft<'measurementSessions'>;
+
+/** The server rejects a session with more readings. */
+export const MAX_READING_COUNT = 10;
+
+function getStartFields(
+  start: RecordedTime,
+  times: MeasurementTimes | undefined,
+) {
+  return {
+    startedAt: new Date(start.epochMs).toISOString(),
+    utcOffsetMinutes: start.utcOffsetMinutes,
+    ...getLocalSlot(toWallClock(start), times),
+  };
+}
+
+function setReadings(
+  session: SessionDraft,
+  readings: BpReading[],
+): SessionDraft {
+  return { ...session, ...calculateSessionAverage(readings), readings };
+}
 
 /** The first reading determines the session's start, date and slot. */
 export function createSession(
@@ -37,5 +64,76 @@ export function upsertReading(
             : stored,
         )
       : [...session.readings, reading];
-  return { ...session, ...calculateSessionAverage(readings), readings };
+  return setReadings(session, readings);
+}
+
+/** Returns `session` unchanged if it already contains `reading.id`. */
+export function insertReading(
+  session: SessionDraft,
+  readingIndex: number,
+  reading: BpReading,
+): SessionDraft {
+  if (session.readings.some(({ id }) => id === reading.id)) {
+    return session;
+  }
+  if (session.readings.length >= MAX_READING_COUNT) {
+    throw new RangeError(
+      `session.readings already has ${MAX_READING_COUNT} elements.`,
+    );
+  }
+  const readings = [...session.readings];
+  readings.splice(readingIndex, 0, reading);
+  return setReadings(session, readings);
+}
+
+/** Throws a RangeError if no reading would remain. */
+export function removeReading(
+  session: SessionDraft,
+  readingId: string,
+): SessionDraft {
+  return setReadings(
+    session,
+    session.readings.filter(({ id }) => id !== readingId),
+  );
+}
+
+export function getSessionStart(session: SessionDraft): RecordedTime {
+  return {
+    epochMs: Date.parse(session.startedAt),
+    utcOffsetMinutes: session.utcOffsetMinutes,
+  };
+}
+
+/** A reading added afterwards is dated one minute after the last, at most `nowMs`. */
+export function getNextReadingTimeMs(
+  session: SessionDraft,
+  nowMs: number,
+): number {
+  const lastTakenAt = session.readings.at(-1)?.takenAt ?? session.startedAt;
+  return Math.min(Date.parse(lastTakenAt) + MINUTE_MS, nowMs);
+}
+
+/** Readings keep their intervals, except that none moves past `nowMs`. */
+export function moveSession(
+  session: SessionDraft,
+  start: RecordedTime,
+  times: MeasurementTimes | undefined,
+  nowMs: number,
+): SessionDraft {
+  if (start.epochMs > nowMs) {
+    throw new RangeError(
+      `start.epochMs ${start.epochMs} is after nowMs ${nowMs}.`,
+    );
+  }
+  const shiftMs = start.epochMs - Date.parse(session.startedAt);
+  return {
+    ...session,
+    ...getStartFields(start, times),
+    readings: session.readings.map(reading => ({
+      ...reading,
+      takenAt: new Date(
+        Math.min(Date.parse(reading.takenAt) + shiftMs, nowMs),
+      ).toISOString(),
+    })),
+  };
 }

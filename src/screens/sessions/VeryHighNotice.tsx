@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { EmergencySymptoms } from '../../components/bloodPressure/EmergencySymptoms';
+import { Notice } from '../../components/Notice';
+import { formatBloodPressure } from '../../domain/bloodPressure';
+import type { VeryHighAlert } from '../../domain/measurementSessionAdvice';
+
+const MESSAGE_KEYS = {
+  repeatDue: 'alert.repeatDue',
+  confirmed: 'measurement:urgent.body',
+  settled: 'measurement:advice.veryHighPeak',
+} as const;
+
+export function VeryHighNotice({ peak, status }: VeryHighAlert) {
+  const { t } = useTranslation(['sessions', 'measurement', 'bloodPressure']);
+  const isConfirmed = status === 'confirmed';
+  return (
+    <>
+      <Notice
+        kind={isConfirmed ? 'error' : 'warning'}
+        title={
+          isConfirmed
+            ? t('measurement:urgent.heading')
+            : t('alert.title', { value: formatBloodPressure(peak) })
+        }
+        message={t(MESSAGE_KEYS[status])}
+      />
+      <EmergencySymptoms title={t('bloodPressure:emergency.waitingTitle')} />
+    </>
+  );
+}
