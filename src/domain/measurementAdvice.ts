@@ -6,10 +6,10 @@ import {
   type ReadingValues,
 } from './bloodPressure';
 import { HOUR_MS, MINUTE_MS } from './localTime';
-import type { BpReading } from './records';
+import type { BloodPressureCategory, BpReading } from './records';
 
 export const REPEAT_DELAY_MS = 5 * MINUTE_MS;
-const MAX_REPEAT_DELAY_MS = HOUR_MS;
+export const MAX_REPEAT_DELAY_MS = HOUR_MS;
 const VERY_LOW_SYS_THRESHOLD = 80;
 const MAX_SLOW_PULSE = 40;
 const MIN_FAST_PULSE = 131;
@@ -20,9 +20,14 @@ export interface VeryHighRepeat {
   repeat: BpReading;
 }
 
+interface Categorized {
+  category: BloodPressureCategory;
+}
+
 export type ResultAdvice =
   | Exclude<DisplayCategory, 'veryHigh'>
   | 'veryHighPeak'
+  | 'repeatedHigh'
   | 'veryLow'
   | 'slowPulse'
   | 'fastPulse'
@@ -74,12 +79,28 @@ function getPressureAdvice(readings: readonly ReadingValues[]): ResultAdvice {
   return veryLowReadings.length >= 2 ? 'veryLow' : category;
 }
 
-/** Returns the advice for a finished session, starting with that on its pressure. */
+function isAtLeastHigh({ category }: Categorized): boolean {
+  return category === 'high' || category === 'veryHigh';
+}
+
+/**
+ * Returns the advice for a finished session, starting with that on its pressure.
+ * `recentSessions` are the other sessions of the last 14 days.
+ */
 export function listResultAdvice(
   readings: readonly ReadingValues[],
+  recentSessions: readonly Categorized[] = [],
 ): ResultAdvice[] {
   const pressureAdvice = getPressureAdvice(readings);
-  const advice = [pressureAdvice];
+  const isRepeatedHigh =
+    isAtLeastHigh(calculateSessionAverage(readings)) &&
+    recentSessions.some(isAtLeastHigh);
+  // The advice for a single high result is conditional on a second one.
+  const advice: ResultAdvice[] =
+    isRepeatedHigh && pressureAdvice === 'high' ? [] : [pressureAdvice];
+  if (isRepeatedHigh) {
+    advice.push('repeatedHigh');
+  }
   if (readings.filter(({ pulse }) => pulse <= MAX_SLOW_PULSE).length >= 2) {
     advice.push('slowPulse');
   }

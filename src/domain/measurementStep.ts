@@ -41,6 +41,8 @@ export type StepOf<Name extends MeasurementStep['name']> = Extract<
   { name: Name }
 >;
 
+export type CountdownStep = StepOf<'rest' | 'pause' | 'repeatPause'>;
+
 function createCountdown(startedAtMs: number, durationMs: number): Countdown {
   return { endsAtMs: startedAtMs + durationMs, durationMs };
 }

@@ -1,4 +1,5 @@
 import { DAY_MS } from '../domain/localTime';
+import { listCountdownReminder } from './kinds/countdownReminder';
 import { listDoseReminders } from './kinds/doseReminders';
 import { listMeasurementReminders } from './kinds/measurementReminders';
 import { listOpenAppReminder } from './kinds/openAppReminder';
@@ -6,6 +7,7 @@ import { listRefillReminders } from './kinds/refillReminders';
 import type { PlannedReminder, ReminderInput, ReminderKind } from './types';
 
 const REMINDER_KINDS: ReminderKind[] = [
+  listCountdownReminder,
   listDoseReminders,
   listMeasurementReminders,
   listRefillReminders,
@@ -58,8 +60,10 @@ export function planReminders(
   input: ReminderInput,
   scheduledIds: readonly string[],
 ): ReminderPlan {
-  const { nowMs } = input;
-  const reminders = REMINDER_KINDS.flatMap(listKind => listKind(input))
+  const { nowMs, isEnabled } = input;
+  const kinds = isEnabled ? REMINDER_KINDS : [listCountdownReminder];
+  const reminders = kinds
+    .flatMap(listKind => listKind(input))
     .filter(({ expiresAtMs }) => expiresAtMs === null || expiresAtMs > nowMs)
     .sort(compareTriggers);
   const due = reminders.filter(({ triggerAtMs }) => triggerAtMs <= nowMs);
@@ -80,7 +84,9 @@ export function planReminders(
     due,
     upcoming: [
       ...candidates.slice(0, capacity),
-      ...listOpenAppReminder(input, firstOmitted?.triggerAtMs),
+      ...(isEnabled
+        ? listOpenAppReminder(input, firstOmitted?.triggerAtMs)
+        : []),
     ].sort(compareTriggers),
   };
 }

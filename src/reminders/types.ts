@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Dose } from '../domain/doses';
 import type { DateRange, LocalDate } from '../domain/localTime';
+import type { CountdownStep } from '../domain/measurementStep';
 import type {
   CollectionName,
   Medication,
@@ -12,6 +13,9 @@ import type { ReminderPayload } from '../services/reminderScheduler';
 
 /** Everything that the schedule depends on. */
 export interface ReminderInput {
+  /** If false, only the end of a countdown is planned. */
+  isEnabled: boolean;
+  countdownStep: CountdownStep | null;
   nowMs: number;
   today: LocalDate;
   timeZone: string;

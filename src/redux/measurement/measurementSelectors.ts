@@ -6,6 +6,7 @@ import { getMeasurementStep, isFinalStep } from '../../domain/measurementStep';
 import type { MeasurementSlot } from '../../domain/records';
 import { selectLocalNow, selectNowMs, selectToday } from '../clock/clockSlice';
 import {
+  selectLatestRecords,
   selectProfile,
   selectRecordsInRange,
 } from '../records/recordSelectors';
@@ -31,18 +32,40 @@ export const selectFlowSession = createSelector(
   (flow, sessions) => sessions.find(({ id }) => id === flow?.sessionId),
 );
 
-export const selectMeasurementStep = createSelector(
-  [selectMeasurementFlow, selectFlowSession, selectRecentSessions],
-  (flow, flowSession, sessions) =>
-    flow &&
-    getMeasurementStep(
-      flow,
-      flowSession?.readings ?? [],
-      sessions
-        .filter(session => session !== flowSession)
-        .flatMap(session => session.readings),
-    ),
+const selectOtherReadings = createSelector(
+  [selectFlowSession, selectRecentSessions],
+  (flowSession, sessions) =>
+    sessions
+      .filter(session => session !== flowSession)
+      .flatMap(session => session.readings),
 );
+
+export const selectMeasurementStep = createSelector(
+  [selectMeasurementFlow, selectFlowSession, selectOtherReadings],
+  (flow, flowSession, otherReadings) =>
+    flow &&
+    getMeasurementStep(flow, flowSession?.readings ?? [], otherReadings),
+);
+
+/** Returns the countdown whose end the user has not seen, also during a correction. */
+export const selectCountdownStep = createSelector(
+  [selectMeasurementFlow, selectFlowSession, selectOtherReadings],
+  (flow, flowSession, otherReadings) => {
+    if (!flow || flow.isClosed) {
+      return null;
+    }
+    const step = getMeasurementStep(
+      { ...flow, correction: null },
+      flowSession?.readings ?? [],
+      otherReadings,
+    );
+    return 'countdown' in step ? step : null;
+  },
+);
+
+export function selectHasSessions(state: RootState): boolean {
+  return selectLatestRecords(state, 'measurementSessions', 1).length > 0;
+}
 
 /** Returns whether opening the flow would continue a measurement that lacks a reading. */
 export function selectHasUnfinishedMeasurement(state: RootState): boolean {

@@ -8,7 +8,7 @@ import { isFinalStep } from '../../domain/measurementStep';
 import type { ReadingInput } from '../../domain/readingDraft';
 import { createRandomId } from '../../domain/recordIds';
 import { selectLatestRecords, selectProfile } from '../records/recordSelectors';
-import { writeRecords } from '../records/recordThunks';
+import { updateRecord, writeRecords } from '../records/recordThunks';
 import type { AppThunk, RootState } from '../types';
 import {
   measurementEventReceived,
@@ -32,12 +32,16 @@ export function sendMeasurementEvent(event: MeasurementEvent): AppThunk {
   };
 }
 
-/** Resumes the current flow, or starts a new one if it is closed or expired. */
+/** Resumes the current flow, or starts a new one if it is finished, closed or expired. */
 export function openMeasurement(): AppThunk {
   return (dispatch, getState, { services }) => {
     const nowMs = services.clock.getNow().getTime();
     const flow = selectMeasurementFlow(getState());
-    if (flow && canResumeFlow(flow, nowMs)) {
+    if (
+      flow &&
+      canResumeFlow(flow, nowMs) &&
+      !selectIsAtFinalStep(getState())
+    ) {
       dispatch(sendMeasurementEvent({ type: 'resumed' }));
       return;
     }
@@ -53,10 +57,25 @@ export function openMeasurement(): AppThunk {
   };
 }
 
-/** Brings an open flow up to the current time. A result stays until it is closed. */
-export function refreshMeasurement(): AppThunk {
+/** Starts a new flow in place of a result, which may still be on screen. */
+export function replaceFinishedMeasurement(): AppThunk {
   return (dispatch, getState) => {
-    if (!selectIsAtFinalStep(getState())) {
+    if (selectIsAtFinalStep(getState())) {
+      dispatch(openMeasurement());
+    }
+  };
+}
+
+/**
+ * Brings an open flow up to the current time. A result stays until it is closed.
+ * In the background nothing advances, since that would cancel the countdown's notification.
+ */
+export function refreshMeasurement(): AppThunk {
+  return (dispatch, getState, { services }) => {
+    if (
+      services.appLifecycle.isForeground() &&
+      !selectIsAtFinalStep(getState())
+    ) {
       dispatch(openMeasurement());
     }
   };
@@ -103,5 +122,19 @@ export function saveFlowReading(
       }),
     );
     dispatch(sendMeasurementEvent({ type: 'readingSaved', arm: input.arm }));
+  };
+}
+
+/** Rejects if the write fails. */
+export function acknowledgeUrgentAdvice(
+  sessionId: string,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services: { clock } }) => {
+    await dispatch(
+      updateRecord('measurementSessions', sessionId, session => ({
+        ...session,
+        adviceAcknowledgedAt: clock.getNow().toISOString(),
+      })),
+    );
   };
 }

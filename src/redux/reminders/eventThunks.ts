@@ -7,6 +7,7 @@ import { selectUser } from '../account/accountSlice';
 import { refreshClock } from '../clock/clockThunks';
 import { selectDoses } from '../doses/doseSelectors';
 import { answerDoses } from '../doses/doseThunks';
+import { replaceFinishedMeasurement } from '../measurement/measurementThunks';
 import type { AppThunk } from '../types';
 import { pendingTargetChanged } from './remindersSlice';
 import { snoozeDoses } from './snoozeThunks';
@@ -41,6 +42,9 @@ export function applyReminderEvent({
   return async (dispatch, getState) => {
     if (type === 'delivered' || userId !== selectUser(getState())?.id) {
       return;
+    }
+    if (target.kind === 'measurement') {
+      dispatch(replaceFinishedMeasurement());
     }
     const isAnswered =
       type !== 'pressed' &&

@@ -5,6 +5,7 @@ import {
   cancelForeignReminders,
   readPhoneReminders,
 } from '../../reminders/applyPlan';
+import { COUNTDOWN_REMINDER_ID } from '../../reminders/kinds/countdownReminder';
 import { OPEN_APP_REMINDER_ID } from '../../reminders/kinds/openAppReminder';
 import { EMPTY_PLAN, planReminders } from '../../reminders/planReminders';
 import { createReminderLabels } from '../../reminders/reminderLabels';
@@ -64,7 +65,9 @@ export function reconcileReminders(): AppThunk<Promise<void>> {
       services,
     );
 
-    const next = scheduled.find(({ id }) => id !== OPEN_APP_REMINDER_ID);
+    const next = scheduled.find(
+      ({ id }) => id !== OPEN_APP_REMINDER_ID && id !== COUNTDOWN_REMINDER_ID,
+    );
     dispatch(storeTriggers([...plan.due, ...scheduled]));
     dispatch(
       remindersReconciled(

@@ -5,6 +5,7 @@ import { HORIZON_DAY_COUNT } from '../../reminders/planReminders';
 import type { ReminderInput } from '../../reminders/types';
 import { selectNowMs, selectTimeZone, selectToday } from '../clock/clockSlice';
 import { selectDoses } from '../doses/doseSelectors';
+import { selectCountdownStep } from '../measurement/measurementSelectors';
 import { selectRefillDate } from '../medication/stockSelectors';
 import { selectLanguage } from '../preferences/preferencesSlice';
 import {
@@ -17,12 +18,12 @@ import { selectSyncState } from '../sync/syncSlice';
 import type { RootState } from '../types';
 import { selectReminderState } from './remindersSlice';
 
-/** Returns `null` while reminders are off and before onboarding has ended. */
+/** Returns `null` before onboarding has ended. */
 export function buildReminderInput(state: RootState): ReminderInput | null {
   const profile = selectProfile(state);
   const { isEnabled, showsMedicationNames, snoozes, storedTriggers } =
     selectReminderState(state);
-  if (!profile || !isEnabled) {
+  if (!profile) {
     return null;
   }
   const language = selectLanguage(state);
@@ -30,6 +31,8 @@ export function buildReminderInput(state: RootState): ReminderInput | null {
   const from = addDays(today, -1);
   const to = addDays(today, HORIZON_DAY_COUNT);
   return {
+    isEnabled,
+    countdownStep: selectCountdownStep(state),
     nowMs: selectNowMs(state),
     today,
     timeZone: selectTimeZone(state),
@@ -58,6 +61,7 @@ export function listReminderDependencies(state: RootState): unknown[] {
     showsMedicationNames,
     snoozes,
     access,
+    selectCountdownStep(state)?.countdown.endsAtMs,
     selectLanguage(state),
     selectTimeZone(state),
     selectToday(state),

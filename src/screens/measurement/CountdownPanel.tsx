@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactLayout } from '../../components/bloodPressure/useIsCompactLayout';
+import { BreathingGuide } from '../../components/BreathingGuide';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Typography } from '../../components/Typography';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -9,9 +10,13 @@ import { spacing } from '../../theme/metrics';
 interface CountdownPanelProps {
   time: string;
   progress: number;
-  caption: string;
+  caption?: string;
+  /** If set, a breathing guide at this elapsed time replaces `caption`. */
+  breathingSeconds?: number;
   heading?: string;
   body: string;
+  /** Spoken by the screen reader before `body`. */
+  announcement?: string;
   isSmall?: boolean;
 }
 
@@ -19,13 +24,20 @@ export function CountdownPanel({
   time,
   progress,
   caption,
+  breathingSeconds,
   heading,
   body,
+  announcement,
   isSmall = false,
 }: CountdownPanelProps) {
   const { t } = useTranslation('measurement');
   const hasLargeRing = !useIsCompactLayout() && !isSmall;
-  useAnnouncement(body);
+  useAnnouncement(announcement ? `${announcement} ${body}` : body);
+  const timeText = (
+    <Typography variant={hasLargeRing ? 'displayLarge' : 'numeral'}>
+      {time}
+    </Typography>
+  );
 
   return (
     <View style={[styles.panel, hasLargeRing && styles.largePanel]}>
@@ -34,18 +46,27 @@ export function CountdownPanel({
         label={t('remainingTime', { time })}
         size={hasLargeRing ? 248 : 164}
         strokeWidth={hasLargeRing ? 12 : 10}
-        hasTintedCenter={hasLargeRing}
+        hasTintedCenter={hasLargeRing && breathingSeconds === undefined}
       >
-        <Typography variant={hasLargeRing ? 'displayLarge' : 'numeral'}>
-          {time}
-        </Typography>
-        <Typography
-          variant={hasLargeRing ? 'body' : 'caption'}
-          color="textMuted"
-          maxFontSizeMultiplier={1.2}
-        >
-          {caption}
-        </Typography>
+        {breathingSeconds === undefined ? (
+          <>
+            {timeText}
+            <Typography
+              variant={hasLargeRing ? 'body' : 'caption'}
+              color="textMuted"
+              maxFontSizeMultiplier={1.2}
+            >
+              {caption}
+            </Typography>
+          </>
+        ) : (
+          <BreathingGuide
+            elapsedSeconds={breathingSeconds}
+            size={hasLargeRing ? 212 : 138}
+          >
+            {timeText}
+          </BreathingGuide>
+        )}
       </ProgressRing>
       <View style={styles.texts}>
         {heading ? (

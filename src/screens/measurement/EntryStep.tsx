@@ -7,6 +7,7 @@ import {
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch } from '../../redux/hooks';
 import { saveFlowReading } from '../../redux/measurement/measurementThunks';
+import { CoachHint } from './CoachHint';
 import { FlowHeader } from './FlowHeader';
 import { useSendEvent } from './useSendEvent';
 
@@ -19,7 +20,9 @@ export function EntryStep({ step }: { step: StepOf<'entry'> }) {
     number: readingIndex + 1,
     total: READINGS_PER_SESSION,
   });
-  useAnnouncement(title);
+  const ordinal = readingIndex === 0 ? 'first' : 'second';
+  const hint = t(`entry.hint.${purpose === 'regular' ? ordinal : purpose}`);
+  useAnnouncement(`${title}. ${hint}`);
 
   return (
     <ReadingForm
@@ -36,6 +39,8 @@ export function EntryStep({ step }: { step: StepOf<'entry'> }) {
       draft={draft}
       onEdit={edit => sendEvent({ type: 'draftEdited', readingIndex, edit })}
       onSave={input => dispatch(saveFlowReading(readingIndex, input))}
-    />
+    >
+      <CoachHint text={hint} />
+    </ReadingForm>
   );
 }

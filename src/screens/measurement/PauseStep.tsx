@@ -41,6 +41,7 @@ export function PauseStep({ step }: { step: StepOf<'pause'> }) {
         time={time}
         progress={progress}
         caption={t('pause.caption')}
+        announcement={`${t('saved')}. ${t('pause.heading')}.`}
         heading={t('pause.heading')}
         body={t('pause.body')}
       />

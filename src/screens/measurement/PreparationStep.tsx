@@ -3,14 +3,21 @@ import { PostureIllustration } from '../../assets/illustrations/PostureIllustrat
 import { ActionButton } from '../../components/ActionButton';
 import { useIsCompactLayout } from '../../components/bloodPressure/useIsCompactLayout';
 import { CheckboxRow } from '../../components/CheckboxRow';
+import { CoachBubble } from '../../components/CoachBubble';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Typography } from '../../components/Typography';
 import { CHECKLIST_ITEMS } from '../../domain/measurementFlow';
 import type { StepOf } from '../../domain/measurementStep';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../redux/hooks';
-import { selectCurrentSlot } from '../../redux/measurement/measurementSelectors';
+import {
+  selectCurrentSlot,
+  selectHasSessions,
+} from '../../redux/measurement/measurementSelectors';
 import { FlowHeader } from './FlowHeader';
+import { TechniqueButton } from './TechniqueButton';
+import { TechniqueGuide } from './TechniqueGuide';
 import { useSendEvent } from './useSendEvent';
 
 const ITEM_APPEARANCES = {
@@ -24,6 +31,10 @@ export function PreparationStep({ step }: { step: StepOf<'preparation'> }) {
   const sendEvent = useSendEvent();
   const slot = useAppSelector(selectCurrentSlot);
   const isCompact = useIsCompactLayout();
+  const isFirstTime = !useAppSelector(selectHasSessions);
+  useAnnouncement(
+    t(isFirstTime ? 'preparation.introduction' : 'preparation.heading'),
+  );
   const restButton = (
     <ActionButton
       variant="secondary"
@@ -51,7 +62,14 @@ export function PreparationStep({ step }: { step: StepOf<'preparation'> }) {
         </>
       }
     >
-      <PostureIllustration height={isCompact ? 110 : 200} />
+      {isFirstTime ? (
+        <>
+          <CoachBubble hasAvatar text={t('preparation.introduction')} />
+          <TechniqueGuide />
+        </>
+      ) : (
+        <PostureIllustration height={isCompact ? 110 : 200} />
+      )}
       <Typography role="heading" variant="title">
         {t('preparation.heading')}
       </Typography>
@@ -67,6 +85,7 @@ export function PreparationStep({ step }: { step: StepOf<'preparation'> }) {
           />
         ))}
       </RowGroup>
+      {!isFirstTime && <TechniqueButton />}
       {isCompact && restButton}
     </Screen>
   );

@@ -9,6 +9,7 @@ import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { Typography } from '../../components/Typography';
 import { formatBloodPressure } from '../../domain/bloodPressure';
+import { EMERGENCY_NUMBER } from '../../domain/contacts';
 import type { StepOf } from '../../domain/measurementStep';
 import { spacing } from '../../theme/metrics';
 import { CountdownButton } from './CountdownButton';
@@ -59,6 +60,13 @@ export function RepeatPauseStep({ step }: { step: StepOf<'repeatPause'> }) {
         time={time}
         progress={progress}
         caption={t('repeatPause.caption')}
+        announcement={t('repeatPause.announcement', {
+          value: t('bloodPressure:spokenValue', {
+            sys: reading.sys,
+            dia: reading.dia,
+          }),
+          emergencyNumber: EMERGENCY_NUMBER,
+        })}
         body={t('repeatPause.body')}
       />
       {!isCompact && symptoms}

@@ -7,15 +7,11 @@ import { FlowHeader } from './FlowHeader';
 import { useFlowCountdown } from './useFlowCountdown';
 import { useSendEvent } from './useSendEvent';
 
-const BREATH_CYCLE_SECONDS = 10;
-const INHALE_SECONDS = 4;
-
 export function RestStep({ step }: { step: StepOf<'rest'> }) {
   const { t } = useTranslation('measurement');
   const sendEvent = useSendEvent();
   const { remainingSeconds, time, progress } = useFlowCountdown(step.countdown);
   const elapsedSeconds = step.countdown.durationMs / 1000 - remainingSeconds;
-  const isInhaling = elapsedSeconds % BREATH_CYCLE_SECONDS < INHALE_SECONDS;
 
   return (
     <Screen
@@ -31,7 +27,7 @@ export function RestStep({ step }: { step: StepOf<'rest'> }) {
       <CountdownPanel
         time={time}
         progress={progress}
-        caption={t(isInhaling ? 'rest.inhale' : 'rest.exhale')}
+        breathingSeconds={elapsedSeconds}
         heading={t('rest.heading')}
         body={t('rest.body')}
       />

@@ -19,16 +19,27 @@ import {
 } from '../../domain/bloodPressure';
 import { EMERGENCY_NUMBER } from '../../domain/contacts';
 import { listResultAdvice } from '../../domain/measurementAdvice';
+import {
+  compareWithAverage,
+  RECENT_DAY_COUNT,
+} from '../../domain/measurementAdviceHistory';
 import type { StepOf } from '../../domain/measurementStep';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppSelector } from '../../redux/hooks';
+import { selectComparisonSessions } from '../../redux/measurement/adviceSelectors';
 import { spacing } from '../../theme/metrics';
 import { FlowHeader } from './FlowHeader';
+import { NextDoseCard } from './NextDoseCard';
 import { ReadingStats } from './ReadingStats';
+import { TechniqueButton } from './TechniqueButton';
 import { useCorrectionProps } from './useCorrectionProps';
+import { WeekOffer } from './WeekOffer';
 import { WeekProgressCard } from './WeekProgressCard';
 
 const ADVICE_VALUES = {
   limit: formatBloodPressure(CATEGORY_THRESHOLDS.elevated),
+  highLimit: formatBloodPressure(CATEGORY_THRESHOLDS.high),
+  dayCount: RECENT_DAY_COUNT,
   emergencyNumber: EMERGENCY_NUMBER,
 };
 
@@ -42,7 +53,10 @@ export function ResultStep({ step: { readings } }: { step: StepOf<'result'> }) {
     avgDia: dia,
     avgPulse,
   } = calculateSessionAverage(readings);
-  const adviceTexts = listResultAdvice(readings).map(advice =>
+  const recentSessions = useAppSelector(selectComparisonSessions);
+  const comparison = compareWithAverage({ sys, dia }, recentSessions);
+  const adviceList = listResultAdvice(readings, recentSessions);
+  const adviceTexts = adviceList.map(advice =>
     t(`advice.${advice}`, ADVICE_VALUES),
   );
   useAnnouncement(
@@ -84,6 +98,14 @@ export function ResultStep({ step: { readings } }: { step: StepOf<'result'> }) {
           </Typography>
           <PressureValue sys={sys} dia={dia} />
           <CategoryBadge sys={sys} dia={dia} />
+          {comparison && (
+            <Typography variant="caption" color="textMuted" align="center">
+              {t(`comparison.${comparison.trend}`, {
+                dayCount: RECENT_DAY_COUNT,
+                value: formatBloodPressure(comparison.average),
+              })}
+            </Typography>
+          )}
         </View>
         <CategoryScale sys={sys} dia={dia} />
         <Divider />
@@ -92,7 +114,10 @@ export function ResultStep({ step: { readings } }: { step: StepOf<'result'> }) {
       {adviceTexts.map(text => (
         <CoachBubble key={text} hasAvatar text={text} />
       ))}
+      {adviceList.includes('largeSpread') && <TechniqueButton />}
+      {adviceList.includes('repeatedHigh') && <WeekOffer />}
       <WeekProgressCard />
+      {!adviceList.includes('veryLow') && <NextDoseCard />}
       <UnwellSheet
         visible={isUnwellSheetVisible}
         onClose={() => setIsUnwellSheetVisible(false)}

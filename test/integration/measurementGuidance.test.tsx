@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import {
+  completeMeasurement,
+  enterReading,
+  openMeasurement,
+  pressButton,
+  startMeasurement,
+} from '../actions/measurement';
+import { buildSession } from '../factories/buildSession';
+import { buildMedication } from '../factories/medication';
+import { renderApp } from '../renderApp';
+
+it('teaches the cuff position the first time', async () => {
+  await openMeasurement(await renderApp());
+  expect(screen.getByText('Where the cuff goes')).toBeOnTheScreen();
+});
+
+it('teaches the cuff position only on request later', async () => {
+  const app = await renderApp({
+    records: { measurementSessions: [buildSession()] },
+  });
+  await openMeasurement(app);
+  expect(screen.queryByText('Where the cuff goes')).toBeNull();
+  await pressButton(app, 'Show me posture and cuff');
+  expect(screen.getByText('Where the cuff goes')).toBeOnTheScreen();
+});
+
+it('changes from inhaling to exhaling after 4 seconds of rest', async () => {
+  const app = await renderApp();
+  await openMeasurement(app);
+  await pressButton(app, 'Rest 5 minutes with me first');
+  expect(screen.getByText('Breathe in')).toBeOnTheScreen();
+  await app.advanceTime(4250);
+  expect(screen.getByText('Breathe out')).toBeOnTheScreen();
+});
+
+it('announces a very high reading to the screen reader', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  const app = await renderApp();
+  await startMeasurement(app);
+  await enterReading(app, { sys: 185, dia: 112 });
+  expect(announce).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^185 over 112 is very high.*call 112/),
+  );
+});
+
+it('keeps urgent advice on Home across restarts until it is acknowledged', async () => {
+  const measurementSessions = ['07:00', '07:10'].map(time =>
+    buildSession({ time, readings: [{ sys: 185, dia: 112 }] }),
+  );
+  const app = await renderApp({ records: { measurementSessions } });
+  await app.restart();
+  await pressButton(app, 'I have read this advice');
+  await app.restart();
+  expect(screen.queryByText('Please contact a doctor now')).toBeNull();
+});
+
+it('starts a week from a second high result', async () => {
+  const app = await renderApp({
+    records: { measurementSessions: [buildSession({ avgSys: 165 })] },
+  });
+  const high = { sys: 162, dia: 95 };
+  await completeMeasurement(app, high, high);
+  await pressButton(app, 'Start a measurement week');
+  expect(await screen.findByText('1 of 14')).toBeOnTheScreen();
+});
+
+it.each([
+  [128, 1],
+  [78, 0],
+])('shows after systolic %i twice %i dose rows', async (sys, expectedCount) => {
+  const app = await renderApp({
+    records: { medications: [buildMedication()] },
+  });
+  await completeMeasurement(app, { sys, dia: 55 }, { sys, dia: 55 });
+  expect(screen.queryAllByText(/Ramipril/)).toHaveLength(expectedCount);
+});
