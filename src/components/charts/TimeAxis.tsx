@@ -1,37 +1,63 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   addDays,
   countDaysBetween,
   listDates,
   type DateRange,
+  type LocalDate,
 } from '../../domain/localTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../theme/metrics';
 import { Typography } from '../Typography';
-import { AXIS_MAX_FONT_SCALE, VALUE_AXIS_WIDTH } from './chartMetrics';
+import { AXIS_MAX_FONT_SCALE } from './chartMetrics';
+import { getColumnCenter } from './chartScale';
 
-/** Labels each day of a week, or the start, middle and end of a longer `range`. */
-export function TimeAxis({ range }: { range: DateRange }) {
+const DATE_LABEL_WIDTH = 68;
+
+/** Labels each day of a week, or three to four dates of a longer `range`. */
+export function TimeAxis({
+  range,
+  width,
+}: {
+  range: DateRange;
+  width: number;
+}) {
   const { formatDate } = useFormatter();
-  const lastIndex = countDaysBetween(range.from, range.to);
-  const isWeek = lastIndex < 7;
-  const dates = isWeek
-    ? listDates(range)
-    : [range.from, addDays(range.from, Math.round(lastIndex / 2)), range.to];
+  const { fontScale } = useWindowDimensions();
+  const dayCount = countDaysBetween(range.from, range.to) + 1;
+  const isWeek = dayCount <= 7;
+  const innerRatios =
+    width >= 4 * DATE_LABEL_WIDTH * fontScale ? [1 / 3, 2 / 3] : [1 / 2];
+  const innerIndexes = isWeek
+    ? []
+    : innerRatios.map(ratio => Math.round((dayCount - 1) * ratio));
+
+  const renderLabel = (date: LocalDate) => (
+    <Typography
+      key={date}
+      variant="caption"
+      color="textMuted"
+      align="center"
+      maxFontSizeMultiplier={AXIS_MAX_FONT_SCALE}
+      style={isWeek && styles.weekday}
+    >
+      {formatDate(date, isWeek ? 'weekdayShort' : 'dayMonthShort')}
+    </Typography>
+  );
 
   return (
     <View style={styles.axis}>
-      {dates.map(date => (
-        <Typography
-          key={date}
-          variant="caption"
-          color="textMuted"
-          align="center"
-          maxFontSizeMultiplier={AXIS_MAX_FONT_SCALE}
-          style={isWeek && styles.weekday}
+      {(isWeek ? listDates(range) : [range.from, range.to]).map(renderLabel)}
+      {innerIndexes.map(index => (
+        <View
+          key={index}
+          style={[
+            styles.innerLabel,
+            { left: getColumnCenter(index, dayCount, width) },
+          ]}
         >
-          {formatDate(date, isWeek ? 'weekdayShort' : 'dayMonthShort')}
-        </Typography>
+          {renderLabel(addDays(range.from, index))}
+        </View>
       ))}
     </View>
   );
@@ -42,7 +68,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
     marginTop: spacing.sm,
-    marginRight: VALUE_AXIS_WIDTH,
   },
   weekday: { flex: 1 },
+  innerLabel: {
+    position: 'absolute',
+    width: DATE_LABEL_WIDTH,
+    marginLeft: -DATE_LABEL_WIDTH / 2,
+  },
 });

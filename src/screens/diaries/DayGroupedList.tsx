@@ -1,14 +1,18 @@
 import { Fragment, useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../components/RowGroup';
+import { Skeleton } from '../../components/Skeleton';
 import { Typography } from '../../components/Typography';
 import type { LocalDate } from '../../domain/localTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
-import { spacing } from '../../theme/metrics';
+import { selectIsHistoryLoaded } from '../../redux/records/recordsSlice';
+import { radius, spacing } from '../../theme/metrics';
 import { diaryStyles } from './diaryStyles';
 import { groupByDay } from './groupByDay';
+
+const SKELETON_HEIGHT = 136;
 
 interface DayGroupedListProps<Entry> {
   /** Oldest first, as the record selectors return them. */
@@ -28,6 +32,7 @@ export function DayGroupedList<Entry extends { id: string; date: LocalDate }>({
 }: DayGroupedListProps<Entry>) {
   const { formatRelativeDate } = useFormatter();
   const today = useAppSelector(selectToday);
+  const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
   const days = useMemo(() => groupByDay(entries), [entries]);
 
   return (
@@ -47,7 +52,12 @@ export function DayGroupedList<Entry extends { id: string; date: LocalDate }>({
         </View>
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={isHistoryLoaded ? emptyState : undefined}
+      ListFooterComponent={
+        isHistoryLoaded ? undefined : (
+          <Skeleton height={SKELETON_HEIGHT} borderRadius={radius.card} />
+        )
+      }
       onEndReached={onEndReached}
       windowSize={7}
       contentContainerStyle={diaryStyles.content}

@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildProfile } from '../../../test/factories/buildProfile';
 import { buildSession } from '../../../test/factories/buildSession';
 import { renderApp } from '../../../test/renderApp';
 import type { TestRecords } from '../../../test/TestDevice';
+import { saveRecord } from '../../redux/records/recordThunks';
+import { RecordStore } from '../../storage/RecordStore';
 
 const DIABETES_RECORDS = {
   profiles: [buildProfile({ hasType2Diabetes: true })],
@@ -48,4 +50,88 @@ it("shows a reading's note", async () => {
     ],
   });
   expect(screen.getByText(/Slept badly/)).toBeOnTheScreen();
+});
+
+it('describes the graph of the selected range', async () => {
+  const { user } = await openDiaries({
+    measurementSessions: [
+      buildSession({ date: '2026-11-01', avgSys: 150, avgDia: 90 }),
+      buildSession({ avgSys: 130, avgDia: 80 }),
+    ],
+  });
+  await user.press(screen.getByRole('radio', { name: '90 days' }));
+  expect(
+    screen.getByRole('img', {
+      name: /average is 140 over 85, and 50% of readings/,
+    }),
+  ).toBeOnTheScreen();
+});
+
+it('shows the values of the day nearest to a tap', async () => {
+  const { user } = await openDiaries({ measurementSessions: [buildSession()] });
+  await user.press(screen.getByTestId('chart-column-3'));
+  expect(screen.getByText('11 January: 128/80 · pulse 68')).toBeOnTheScreen();
+});
+
+it('explains a range without sessions', async () => {
+  await openDiaries({
+    measurementSessions: [buildSession({ date: '2026-11-01' })],
+  });
+  expect(
+    screen.getByText('No measurements in the last 30 days'),
+  ).toBeOnTheScreen();
+});
+
+it("adds a reading after midnight to today's list and statistics", async () => {
+  const app = await openDiaries();
+  const startedAt = '2027-01-12T23:10:00.000Z';
+  await act(async () => {
+    app.services.clock.setNow(startedAt);
+    await app.advanceTime(60_000);
+    await app.store.dispatch(
+      saveRecord(
+        'measurementSessions',
+        buildSession({ date: '2027-01-12', slot: 'evening', startedAt }),
+      ),
+    );
+  });
+  await app.user.press(screen.getByTestId('chart-column-6'));
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  expect(screen.getByText('13 January: 128/80 · pulse 68')).toBeOnTheScreen();
+});
+
+it('offers both ways to add a measurement', async () => {
+  const { user } = await openDiaries({ measurementSessions: [buildSession()] });
+  await user.press(screen.getByRole('button', { name: 'Add a measurement' }));
+  expect(screen.getByRole('button', { name: /Measure now/ })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /Add an earlier reading/ }),
+  ).toBeOnTheScreen();
+});
+
+it('shows the empty state after a restart without a network', async () => {
+  const app = await renderApp();
+  await act(async () => app.services.network.setOnline(false));
+  await app.restart();
+  await app.user.press(screen.getByRole('tab', { name: 'Diaries' }));
+  expect(screen.getByText(/^No entries yet/)).toBeOnTheScreen();
+});
+
+it('shows the empty state only after the history has loaded', async () => {
+  let resolveHistory = () => {};
+  const historyPromise = new Promise<void>(resolve => {
+    resolveHistory = resolve;
+  });
+  const app = await renderApp();
+  await app.advanceTime(1000);
+  const loadHistory = jest
+    .spyOn(RecordStore.prototype, 'loadHistory')
+    .mockReturnValue(historyPromise);
+  await app.restart();
+  await app.user.press(screen.getByRole('tab', { name: 'Diaries' }));
+  expect(screen.queryByText(/^No entries yet/)).toBeNull();
+
+  loadHistory.mockRestore();
+  await act(async () => resolveHistory());
+  expect(screen.getByText(/^No entries yet/)).toBeOnTheScreen();
 });

@@ -12,6 +12,7 @@ import type { DiaryName, TabParamList } from '../../navigation/routeParams';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/records/recordSelectors';
 import { size, spacing } from '../../theme/metrics';
+import { AddMeasurementButton } from './AddMeasurementButton';
 import { BloodPressureDiary } from './BloodPressureDiary';
 import { GlucoseDiary } from './GlucoseDiary';
 import { MedicationDiary } from './MedicationDiary';
@@ -29,19 +30,18 @@ const DIARY_NAMES = Object.keys(DIARIES) as DiaryName[];
 function AddEntryButton({ diary }: { diary: DiaryName }) {
   const { t } = useTranslation('diaries');
   const navigation = useNavigation();
-  if (diary !== 'bloodPressure' && diary !== 'medication') {
+  if (diary === 'bloodPressure') {
+    return <AddMeasurementButton />;
+  }
+  if (diary !== 'medication') {
     return null;
   }
   return (
     <IconButton
       variant="primary"
       icon="plus"
-      label={t(`${diary}.add`)}
-      onPress={() =>
-        diary === 'medication'
-          ? navigation.navigate('MedicationForm')
-          : navigation.navigate('Measurement')
-      }
+      label={t('medication.add')}
+      onPress={() => navigation.navigate('MedicationForm')}
     />
   );
 }

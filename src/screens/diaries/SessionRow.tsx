@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CategoryBadge } from '../../components/bloodPressure/CategoryBadge';
@@ -18,6 +19,7 @@ export const SessionRow = memo(function SessionRowContent({
   session: MeasurementSession;
 }) {
   const { t } = useTranslation(['diaries', 'bloodPressure']);
+  const navigation = useNavigation();
   const { avgSys: sys, avgDia: dia, avgPulse: pulse, slot, readings } = session;
   const category = getDisplayCategory(sys, dia);
   const notes = new Set(readings.flatMap(({ note }) => note ?? []));
@@ -32,6 +34,9 @@ export const SessionRow = memo(function SessionRowContent({
       title={formatBloodPressure({ sys, dia })}
       subtitle={details.join('\n')}
       trailing={<CategoryBadge sys={sys} dia={dia} />}
+      onPress={() =>
+        navigation.navigate('SessionDetails', { sessionId: session.id })
+      }
       aria-label={[
         t('bloodPressure:spokenValue', { sys, dia }),
         t(`bloodPressure:category.${category}`),

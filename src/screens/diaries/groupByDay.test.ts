@@ -11,3 +11,15 @@ it('returns days and their entries newest first', () => {
     { date: '2027-01-10', entries: [{ id: 'a' }] },
   ]);
 });
+
+it('merges entries of one date that are not adjacent', () => {
+  const groups = groupByDay([
+    { id: 'a', date: '2027-01-11' },
+    { id: 'b', date: '2027-01-10' },
+    { id: 'c', date: '2027-01-11' },
+  ]);
+  expect(groups).toMatchObject([
+    { date: '2027-01-11', entries: [{ id: 'c' }, { id: 'a' }] },
+    { date: '2027-01-10', entries: [{ id: 'b' }] },
+  ]);
+});

@@ -9,14 +9,15 @@ export interface DayGroup<Entry> {
 export function groupByDay<Entry extends { date: LocalDate }>(
   entries: readonly Entry[],
 ): DayGroup<Entry>[] {
-  const groups: DayGroup<Entry>[] = [];
-  for (const entry of [...entries].reverse()) {
-    const lastGroup = groups.at(-1);
-    if (lastGroup?.date === entry.date) {
-      lastGroup.entries.push(entry);
-    } else {
-      groups.push({ date: entry.date, entries: [entry] });
-    }
+  // After travel across time zones, entries of one date need not be adjacent.
+  const entriesByDate = new Map<LocalDate, Entry[]>();
+  for (const entry of entries) {
+    entriesByDate.set(entry.date, [
+      entry,
+      ...(entriesByDate.get(entry.date) ?? []),
+    ]);
   }
-  return groups;
+  return [...entriesByDate]
+    .map(([date, dayEntries]) => ({ date, entries: dayEntries }))
+    .sort((first, second) => (first.date < second.date ? 1 : -1));
 }
