@@ -1,11 +1,13 @@
 import { createTestStore } from '../../../test/createTestStore';
 import {
+  buildChangeContext,
   buildDoseTime,
   buildMedication,
   buildMedicationSchedule,
 } from '../../../test/factories/medication';
+import { TEST_LOGIN } from '../../../test/TestDevice';
 import { summarizeAdherence } from '../../domain/adherence';
-import { toMedicationInput } from '../../domain/medication';
+import { editMedication, toMedicationInput } from '../../domain/medication';
 import type { Medication } from '../../domain/records';
 import { refreshClock } from '../clock/clockThunks';
 import { updateMedication } from '../medication/medicationThunks';
@@ -21,13 +23,13 @@ const MONDAY = '2027-01-11';
 const TUESDAY = '2027-01-12';
 
 async function createDevice(time: string, ...medications: Medication[]) {
-  const { store, services } = await createTestStore({
+  const { store, services, server, advanceTime } = await createTestStore({
     now: `${TUESDAY}T${time}:00+01:00`,
     records: { medications },
   });
   const getDoses = (date = TUESDAY) =>
     selectDoses(store.getState(), date, date);
-  return { store, services, getDoses };
+  return { store, services, server, advanceTime, getDoses };
 }
 
 it("takes Monday's 23:00 dose at 00:20 and leaves Tuesday's pending", async () => {
@@ -82,18 +84,31 @@ it('has no second dose that day in New York after 08:00 is taken in Berlin', asy
   ]);
 });
 
-it('has no second dose when a taken 16:00 dose is moved to 17:50', async () => {
+it('has no second dose when 16:00 is taken offline and another phone moves it to 17:50', async () => {
   const time = buildDoseTime('16:00');
   const medication = buildMedication({ times: [time] });
-  const { store, getDoses } = await createDevice('15:45', medication);
-  await store.dispatch(answerDoses(getDoses(), 'taken'));
-  await store.dispatch(
-    updateMedication(medication.id, {
-      ...toMedicationInput(medication),
-      times: [{ ...time, time: '17:50' }],
-    }),
+  const { store, services, server, advanceTime, getDoses } = await createDevice(
+    '15:45',
+    medication,
   );
-  expect(getDoses()).toMatchObject([{ time: '16:00', status: 'taken' }]);
+  services.network.setOnline(false);
+  await store.dispatch(answerDoses(getDoses(), 'taken'));
+  const edited = editMedication(
+    medication,
+    { ...toMedicationInput(medication), times: [{ ...time, time: '17:50' }] },
+    buildChangeContext(TUESDAY, '15:45'),
+  );
+  server.putRecords(TEST_LOGIN.email, 'medications', [
+    { ...medication, ...edited, updatedAt: '2027-01-12T14:45:00.000Z' },
+  ]);
+
+  services.network.setOnline(true);
+  await advanceTime(1000);
+
+  expect([...getDoses(), ...getDoses('2027-01-13')]).toMatchObject([
+    { time: '16:00', status: 'taken' },
+    { time: '17:50', status: 'pending' },
+  ]);
 });
 
 it("keeps Monday's 5 mg after an edit to 10 mg on Tuesday", async () => {
