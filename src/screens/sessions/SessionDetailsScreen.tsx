@@ -16,6 +16,7 @@ import { getSessionStart } from '../../domain/measurementSession';
 import { findVeryHighAlert } from '../../domain/measurementSessionAdvice';
 import type { MeasurementSession } from '../../domain/records';
 import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
+import { useRecordedTimeText } from '../../hooks/useRecordedTimeText';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { selectNowMs } from '../../redux/clock/clockSlice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -46,13 +47,20 @@ function SessionDetails({ session, onDelete }: SessionDetailsProps) {
     .filter(other => other.id !== id)
     .flatMap(other => other.readings);
   const alert = findVeryHighAlert(readings, otherReadings, nowMs);
+  const start = getSessionStart(session);
+  const startText = useRecordedTimeText(start);
 
   return (
     <>
       <Screen
         // Remounting resets the scroll position, which brings a new alert into view.
         key={alert?.status}
-        header={<ScreenHeader title={t(`title.${session.slot}`)} />}
+        header={
+          <ScreenHeader
+            title={t(`title.${session.slot}`)}
+            subtitle={startText}
+          />
+        }
         footer={<SessionFooter alert={alert} />}
       >
         {alert && <VeryHighNotice {...alert} />}
@@ -74,8 +82,8 @@ function SessionDetails({ session, onDelete }: SessionDetailsProps) {
         <SectionHeading title={t('readings')} />
         <ReadingList session={session} />
         <DateTimeRow
-          value={getSessionStart(session)}
-          onChange={start => dispatch(changeSessionStart(id, start))}
+          value={start}
+          onChange={nextStart => dispatch(changeSessionStart(id, nextStart))}
         />
         <RowGroup>
           <ListRow

@@ -1,0 +1,53 @@
+import { createTestStore } from '../../../test/createTestStore';
+import { buildSession } from '../../../test/factories/buildSession';
+import { createRandomId } from '../../domain/recordIds';
+import { selectAllRecords } from '../records/recordSelectors';
+import { saveEarlierSession, saveSessionReading } from './sessionThunks';
+
+const INPUT = {
+  sys: 128,
+  dia: 82,
+  pulse: 64,
+  arm: 'left',
+  note: null,
+} as const;
+
+it('saves an earlier session once on a double tap', async () => {
+  const { store } = await createTestStore();
+  const start = {
+    epochMs: Date.parse('2027-01-11T06:00:00Z'),
+    utcOffsetMinutes: 60,
+  };
+  const thunk = saveEarlierSession(createRandomId(), start, INPUT);
+  await Promise.all([store.dispatch(thunk), store.dispatch(thunk)]);
+  expect(
+    selectAllRecords(store.getState(), 'measurementSessions'),
+  ).toMatchObject([{ readings: [INPUT] }]);
+});
+
+it('adds a reading once on a double tap', async () => {
+  const session = buildSession({ readings: [{}] });
+  const { store } = await createTestStore({
+    records: { measurementSessions: [session] },
+  });
+  const thunk = saveSessionReading(session.id, createRandomId(), INPUT);
+  await Promise.all([store.dispatch(thunk), store.dispatch(thunk)]);
+  expect(
+    selectAllRecords(store.getState(), 'measurementSessions'),
+  ).toMatchObject([{ readings: [{}, INPUT] }]);
+});
+
+it('keeps the offset, date and slot when a reading is edited in another zone', async () => {
+  const readingId = createRandomId();
+  const session = buildSession({ readings: [{ id: readingId }] });
+  const { store } = await createTestStore({
+    records: { measurementSessions: [session] },
+    timeZone: 'America/New_York',
+  });
+  await store.dispatch(saveSessionReading(session.id, readingId, INPUT));
+  expect(
+    selectAllRecords(store.getState(), 'measurementSessions'),
+  ).toMatchObject([
+    { avgDia: 82, utcOffsetMinutes: 60, date: '2027-01-11', slot: 'morning' },
+  ]);
+});
