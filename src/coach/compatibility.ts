@@ -18,17 +18,24 @@ const ACTIONS: Record<CoachAction, true> = {
   openExactAlarmSettings: true,
   requestNotificationPermission: true,
   startMeasurement: true,
+  startProtocolWeek: true,
 };
 const FACTS: Record<CoachFact, true> = {
+  closedWeekSessionCount: true,
+  closedWeekStartDate: true,
   doseTimeBeforeMeasurement: true,
   hasDoseBeforeMeasurement: true,
   hasMeasurements: true,
   hasNotificationPermission: true,
+  isClosedWeekCompleted: true,
   isExactAlarmDenied: true,
+  isNextWeekDue: true,
+  isWeekActive: true,
   medicationCount: true,
   newWeekStartsToday: true,
+  nextWeekOfferDate: true,
 };
-const CARDS: Record<CoachCard, true> = { medications: true };
+const CARDS: Record<CoachCard, true> = { medications: true, weekResult: true };
 const INPUT_TYPES: Record<CoachInput['type'], true> = {
   number: true,
   replies: true,

@@ -24,4 +24,4 @@ export interface ScriptScope {
 }
 
 /** The ids of the scripts that the app starts. */
-export type ScriptId = 'onboarding' | 'menu';
+export type ScriptId = 'onboarding' | 'menu' | 'weekResult';

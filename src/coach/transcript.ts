@@ -1,11 +1,21 @@
 import type { ChatMessage } from '../domain/records';
 import type { Language } from '../localization/language';
 import type { Answer, ScriptRun } from './interpreter';
-import type { CoachInput, ScriptScope } from './script';
+import type { CoachCard, CoachFact, CoachInput, ScriptScope } from './script';
 
 export const PLACEHOLDER_PATTERN = /\{\{(fact|answer)\.(\w+)\}\}/g;
 
 export type TranscriptMessage = Pick<ChatMessage, 'sender' | 'text' | 'card'>;
+
+/** The fact whose value a stored card keeps as its `reference`. */
+const CARD_REFERENCE_FACTS: Partial<Record<CoachCard, CoachFact>> = {
+  weekResult: 'closedWeekStartDate',
+};
+
+function createCard(kind: CoachCard, { facts }: ScriptScope) {
+  const fact = CARD_REFERENCE_FACTS[kind];
+  return { kind, reference: fact ? String(facts[fact] ?? '') : '' };
+}
 
 function fillPlaceholders(template: string, scope: ScriptScope): string {
   return template.replace(PLACEHOLDER_PATTERN, (_, source, name: string) => {
@@ -39,7 +49,7 @@ export function buildTranscript(
       messages.push({
         sender: 'coach',
         text: step.text ? fillPlaceholders(step.text[language], scope) : '',
-        card: step.card ? { kind: step.card, reference: '' } : null,
+        card: step.card ? createCard(step.card, scope) : null,
       });
     }
     if (step.input && answer) {

@@ -18,7 +18,7 @@ import type { MeasurementSession } from './records';
 export const PROTOCOL_DAY_COUNT = 7;
 export const REQUIRED_SESSION_COUNT = 12;
 export const MIN_READING_COUNT = 2;
-const SLOT_NAMES = ['morning', 'evening'] as const;
+export const SLOT_NAMES = ['morning', 'evening'] as const;
 
 export type ProtocolSlotName = (typeof SLOT_NAMES)[number];
 export type ProtocolWeekStatus = 'active' | 'completed' | 'incomplete';
@@ -43,6 +43,9 @@ export interface ProtocolWeekSummary {
   validSessionCount: number;
   /** Null until a session on days 2 to 7 counts. */
   average: SessionAverage | null;
+  slotAverages: Record<ProtocolSlotName, SessionAverage | null>;
+  /** The start date of a week that began within `range`, which ended this one. */
+  replacedOn: LocalDate | null;
 }
 
 /** Returns the slot that is open at `now`, or the next one to open. */
@@ -111,10 +114,9 @@ function findCountedSession(
 function listSlots(
   range: DateRange,
   sessions: readonly MeasurementSession[],
-  now: LocalDateTime,
+  firstAvailableSlot: SlotPosition,
   times: MeasurementTimes,
 ): ProtocolSlot[] {
-  const firstAvailableSlot = getFirstAvailableSlot(now, times);
   const slots = listDates(range)
     .flatMap(date => SLOT_NAMES.map(slot => ({ date, slot })))
     .map((position): ProtocolSlot => {
@@ -134,18 +136,39 @@ function listSlots(
   );
 }
 
+function calculateAverage(
+  sessions: readonly MeasurementSession[],
+): SessionAverage | null {
+  return sessions.length > 0
+    ? calculateSessionAverage(sessions.flatMap(({ readings }) => readings))
+    : null;
+}
+
+/** Sessions from `nextStartDate` on belong to the following week only. */
 export function summarizeProtocolWeek(
   startDate: LocalDate,
   sessions: readonly MeasurementSession[],
   now: LocalDateTime,
   times: MeasurementTimes,
+  nextStartDate?: LocalDate,
 ): ProtocolWeekSummary {
   const range = getProtocolWeekRange(startDate);
-  const slots = listSlots(range, sessions, now, times);
+  const replacedOn =
+    nextStartDate && nextStartDate <= range.to ? nextStartDate : null;
+  const slots = replacedOn
+    ? listSlots(
+        range,
+        sessions.filter(({ date }) => date < replacedOn),
+        { date: addDays(range.to, 1), slot: 'morning' },
+        times,
+      )
+    : listSlots(range, sessions, getFirstAvailableSlot(now, times), times);
   const countedSessions = slots.flatMap(({ session }) => session ?? []);
-  const averagedReadings = countedSessions
-    .filter(({ date }) => date !== startDate)
-    .flatMap(({ readings }) => readings);
+  const averagedSessions = countedSessions.filter(
+    ({ date }) => date !== startDate,
+  );
+  const calculateSlotAverage = (slotName: ProtocolSlotName) =>
+    calculateAverage(averagedSessions.filter(({ slot }) => slot === slotName));
   const isOpen = slots.some(({ status }) => status === 'next');
   const closedStatus =
     countedSessions.length >= REQUIRED_SESSION_COUNT
@@ -157,10 +180,12 @@ export function summarizeProtocolWeek(
     status: isOpen ? 'active' : closedStatus,
     slots,
     validSessionCount: countedSessions.length,
-    average:
-      averagedReadings.length > 0
-        ? calculateSessionAverage(averagedReadings)
-        : null,
+    average: calculateAverage(averagedSessions),
+    slotAverages: {
+      morning: calculateSlotAverage('morning'),
+      evening: calculateSlotAverage('evening'),
+    },
+    replacedOn,
   };
 }
 

@@ -14,13 +14,19 @@ export function createCoachScript(steps: CoachStep[]): CoachScript {
 
 export function createCoachFacts(overrides?: Partial<CoachFacts>): CoachFacts {
   return {
+    closedWeekSessionCount: 11,
+    closedWeekStartDate: '2027-01-02',
     doseTimeBeforeMeasurement: null,
     hasDoseBeforeMeasurement: false,
     hasMeasurements: false,
     hasNotificationPermission: true,
+    isClosedWeekCompleted: false,
     isExactAlarmDenied: false,
+    isNextWeekDue: false,
+    isWeekActive: false,
     medicationCount: 0,
     newWeekStartsToday: true,
+    nextWeekOfferDate: '5 February',
     ...overrides,
   };
 }

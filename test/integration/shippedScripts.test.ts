@@ -23,6 +23,8 @@ import { readShippedContent } from '../fakes/shippedContent';
 
 const FACT_SAMPLES: CoachFacts[] = [
   createCoachFacts(),
+  createCoachFacts({ isNextWeekDue: true }),
+  createCoachFacts({ isClosedWeekCompleted: true, isWeekActive: true }),
   createCoachFacts({ hasNotificationPermission: false }),
   createCoachFacts({
     doseTimeBeforeMeasurement: '06:00',

@@ -27,20 +27,28 @@ class CoachAction(StrEnum):
     OPEN_EXACT_ALARM_SETTINGS = "openExactAlarmSettings"
     REQUEST_NOTIFICATION_PERMISSION = "requestNotificationPermission"
     START_MEASUREMENT = "startMeasurement"
+    START_PROTOCOL_WEEK = "startProtocolWeek"
 
 
 class CoachFact(StrEnum):
+    CLOSED_WEEK_SESSION_COUNT = "closedWeekSessionCount"
+    CLOSED_WEEK_START_DATE = "closedWeekStartDate"
     DOSE_TIME_BEFORE_MEASUREMENT = "doseTimeBeforeMeasurement"
     HAS_DOSE_BEFORE_MEASUREMENT = "hasDoseBeforeMeasurement"
     HAS_MEASUREMENTS = "hasMeasurements"
     HAS_NOTIFICATION_PERMISSION = "hasNotificationPermission"
+    IS_CLOSED_WEEK_COMPLETED = "isClosedWeekCompleted"
     IS_EXACT_ALARM_DENIED = "isExactAlarmDenied"
+    IS_NEXT_WEEK_DUE = "isNextWeekDue"
+    IS_WEEK_ACTIVE = "isWeekActive"
     MEDICATION_COUNT = "medicationCount"
     NEW_WEEK_STARTS_TODAY = "newWeekStartsToday"
+    NEXT_WEEK_OFFER_DATE = "nextWeekOfferDate"
 
 
 class CoachCard(StrEnum):
     MEDICATIONS = "medications"
+    WEEK_RESULT = "weekResult"
 
 
 class CoachOperator(StrEnum):

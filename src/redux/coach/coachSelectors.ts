@@ -18,6 +18,7 @@ import {
 import { selectReminderState } from '../reminders/remindersSlice';
 import type { RootState } from '../types';
 import { selectConversation } from './conversationSlice';
+import { selectWeekFacts } from './weekFactSelectors';
 
 // Two hours either side of these times stay inside the default slots.
 const DEFAULT_TIMES: MeasurementTimes = {
@@ -71,6 +72,7 @@ export const selectCoachFacts = createSelector(
       selectReminderState(state).access.permission === 'granted',
     (state: RootState) =>
       selectReminderState(state).access.obstacles.includes('exactAlarmDenied'),
+    selectWeekFacts,
   ],
   (
     hasMeasurements,
@@ -79,7 +81,9 @@ export const selectCoachFacts = createSelector(
     doseTimeBeforeMeasurement,
     hasNotificationPermission,
     isExactAlarmDenied,
+    weekFacts,
   ): CoachFacts => ({
+    ...weekFacts,
     doseTimeBeforeMeasurement,
     hasDoseBeforeMeasurement: doseTimeBeforeMeasurement !== null,
     hasMeasurements,

@@ -18,6 +18,7 @@ import {
   conversationUpdated,
   selectConversation,
 } from './conversationSlice';
+import { selectDueKey } from './dueScripts';
 
 /** Replaces whatever an interrupted attempt has stored for `conversation`. */
 function saveTranscript(
@@ -61,8 +62,10 @@ export function submitAnswer(
       return;
     }
     const facts = selectCoachFacts(getState());
+    const dueKey = selectDueKey(getState(), scriptId);
     const previous = selectConversation(getState(), scriptId) ?? {
-      id: createRandomId(),
+      // Two offline phones that answer the same due script write the same message ids.
+      id: dueKey ? createNaturalId(scriptId, dueKey) : createRandomId(),
       script,
       answers: [],
     };

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { UnwellSheet } from '../../components/bloodPressure/UnwellSheet';
 import { Screen } from '../../components/Screen';
+import { selectDueScriptId } from '../../redux/coach/dueScripts';
+import { useAppSelector } from '../../redux/hooks';
 import { CoachHeader } from './CoachHeader';
 import { MessageList } from './MessageList';
 import { ScriptControls } from './ScriptControls';
@@ -14,7 +16,8 @@ export function CoachConversationScreen() {
   const { t } = useTranslation('coach');
   const [isUnwellSheetVisible, setIsUnwellSheetVisible] = useState(false);
   const history = useChatHistory();
-  const { items: scriptItems, run, subtitle } = useScriptChat('menu');
+  const scriptId = useAppSelector(selectDueScriptId) ?? 'menu';
+  const { items: scriptItems, run, subtitle } = useScriptChat(scriptId);
 
   const items = [
     ...history.items,
@@ -34,7 +37,7 @@ export function CoachConversationScreen() {
         controls={
           <>
             {run ? (
-              <ScriptControls scriptId="menu" run={run} />
+              <ScriptControls scriptId={scriptId} run={run} />
             ) : (
               <ScriptUnavailableNotice />
             )}

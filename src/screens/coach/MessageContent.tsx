@@ -7,9 +7,14 @@ import { CoachBubble } from '../../components/CoachBubble';
 import { spacing } from '../../theme/metrics';
 import { MedicationCards } from './MedicationCards';
 import { UserBubble } from './UserBubble';
+import { WeekResultMessage } from './WeekResultMessage';
 
-const CARD_COMPONENTS: Record<CoachCard, ComponentType> = {
+const CARD_COMPONENTS: Record<
+  CoachCard,
+  ComponentType<{ reference: string }>
+> = {
   medications: MedicationCards,
+  weekResult: WeekResultMessage,
 };
 
 export function MessageContent({ message }: { message: TranscriptMessage }) {
@@ -23,7 +28,7 @@ export function MessageContent({ message }: { message: TranscriptMessage }) {
   return (
     <View style={styles.container}>
       {text ? <CoachBubble text={text} /> : null}
-      {CardComponent && <CardComponent />}
+      {card && CardComponent && <CardComponent reference={card.reference} />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { AnswerValues, CoachAction } from '../../coach/script';
 import { completeOnboarding } from '../../redux/coach/onboardingThunks';
 import { useAppDispatch } from '../../redux/hooks';
+import { startProtocolWeek } from '../../redux/protocolWeek/protocolWeekThunks';
 import { requestReminderPermission } from '../../redux/reminders/reminderThunks';
 import { useServices } from '../../services/ServicesContext';
 
@@ -27,5 +28,8 @@ export function useCoachActions(): Record<CoachAction, ActionHandler> {
       await dispatch(requestReminderPermission());
     },
     startMeasurement: () => navigation.navigate('Measurement'),
+    startProtocolWeek: async () => {
+      await dispatch(startProtocolWeek());
+    },
   };
 }

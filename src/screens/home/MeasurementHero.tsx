@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { HeroCard } from '../../components/HeroCard';
-import { WeekProgressDots } from '../../components/WeekProgressDots';
 import { countDaysBetween } from '../../domain/localTime';
 import { isSlotOpen, PROTOCOL_DAY_COUNT } from '../../domain/protocolWeek';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -11,6 +10,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectHasUnfinishedMeasurement } from '../../redux/measurement/measurementSelectors';
 import { selectLatestProtocolWeek } from '../../redux/protocolWeek/protocolWeekSelectors';
 import { selectProfile } from '../../redux/records/recordSelectors';
+import { WeekProgressButton } from './WeekProgressButton';
 
 function useHeroContent() {
   const { t } = useTranslation('home');
@@ -28,7 +28,7 @@ function useHeroContent() {
     };
   }
 
-  const { range, slots } = week;
+  const { range } = week;
   const formatWeekDay = (date: string) =>
     t('hero.weekDay', {
       day: countDaysBetween(range.from, date) + 1,
@@ -40,7 +40,7 @@ function useHeroContent() {
       overline: formatWeekDay(nextSlot.date),
       title: t('hero.due'),
       actionLabel: t(`hero.start.${nextSlot.slot}`),
-      slots,
+      week,
     };
   }
 
@@ -54,7 +54,7 @@ function useHeroContent() {
       { time: profile[`${nextSlot.slot}Time`] },
     ),
     actionLabel: t(hasStarted ? 'hero.extra' : 'hero.practice'),
-    slots,
+    week,
   };
 }
 
@@ -64,11 +64,11 @@ export function MeasurementHero() {
   const hasUnfinishedMeasurement = useAppSelector(
     selectHasUnfinishedMeasurement,
   );
-  const { overline, title, actionLabel, slots } = useHeroContent();
+  const { overline, title, actionLabel, week } = useHeroContent();
 
   return (
     <HeroCard overline={overline} title={title}>
-      {slots && <WeekProgressDots onContainer slots={slots} />}
+      {week && <WeekProgressButton week={week} />}
       <ActionButton
         compact
         variant="onContainer"

@@ -1,27 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { displayToast } from '../../components/toast';
+import { Touchable } from '../../components/Touchable';
 import { REQUIRED_SESSION_COUNT } from '../../domain/protocolWeek';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useSaveAction } from '../../hooks/useSaveAction';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectLatestProtocolWeek } from '../../redux/protocolWeek/protocolWeekSelectors';
-import { startProtocolWeek } from '../../redux/protocolWeek/protocolWeekThunks';
+import { useAppSelector } from '../../redux/hooks';
+import {
+  selectLatestProtocolWeek,
+  selectNextWeekOffer,
+} from '../../redux/protocolWeek/protocolWeekSelectors';
 import { spacing } from '../../theme/metrics';
+import { useStartWeek } from '../protocolWeek/useStartWeek';
 import { BloodPressureSummary } from './BloodPressureSummary';
 
-/** Shown between weeks: the last week's average, and the offer to start the next. */
+/** Shown between weeks: the last week's average, and a way to start the next early. */
 export function ProtocolWeekCard() {
-  const { t } = useTranslation('home');
-  const dispatch = useAppDispatch();
-  const { formatDateRange } = useFormatter();
+  const { t } = useTranslation('protocolWeek');
+  const navigation = useNavigation();
+  const { formatDate, formatDateRange } = useFormatter();
   const week = useAppSelector(selectLatestProtocolWeek);
-  const { save: startWeek, isSaving } = useSaveAction(async () => {
-    await dispatch(startProtocolWeek());
-    displayToast({ message: t('week.started') });
-  });
+  const offer = useAppSelector(selectNextWeekOffer);
+  const { startWeek, isSaving } = useStartWeek();
 
   if (week?.status === 'active') {
     return null;
@@ -29,25 +30,50 @@ export function ProtocolWeekCard() {
   return (
     <RowGroup>
       {week?.average && (
-        <View accessible style={styles.result}>
+        <Touchable
+          style={styles.result}
+          onPress={() =>
+            navigation.navigate('ProtocolWeekDetails', {
+              startDate: week.range.from,
+            })
+          }
+        >
           <BloodPressureSummary
-            title={t('week.title', { range: formatDateRange(week.range) })}
+            title={`${t('details.title')} · ${formatDateRange(week.range)}`}
             average={week.average}
-            detail={t(`week.${week.status}`, {
-              sessionCount: week.validSessionCount,
-              requiredCount: REQUIRED_SESSION_COUNT,
-            })}
+            detail={
+              week.status === 'completed'
+                ? t('result.withoutFirstDay')
+                : t('result.provisional', {
+                    sessionCount: week.validSessionCount,
+                    requiredCount: REQUIRED_SESSION_COUNT,
+                  })
+            }
           />
-        </View>
+        </Touchable>
       )}
-      <ListRow
-        icon="calendar-week-outline"
-        tone="accent"
-        title={t('week.start')}
-        subtitle={t('week.startHint')}
-        disabled={isSaving}
-        onPress={startWeek}
-      />
+      {!offer?.isDue && (
+        <ListRow
+          icon="calendar-week-outline"
+          tone="accent"
+          title={t('start')}
+          subtitle={
+            offer
+              ? t('offer.date', { date: formatDate(offer.date, 'dayMonth') })
+              : t('startHint')
+          }
+          disabled={isSaving}
+          onPress={startWeek}
+        />
+      )}
+      {week && (
+        <ListRow
+          icon="history"
+          tone="neutral"
+          title={t('list.open')}
+          onPress={() => navigation.navigate('ProtocolWeekList')}
+        />
+      )}
     </RowGroup>
   );
 }

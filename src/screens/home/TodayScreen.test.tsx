@@ -1,21 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { buildSession } from '../../../test/factories/buildSession';
+import { buildProtocolWeek } from '../../../test/factories/protocolWeek';
 import { renderApp } from '../../../test/renderApp';
-import { createNaturalId } from '../../domain/recordIds';
 import type { MeasurementSession } from '../../domain/records';
 
 function renderWeek(
   startDate: string,
   measurementSessions: MeasurementSession[] = [],
 ) {
-  const createdAt = '2027-01-01T09:00:00.000Z';
-  const week = {
-    id: createNaturalId('protocolWeek', startDate),
-    startDate,
-    createdAt,
-    updatedAt: createdAt,
-  };
-  return renderApp({ records: { protocolWeeks: [week], measurementSessions } });
+  return renderApp({
+    records: {
+      protocolWeeks: [buildProtocolWeek(startDate)],
+      measurementSessions,
+    },
+  });
 }
 
 it('offers the measurement that is due', async () => {

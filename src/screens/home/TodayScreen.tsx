@@ -1,4 +1,5 @@
 import { Screen } from '../../components/Screen';
+import { WeekOutlookNotice } from '../protocolWeek/WeekOutlookNotice';
 import { StatusNotices } from '../status/StatusNotices';
 import { CoachCard } from './CoachCard';
 import { Greeting } from './Greeting';
@@ -6,13 +7,16 @@ import { LastReadingCard } from './LastReadingCard';
 import { MeasurementHero } from './MeasurementHero';
 import { ProtocolWeekCard } from './ProtocolWeekCard';
 import { TodayTasks } from './TodayTasks';
+import { WeekOfferNotice } from './WeekOfferNotice';
 
 export function TodayScreen() {
   return (
     <Screen header={<Greeting />}>
       <StatusNotices />
       <MeasurementHero />
+      <WeekOutlookNotice />
       <CoachCard />
+      <WeekOfferNotice />
       <LastReadingCard />
       <TodayTasks />
       <ProtocolWeekCard />

@@ -1,0 +1,95 @@
+import { act, screen } from '@testing-library/react-native';
+import { selectDueScriptId } from '../../src/redux/coach/dueScripts';
+import { selectAllRecords } from '../../src/redux/records/recordSelectors';
+import { saveRecords } from '../../src/redux/records/recordThunks';
+import { pressReplies } from '../actions/onboarding';
+import { createTestStore } from '../createTestStore';
+import { buildSession } from '../factories/buildSession';
+import {
+  buildProtocolWeek,
+  buildWeekSessions,
+} from '../factories/protocolWeek';
+import { renderApp } from '../renderApp';
+
+const CLOSED_WEEK_RECORDS = {
+  protocolWeeks: [buildProtocolWeek('2027-01-02')],
+  measurementSessions: buildWeekSessions('2027-01-02', 137, 84),
+};
+
+async function renderResult(records = CLOSED_WEEK_RECORDS) {
+  const app = await renderApp({ records });
+  await app.user.press(screen.getByRole('button', { name: /result is ready/ }));
+  return app;
+}
+
+describe('week result in the chat', () => {
+  it('shows the advice and the date of the next week', async () => {
+    await renderResult();
+    expect(
+      screen.getByRole('heading', { name: 'Talk to your doctor' }),
+    ).toBeOnTheScreen();
+    expect(screen.getByText(/whether treatment would help/)).toBeOnTheScreen();
+    expect(screen.getByText(/next week from 5 February/)).toBeOnTheScreen();
+  });
+
+  it('follows a later edit in the stored card', async () => {
+    const app = await renderResult();
+    await pressReplies(app, 'Thanks');
+    const editedSessions = CLOSED_WEEK_RECORDS.measurementSessions.map(
+      ({ id, date, slot }) => buildSession({ id, date, slot }),
+    );
+    await act(() =>
+      app.store.dispatch(saveRecords('measurementSessions', editedSessions)),
+    );
+    expect(
+      screen.getByRole('heading', { name: 'Keep going' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('is not due on a phone that has the stored messages', async () => {
+    const app = await renderResult();
+    await pressReplies(app, 'Thanks');
+    const chatMessages = selectAllRecords(app.store.getState(), 'chatMessages');
+    await screen.unmount();
+    const { store } = await createTestStore({
+      records: { ...CLOSED_WEEK_RECORDS, chatMessages },
+    });
+    expect(selectDueScriptId(store.getState())).toBeUndefined();
+  });
+
+  it('starts the next week after an incomplete one', async () => {
+    const app = await renderResult({
+      ...CLOSED_WEEK_RECORDS,
+      measurementSessions: [],
+    });
+    await pressReplies(app, 'Start a measurement week');
+    expect(
+      selectAllRecords(app.store.getState(), 'protocolWeeks'),
+    ).toMatchObject([{ startDate: '2027-01-02' }, { startDate: '2027-01-12' }]);
+  });
+});
+
+describe('active week', () => {
+  const protocolWeeks = [buildProtocolWeek('2027-01-09')];
+
+  it('explains why a session does not count', async () => {
+    const app = await renderApp({
+      records: {
+        protocolWeeks,
+        measurementSessions: [buildSession({ readings: [{}] })],
+      },
+    });
+    await pressReplies(app, 'Open week details: 0 of 14 measurements');
+    expect(
+      screen.getByRole('button', { name: /only one reading/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('restarts a week that cannot complete', async () => {
+    const app = await renderApp({ records: { protocolWeeks } });
+    await pressReplies(app, 'Restart the week', 'Yes, restart');
+    expect(
+      await screen.findByText('Measurement week · day 1 of 7'),
+    ).toBeOnTheScreen();
+  });
+});
