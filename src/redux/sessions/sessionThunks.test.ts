@@ -1,6 +1,8 @@
 import { createTestStore } from '../../../test/createTestStore';
 import { buildSession } from '../../../test/factories/buildSession';
 import { createRandomId } from '../../domain/recordIds';
+import { selectLatestProtocolWeek } from '../protocolWeek/protocolWeekSelectors';
+import { startProtocolWeek } from '../protocolWeek/protocolWeekThunks';
 import { selectAllRecords } from '../records/recordSelectors';
 import { saveEarlierSession, saveSessionReading } from './sessionThunks';
 
@@ -50,4 +52,19 @@ it('keeps the offset, date and slot when a reading is edited in another zone', a
   ).toMatchObject([
     { avgDia: 82, utcOffsetMinutes: 60, date: '2027-01-11', slot: 'morning' },
   ]);
+});
+
+it('counts a session for its week once a second reading is added', async () => {
+  const session = buildSession({
+    date: '2027-01-12',
+    time: '07:00',
+    readings: [{}],
+  });
+  const { store } = await createTestStore({
+    records: { measurementSessions: [session] },
+  });
+  await store.dispatch(startProtocolWeek());
+  expect(selectLatestProtocolWeek(store.getState())?.validSessionCount).toBe(0);
+  await store.dispatch(saveSessionReading(session.id, createRandomId(), INPUT));
+  expect(selectLatestProtocolWeek(store.getState())?.validSessionCount).toBe(1);
 });

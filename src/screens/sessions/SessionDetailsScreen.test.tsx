@@ -160,7 +160,7 @@ describe('earlier reading', () => {
     await openEarlierReading('07:00');
     await pressButtons('Continue', ...'18811270', /^Save/);
     expect(screen.getByText('Chest pain or pressure')).toBeOnTheScreen();
-    await pressButtons('Measure again now');
+    await pressButtons('Measure again');
     expect(getButton('I’m ready')).toBeOnTheScreen();
   });
 });
