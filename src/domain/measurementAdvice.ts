@@ -85,11 +85,13 @@ function isAtLeastHigh({ category }: Categorized): boolean {
 
 /**
  * Returns the advice for a finished session, starting with that on its pressure.
- * `recentSessions` are the other sessions of the last 14 days.
+ * `recentSessions` are the other sessions of the last 14 days. `followsPeak`
+ * is true if `readings` repeat a very high reading of one of them.
  */
 export function listResultAdvice(
   readings: readonly ReadingValues[],
   recentSessions: readonly Categorized[] = [],
+  followsPeak = false,
 ): ResultAdvice[] {
   const pressureAdvice = getPressureAdvice(readings);
   const isRepeatedHigh =
@@ -98,6 +100,9 @@ export function listResultAdvice(
   // The advice for a single high result is conditional on a second one.
   const advice: ResultAdvice[] =
     isRepeatedHigh && pressureAdvice === 'high' ? [] : [pressureAdvice];
+  if (followsPeak && pressureAdvice !== 'veryHighPeak') {
+    advice.push('veryHighPeak');
+  }
   if (isRepeatedHigh) {
     advice.push('repeatedHigh');
   }
@@ -110,7 +115,7 @@ export function listResultAdvice(
   const sysValues = readings.map(({ sys }) => sys);
   const sysSpread = Math.max(...sysValues) - Math.min(...sysValues);
   // After a peak, a technique tip would suggest that the peak was an error.
-  if (sysSpread > MAX_SYS_SPREAD && pressureAdvice !== 'veryHighPeak') {
+  if (sysSpread > MAX_SYS_SPREAD && !advice.includes('veryHighPeak')) {
     advice.push('largeSpread');
   }
   return advice;

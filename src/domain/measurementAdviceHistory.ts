@@ -68,6 +68,16 @@ export function findPendingRepeat(
   return peak && !findVeryHighRepeat([peak], readings) ? peak : undefined;
 }
 
+/** Returns whether `reading` is the repeat of a very high reading in `otherSessions`. */
+export function isRepeatOfPeak(
+  reading: BpReading,
+  otherSessions: readonly MeasurementSession[],
+): boolean {
+  return (
+    findPendingRepeat(otherSessions, Date.parse(reading.takenAt)) !== undefined
+  );
+}
+
 /** Returns `undefined` if `recentSessions` are too few for a meaningful average. */
 export function compareWithAverage(
   result: BloodPressure,

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import {
   completeMeasurement,
@@ -75,4 +75,31 @@ it.each([
   });
   await completeMeasurement(app, { sys, dia: 55 }, { sys, dia: 55 });
   expect(screen.queryAllByText(/Ramipril/)).toHaveLength(expectedCount);
+});
+
+it('advises on Home, offline, after leaving before the repeat', async () => {
+  const app = await renderApp();
+  await act(() => app.services.network.setOnline(false));
+  await startMeasurement(app);
+  await enterReading(app, { sys: 185, dia: 112 });
+  await pressButton(app, 'Close');
+  await pressButton(app, 'Leave');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /measure again from 07:35/,
+  );
+});
+
+it('advises reporting the peak after a lower repeat in a separate session', async () => {
+  const measurementSessions = [
+    buildSession({
+      date: '2027-01-12',
+      time: '06:50',
+      readings: [{ sys: 185, dia: 112 }],
+    }),
+  ];
+  const app = await renderApp({ records: { measurementSessions } });
+  await completeMeasurement(app, { sys: 140, dia: 88 }, { sys: 140, dia: 88 });
+  expect(
+    screen.getByText(/tell your doctor about the very high one/),
+  ).toBeOnTheScreen();
 });

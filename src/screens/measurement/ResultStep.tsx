@@ -21,6 +21,7 @@ import { EMERGENCY_NUMBER } from '../../domain/contacts';
 import { listResultAdvice } from '../../domain/measurementAdvice';
 import {
   compareWithAverage,
+  isRepeatOfPeak,
   RECENT_DAY_COUNT,
 } from '../../domain/measurementAdviceHistory';
 import type { StepOf } from '../../domain/measurementStep';
@@ -55,7 +56,10 @@ export function ResultStep({ step: { readings } }: { step: StepOf<'result'> }) {
   } = calculateSessionAverage(readings);
   const recentSessions = useAppSelector(selectComparisonSessions);
   const comparison = compareWithAverage({ sys, dia }, recentSessions);
-  const adviceList = listResultAdvice(readings, recentSessions);
+  const followsPeak = readings.some(reading =>
+    isRepeatOfPeak(reading, recentSessions),
+  );
+  const adviceList = listResultAdvice(readings, recentSessions, followsPeak);
   const adviceTexts = adviceList.map(advice =>
     t(`advice.${advice}`, ADVICE_VALUES),
   );

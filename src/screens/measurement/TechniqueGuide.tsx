@@ -18,7 +18,7 @@ export function TechniqueGuide() {
   return TOPICS.map(({ name, Illustration }) => (
     <Card key={name} style={styles.card}>
       <View style={[styles.titleRow, isNarrow && styles.narrowTitleRow]}>
-        <Illustration height={104} />
+        <Illustration height={96} />
         <Typography
           role="heading"
           variant="heading"

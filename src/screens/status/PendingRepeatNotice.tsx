@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { formatBloodPressure } from '../../domain/bloodPressure';
+import { EMERGENCY_NUMBER } from '../../domain/contacts';
 import { toLocalDateTime } from '../../domain/localTime';
 import { REPEAT_DELAY_MS } from '../../domain/measurementAdvice';
 import type { BpReading } from '../../domain/records';
@@ -18,6 +19,7 @@ export function PendingRepeatNotice({ reading }: { reading: BpReading }) {
       title={t('pendingRepeat.title')}
       message={t('pendingRepeat.message', {
         value: formatBloodPressure(reading),
+        emergencyNumber: EMERGENCY_NUMBER,
         time: toLocalDateTime(repeatAt, timeZone).time,
       })}
     >
