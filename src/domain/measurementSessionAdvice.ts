@@ -6,7 +6,7 @@ import {
   listResultAdvice,
   type ResultAdvice,
 } from './measurementAdvice';
-import type { BpReading } from './records';
+import type { BpReading, MeasurementSession } from './records';
 
 const PAST_ADVICE = {
   veryHighPeak: 'pastVeryHigh',
@@ -72,16 +72,17 @@ export function findVeryHighAlert(
 export function listSessionAdvice(
   readings: readonly BpReading[],
   nowMs: number,
+  recentSessions: readonly MeasurementSession[] = [],
 ): (ResultAdvice | PastAdvice)[] {
   const recentReadings = readings.filter(reading => isRecent(reading, nowMs));
-  return listResultAdvice(readings).flatMap<ResultAdvice | PastAdvice>(
-    advice => {
-      if (advice === 'veryHighPeak') {
-        return recentReadings.some(isVeryHigh) ? [] : PAST_ADVICE[advice];
-      }
-      return recentReadings.length === 0 && isTimeSensitive(advice)
-        ? PAST_ADVICE[advice]
-        : advice;
-    },
-  );
+  return listResultAdvice(readings, recentSessions).flatMap<
+    ResultAdvice | PastAdvice
+  >(advice => {
+    if (advice === 'veryHighPeak') {
+      return recentReadings.some(isVeryHigh) ? [] : PAST_ADVICE[advice];
+    }
+    return recentReadings.length === 0 && isTimeSensitive(advice)
+      ? PAST_ADVICE[advice]
+      : advice;
+  });
 }

@@ -1,5 +1,7 @@
-import { addDays } from '../../domain/localTime';
+import { addDays, getTrailingRange } from '../../domain/localTime';
+import { RECENT_DAY_COUNT } from '../../domain/measurementAdviceHistory';
 import type { Arm, MeasurementSession } from '../../domain/records';
+import { selectToday } from '../clock/clockSlice';
 import {
   selectLatestRecords,
   selectRecordsInRange,
@@ -17,6 +19,11 @@ export function selectSessionsAround(
     addDays(date, -1),
     addDays(date, 1),
   );
+}
+
+export function selectRecentSessions(state: RootState) {
+  const { from, to } = getTrailingRange(selectToday(state), RECENT_DAY_COUNT);
+  return selectRecordsInRange(state, 'measurementSessions', from, to);
 }
 
 export function selectLastUsedArm(state: RootState): Arm {

@@ -104,6 +104,19 @@ describe('session details', () => {
     ]);
   });
 
+  it('advises the doctor after two high sessions within 14 days', async () => {
+    await openDiary([
+      buildSession({ date: '2027-01-05', avgSys: 162 }),
+      buildSession({ avgSys: 166 }),
+    ]);
+    await pressButtons(/^166 over 80/);
+    expect(
+      screen.getByText(
+        /more than one result of 160\/100 or above within 14 days/,
+      ),
+    ).toBeOnTheScreen();
+  });
+
   it('refuses a future time', async () => {
     await openDetails(buildSession({ date: '2027-01-12', time: '07:00' }));
     await pressButtons(/Time of measurement/, /^Time, /);

@@ -78,7 +78,7 @@ function SessionDetails({ session, onDelete }: SessionDetailsProps) {
           </View>
           <CategoryScale sys={sys} dia={dia} />
         </Card>
-        <SessionAdvice readings={readings} />
+        <SessionAdvice session={session} />
         <SectionHeading title={t('readings')} />
         <ReadingList session={session} />
         <DateTimeRow
