@@ -5,11 +5,13 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { WeekProgressDots } from '../../components/WeekProgressDots';
 import type { ProtocolWeekSummary } from '../../domain/protocolWeek';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { size } from '../../theme/metrics';
 
 export function WeekProgressButton({ week }: { week: ProtocolWeekSummary }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Touchable
       aria-label={t('hero.openWeek', {
@@ -26,7 +28,9 @@ export function WeekProgressButton({ week }: { week: ProtocolWeekSummary }) {
       <View style={styles.dots}>
         <WeekProgressDots onContainer slots={week.slots} />
       </View>
-      <Icon name="chevron-right" size={22} color="onPrimaryContainer" />
+      {!isNarrow && (
+        <Icon name="chevron-right" size={22} color="onPrimaryContainer" />
+      )}
     </Touchable>
   );
 }
