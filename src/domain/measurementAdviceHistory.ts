@@ -10,6 +10,7 @@ import {
   MAX_REPEAT_DELAY_MS,
   type VeryHighRepeat,
 } from './measurementAdvice';
+import type { SessionDraft } from './measurementSession';
 import type { BpReading, MeasurementSession } from './records';
 
 /** The period of the recent average and of repeated high results. */
@@ -97,4 +98,18 @@ export function compareWithAverage(
     return { average, trend: isHigher ? 'mixed' : 'similar' };
   }
   return { average, trend: isHigher ? 'higher' : 'lower' };
+}
+
+/** A very high repeat that an edit creates more than an hour later calls for no action now. */
+export function acknowledgeLateRepeat(
+  previous: SessionDraft,
+  edited: SessionDraft,
+  now: Date,
+): SessionDraft {
+  const isLate = now.getTime() - Date.parse(edited.startedAt) > HOUR_MS;
+  return isLate &&
+    !findVeryHighRepeat(previous.readings, []) &&
+    findVeryHighRepeat(edited.readings, [])
+    ? { ...edited, adviceAcknowledgedAt: now.toISOString() }
+    : edited;
 }

@@ -1,5 +1,6 @@
 import { createTestStore } from '../../../test/createTestStore';
 import { buildSession } from '../../../test/factories/buildSession';
+import { findUrgentAdvice } from '../../domain/measurementAdviceHistory';
 import { createRandomId } from '../../domain/recordIds';
 import { selectLatestProtocolWeek } from '../protocolWeek/protocolWeekSelectors';
 import { startProtocolWeek } from '../protocolWeek/protocolWeekThunks';
@@ -67,4 +68,22 @@ it('counts a session for its week once a second reading is added', async () => {
   expect(selectLatestProtocolWeek(store.getState())?.validSessionCount).toBe(0);
   await store.dispatch(saveSessionReading(session.id, createRandomId(), INPUT));
   expect(selectLatestProtocolWeek(store.getState())?.validSessionCount).toBe(1);
+});
+
+it('gives no urgent advice when an old session is corrected to a very high repeat', async () => {
+  const session = buildSession({
+    readings: [{ sys: 185 }, { takenAt: '2027-01-11T06:36:00.000Z' }],
+  });
+  const { store } = await createTestStore({
+    records: { measurementSessions: [session] },
+  });
+  await store.dispatch(
+    saveSessionReading(session.id, session.readings[1].id, {
+      ...INPUT,
+      sys: 186,
+    }),
+  );
+  expect(
+    findUrgentAdvice(selectAllRecords(store.getState(), 'measurementSessions')),
+  ).toBeUndefined();
 });

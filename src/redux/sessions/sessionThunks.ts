@@ -1,3 +1,4 @@
+import { acknowledgeLateRepeat } from '../../domain/measurementAdviceHistory';
 import {
   createSession,
   getNextReadingTimeMs,
@@ -68,9 +69,11 @@ export function saveSessionReading(
         const readingIndex = session.readings.findIndex(
           ({ id }) => id === readingId,
         );
-        return readingIndex === -1
-          ? insertReading(session, session.readings.length, reading)
-          : upsertReading(session, readingIndex, reading);
+        const edited =
+          readingIndex === -1
+            ? insertReading(session, session.readings.length, reading)
+            : upsertReading(session, readingIndex, reading);
+        return acknowledgeLateRepeat(session, edited, clock.getNow());
       }),
     );
 }
