@@ -70,6 +70,22 @@ EXAMPLES: dict[str, Json] = {
         "answeredAt": LATER,
         "takenAt": LATER,
     },
+    "goals": {
+        "kind": "steps",
+        "area": "exercise",
+        "target": 6000,
+        "unit": "steps",
+        "period": "daily",
+        "status": "active",
+    },
+    "goalProgress": {
+        "goalId": READING["id"],
+        "date": "2027-01-05",
+        "value": 3500,
+        "source": "healthStore",
+        "target": 6000,
+    },
+    "contentProgress": {"itemId": "saltQuiz", "pageIndex": 0, "completedAt": LATER, "score": 3},
     "chatMessages": {"sender": "coach", "text": "Hello", "flowId": "onboarding", "card": None},
 }
 

@@ -20,6 +20,8 @@ import { reminderScreens } from '../screens/reminders/routes';
 import { doseScreens } from '../screens/doses/routes';
 import { protocolWeekScreens } from '../screens/protocolWeek/routes';
 import { sessionScreens } from '../screens/sessions/routes';
+import { planScreens } from '../screens/plan/routes';
+import { learnScreens } from '../screens/learn/routes';
 import { FirstSyncScreen } from '../screens/status/FirstSyncScreen';
 import { useRejectionToast } from '../screens/status/useRejectionToast';
 import { useTheme } from '../theme/useTheme';
@@ -47,6 +49,8 @@ const SCREENS_BY_PHASE = {
       {doseScreens}
       {protocolWeekScreens}
       {sessionScreens}
+      {planScreens}
+      {learnScreens}
       {profileScreens}
     </>
   ),

@@ -9,6 +9,8 @@ import type { ReminderRouteParams } from '../screens/reminders/routes';
 import type { DoseRouteParams } from '../screens/doses/routes';
 import type { ProtocolWeekRouteParams } from '../screens/protocolWeek/routes';
 import type { SessionRouteParams } from '../screens/sessions/routes';
+import type { PlanRouteParams } from '../screens/plan/routes';
+import type { LearnRouteParams } from '../screens/learn/routes';
 
 export type DiaryName = 'bloodPressure' | 'glucose' | 'sleep' | 'medication';
 
@@ -31,6 +33,8 @@ export type RootStackParamList = {
   DoseRouteParams &
   ProtocolWeekRouteParams &
   SessionRouteParams &
+  PlanRouteParams &
+  LearnRouteParams &
   ProfileRouteParams;
 
 export type ScreenProps<Name extends keyof RootStackParamList> =

@@ -7,6 +7,7 @@ import { measurementFlowSlice } from './measurement/measurementFlowSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { recordsSlice } from './records/recordsSlice';
 import { remindersSlice } from './reminders/remindersSlice';
+import { stepsSlice } from './steps/stepsSlice';
 import { syncSlice } from './sync/syncSlice';
 
 /** Wraps a slice so that `fields`, or else all of its state, survive a restart. */
@@ -33,6 +34,7 @@ export function createRootReducer(
       'snoozes',
       'storedTriggers',
     ]),
+    steps: persistForUser(stepsSlice),
     sync: persistForUser(syncSlice, ['lastSyncedAt']),
   });
 }

@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { ReminderScheduler } from './reminderScheduler';
+import type { StepsSource } from './stepsSource';
 
 export type Unsubscribe = () => void;
 
@@ -66,6 +67,7 @@ export interface Services {
   crashReporter: CrashReporter;
   network: NetworkMonitor;
   reminderScheduler: ReminderScheduler;
+  stepsSource: StepsSource;
   tokenStore: TokenStore;
   /** A modal picker that is visible while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;

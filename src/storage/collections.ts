@@ -26,6 +26,9 @@ const COLLECTIONS: { [Name in CollectionName]: CollectionDefinition<Name> } = {
     getSortKey: event => `${event.date}/${event.time}`,
     getPartitionDate: getDate,
   },
+  goals: { getSortKey: getCreatedAt },
+  goalProgress: { getSortKey: getDate, getPartitionDate: getDate },
+  contentProgress: { getSortKey: getCreatedAt },
 };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];

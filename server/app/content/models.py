@@ -18,3 +18,7 @@ class ContentRow(SQLModel):
 
 class CoachScriptRow(ContentRow, table=True):
     __tablename__ = "coach_scripts"
+
+
+class ContentItemRow(ContentRow, table=True):
+    __tablename__ = "content_items"

@@ -11,7 +11,10 @@ from sqlmodel import SQLModel
 
 from app.schemas import ApiModel
 from app.sync.collections.chat_messages import ChatMessage
+from app.sync.collections.content_progress import ContentProgress
 from app.sync.collections.dose_events import DoseEvent
+from app.sync.collections.goal_progress import GoalProgress
+from app.sync.collections.goals import Goal
 from app.sync.collections.measurement_sessions import MeasurementSession
 from app.sync.collections.medications import Medication
 from app.sync.collections.profiles import Profile
@@ -30,6 +33,9 @@ class SyncChanges(ApiModel):
     medications: list[Medication] = Field(default_factory=list)
     chat_messages: list[ChatMessage] = Field(default_factory=list)
     dose_events: list[DoseEvent] = Field(default_factory=list)
+    goals: list[Goal] = Field(default_factory=list)
+    goal_progress: list[GoalProgress] = Field(default_factory=list)
+    content_progress: list[ContentProgress] = Field(default_factory=list)
 
 
 CollectionName = StrEnum(  # type: ignore[misc]  # mypy needs literal members

@@ -25,6 +25,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
+        "content_items",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("body", postgresql.JSONB(), nullable=False),
+        sa.Column("shipped_body", postgresql.JSONB(), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
         "members",
         sa.Column("insurance_number_hash", sa.LargeBinary(), nullable=False),
         sa.Column("date_of_birth", sa.Date(), nullable=False),
@@ -74,6 +82,23 @@ def upgrade() -> None:
     )
     op.create_index("ix_chat_messages_stamp", "chat_messages", ["user_id", "stamp"], unique=False)
     op.create_table(
+        "content_progress",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stamp", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("item_id", sa.String(), nullable=False),
+        sa.Column("page_index", sa.Integer(), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("score", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index(
+        "ix_content_progress_stamp", "content_progress", ["user_id", "stamp"], unique=False
+    )
+    op.create_table(
         "dose_events",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("stamp", sa.BigInteger(), nullable=False),
@@ -95,6 +120,39 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id"),
     )
     op.create_index("ix_dose_events_stamp", "dose_events", ["user_id", "stamp"], unique=False)
+    op.create_table(
+        "goal_progress",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stamp", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("goal_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("value", sa.Float(), nullable=False),
+        sa.Column("source", sa.String(), nullable=False),
+        sa.Column("target", sa.Float(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index("ix_goal_progress_stamp", "goal_progress", ["user_id", "stamp"], unique=False)
+    op.create_table(
+        "goals",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stamp", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("kind", sa.String(), nullable=False),
+        sa.Column("area", sa.String(), nullable=False),
+        sa.Column("target", sa.Float(), nullable=False),
+        sa.Column("unit", sa.String(), nullable=False),
+        sa.Column("period", sa.String(), nullable=False),
+        sa.Column("status", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index("ix_goals_stamp", "goals", ["user_id", "stamp"], unique=False)
     op.create_table(
         "measurement_sessions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -207,13 +265,20 @@ def downgrade() -> None:
     op.drop_table("medications")
     op.drop_index("ix_measurement_sessions_stamp", table_name="measurement_sessions")
     op.drop_table("measurement_sessions")
+    op.drop_index("ix_goals_stamp", table_name="goals")
+    op.drop_table("goals")
+    op.drop_index("ix_goal_progress_stamp", table_name="goal_progress")
+    op.drop_table("goal_progress")
     op.drop_index("ix_dose_events_stamp", table_name="dose_events")
     op.drop_table("dose_events")
+    op.drop_index("ix_content_progress_stamp", table_name="content_progress")
+    op.drop_table("content_progress")
     op.drop_index("ix_chat_messages_stamp", table_name="chat_messages")
     op.drop_table("chat_messages")
     op.drop_table("users")
     op.drop_index(op.f("ix_queued_mail_next_attempt_at"), table_name="queued_mail")
     op.drop_table("queued_mail")
     op.drop_table("members")
+    op.drop_table("content_items")
     op.drop_table("coach_scripts")
     op.drop_table("attempt_counters")
