@@ -5,6 +5,7 @@ import { LifecycleControl } from './controls/LifecycleControl';
 import { NetworkControl } from './controls/NetworkControl';
 import { NotificationControl } from './controls/NotificationControl';
 import { PermissionControl } from './controls/PermissionControl';
+import { StepsControl } from './controls/StepsControl';
 import type { PreviewControls } from './previewControls';
 import { renderRoot } from './renderRoot';
 
@@ -32,6 +33,7 @@ function PreviewFrame() {
             <ClockControl preview={preview} />
             <NotificationControl preview={preview} />
             <PermissionControl preview={preview} />
+            <StepsControl preview={preview} />
             <NetworkControl preview={preview} />
             <LifecycleControl preview={preview} />
             <AppearanceControl isDark={isDark} onChange={setIsDark} />

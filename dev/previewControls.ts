@@ -1,8 +1,10 @@
+import { toLocalDateTime } from '../src/domain/localTime';
 import type {
   DoseAction,
   NotificationPermission,
   ReminderObstacle,
 } from '../src/services/reminderScheduler';
+import type { StepsPermission } from '../src/services/stepsSource';
 import type { PreviewServices } from './standIns/createPreviewServices';
 
 export type PreviewControls = ReturnType<typeof createPreviewControls>;
@@ -19,6 +21,7 @@ export function createPreviewControls({
   clock,
   network,
   reminderScheduler,
+  stepsSource,
 }: PreviewServices) {
   /** A phone's settings are changed with the app in the background. */
   function runInBackground(changeSetting: () => void) {
@@ -31,6 +34,10 @@ export function createPreviewControls({
 
   function setNow(now: Date | string | number) {
     runInBackground(() => clock.setNow(new Date(now)));
+  }
+
+  function getToday() {
+    return toLocalDateTime(clock.getNow(), clock.getTimeZone()).date;
   }
 
   return {
@@ -62,6 +69,14 @@ export function createPreviewControls({
       }
       return reminderScheduler.pressNotification(id, action);
     },
+    getStepsState: () => stepsSource.getState(),
+    getStepsToday: () => stepsSource.getState().dailySteps[getToday()] ?? 0,
+    setSteps: (stepCount: number, date = getToday()) =>
+      runInBackground(() => stepsSource.setSteps(date, stepCount)),
+    setStepsPermission: (permission: StepsPermission) =>
+      runInBackground(() => stepsSource.setPermission(permission)),
+    setStepsPermissionAnswer: (answer: 'granted' | 'denied') =>
+      stepsSource.setPermissionAnswer(answer),
     restartApp: () => location.reload(),
   };
 }

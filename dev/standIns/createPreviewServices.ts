@@ -3,6 +3,7 @@ import { getAdapter } from 'axios';
 import type { Services } from '../../src/services/types';
 import { FakeAppLifecycle } from '../../test/fakes/FakeAppLifecycle';
 import { createPreviewReminderScheduler } from './createPreviewReminderScheduler';
+import { createPreviewStepsSource } from './createPreviewStepsSource';
 import { PreviewClock } from './PreviewClock';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { PreviewNetwork } from './PreviewNetwork';
@@ -28,6 +29,7 @@ export function createPreviewServices() {
     crashReporter: { reportError: error => console.error(error) },
     network,
     reminderScheduler: createPreviewReminderScheduler(clock, appLifecycle),
+    stepsSource: createPreviewStepsSource(),
     tokenStore: previewTokenStore,
     DateTimePicker: PreviewDateTimePicker,
     getLanguageTags: () => [...navigator.languages],

@@ -6,6 +6,7 @@ import {
   deviceLanguageRead,
   selectLanguage,
 } from '../redux/preferences/preferencesSlice';
+import { watchSteps } from '../redux/steps/stepsThunks';
 import { watchSyncTriggers } from '../redux/sync/syncThunks';
 import type { AppStore } from '../redux/types';
 import type { Services, Unsubscribe } from '../services/types';
@@ -20,7 +21,10 @@ export function startWatchers(
     watchLanguage(store, services),
   ];
   if (selectUser(store.getState())) {
-    unsubscribers.push(store.dispatch(watchSyncTriggers()));
+    unsubscribers.push(
+      store.dispatch(watchSyncTriggers()),
+      store.dispatch(watchSteps(store.subscribe)),
+    );
   }
   return () => unsubscribers.forEach(unsubscribe => unsubscribe());
 }

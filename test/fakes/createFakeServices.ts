@@ -9,6 +9,7 @@ import {
   FakeReminderScheduler,
   type FakePlatform,
 } from './FakeReminderScheduler';
+import { FakeStepsSource, type FakeStepsState } from './FakeStepsSource';
 import { FakeStorage } from './FakeStorage';
 import { FakeTokenStore } from './FakeTokenStore';
 
@@ -20,6 +21,8 @@ export interface FakeServicesOptions {
   now?: Date | string;
   /** Whose notification behaviour to fake. Default 'android'. */
   platform?: FakePlatform;
+  /** The health store's initial state. Default: permission 'unknown', no steps. */
+  steps?: Partial<FakeStepsState>;
   timeZone?: string;
 }
 
@@ -34,6 +37,7 @@ export function createFakeServices({
   language = 'en',
   now,
   platform,
+  steps,
   timeZone,
 }: FakeServicesOptions = {}) {
   const appLifecycle = new FakeAppLifecycle();
@@ -54,6 +58,7 @@ export function createFakeServices({
       clock,
       platform,
     }),
+    stepsSource: new FakeStepsSource(steps),
     tokenStore: new FakeTokenStore(),
     DateTimePicker: FakeDateTimePicker,
     getLanguageTags: () => [language],

@@ -17,6 +17,7 @@ import protocolWeek from './protocolWeek.json';
 import reminders from './reminders.json';
 import sessions from './sessions.json';
 import status from './status.json';
+import steps from './steps.json';
 
 export const en = {
   account,
@@ -38,4 +39,5 @@ export const en = {
   reminders,
   sessions,
   status,
+  steps,
 };

@@ -7,6 +7,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/records/recordSelectors';
 import { selectReminderState } from '../../redux/reminders/remindersSlice';
 import { GlucoseUnitRow } from './GlucoseUnitRow';
+import { StepDataRow } from './StepDataRow';
 import { useProfileUpdate } from './useProfileUpdate';
 
 export function HealthRows() {
@@ -46,6 +47,7 @@ export function HealthRows() {
         }
         onPress={() => navigation.navigate('Reminders')}
       />
+      <StepDataRow />
       <ListRow
         icon="gauge"
         title={t('monitor.title')}
