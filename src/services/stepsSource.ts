@@ -6,7 +6,10 @@ export type StepsPermission = 'granted' | 'denied' | 'unknown' | 'unavailable';
 export interface StepsSource {
   getPermission(): Promise<StepsPermission>;
   requestPermission(): Promise<StepsPermission>;
-  /** Returns the health store's own total for each date in `range` that has steps. */
+  /**
+   * Returns the health store's own total for each date in `range` that has steps.
+   * Call it after `getPermission` returned `granted`, with today as `range.to`.
+   */
   readDailySteps(
     range: DateRange,
     timeZone: string,

@@ -7,6 +7,7 @@ import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { createNativeServices } from './createNativeServices';
 import { IosDateTimePicker } from './IosDateTimePicker';
 
+jest.mock('@kingstinct/react-native-healthkit', () => ({}));
 jest.mock('@notifee/react-native', () =>
   jest.requireActual('@notifee/react-native/jest-mock'),
 );

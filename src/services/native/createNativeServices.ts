@@ -12,6 +12,7 @@ import { getLanguageTags } from './languageTags';
 import { createNetworkMonitor } from './networkMonitor';
 import { createReminderScheduler } from './reminders/createReminderScheduler';
 import { hideSplashScreen } from './splashScreen';
+import { createStepsSource } from './steps/createStepsSource';
 import { tokenStore } from './tokenStore';
 
 export function createNativeServices(): Services {
@@ -27,6 +28,7 @@ export function createNativeServices(): Services {
       createAsyncStorage('ebbwell-notifications'),
       crashReporter,
     ),
+    stepsSource: createStepsSource(createAsyncStorage('ebbwell-steps')),
     tokenStore,
     DateTimePicker:
       Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
