@@ -3,6 +3,7 @@ from fastapi.testclient import TestClient
 from sqlalchemy import Engine
 
 from app.cli import main
+from app.content.kinds import ITEMS
 from app.settings import Settings
 from tests.support import Json, execute_sql, get_error
 
@@ -81,3 +82,26 @@ def test_load_updates_an_unedited_row(user_client: TestClient, engine: Engine) -
     execute_sql(engine, "UPDATE coach_scripts SET shipped_body = body")
     main(["load-content"])
     assert fetch_scripts(user_client) == shipped_scripts
+
+
+def fetch_item_ids(client: TestClient) -> set[str]:
+    return {item["id"] for item in client.get("/content").json()["items"]}
+
+
+def test_serves_every_shipped_item(user_client: TestClient) -> None:
+    assert fetch_item_ids(user_client) == set(ITEMS.shipped_documents)
+
+
+def test_omits_unpublished_items(user_client: TestClient, engine: Engine) -> None:
+    execute_sql(engine, "UPDATE content_items SET published_at = NULL")
+    assert fetch_item_ids(user_client) == set()
+
+
+def test_invalid_item_is_logged_and_skipped(
+    user_client: TestClient, engine: Engine, caplog: pytest.LogCaptureFixture
+) -> None:
+    execute_sql(
+        engine, "INSERT INTO content_items (id, body, published_at) VALUES ('draft', '{}', now())"
+    )
+    assert fetch_item_ids(user_client) == set(ITEMS.shipped_documents)
+    assert "content_items row 'draft' is invalid" in caplog.text

@@ -12,5 +12,5 @@ function readJsonFiles(directoryName: string) {
 }
 
 export function readShippedContent(): Schemas['ContentResponse'] {
-  return { scripts: readJsonFiles('scripts') };
+  return { scripts: readJsonFiles('scripts'), items: readJsonFiles('items') };
 }

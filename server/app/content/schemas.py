@@ -1,6 +1,8 @@
+from app.content.item_schema import ContentItem
 from app.content.script_schema import CoachScript
 from app.schemas import ApiModel
 
 
 class ContentResponse(ApiModel):
     scripts: list[CoachScript]
+    items: list[ContentItem]

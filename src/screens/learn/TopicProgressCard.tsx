@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Typography } from '../../components/Typography';
+import type { ContentTopic } from '../../domain/learnItems';
+import { summarizeProgress } from '../../domain/learnProgress';
+import { useAppSelector } from '../../redux/hooks';
+import {
+  selectContentItems,
+  selectProgressByItemId,
+} from '../../redux/learn/learnSelectors';
+import { spacing } from '../../theme/metrics';
+import { TOPIC_APPEARANCES } from './appearances';
+
+interface TopicProgressCardProps {
+  topic: ContentTopic;
+  onPress?(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TopicProgressCard({
+  topic,
+  onPress,
+  style,
+}: TopicProgressCardProps) {
+  const { t } = useTranslation('learn');
+  const items = useAppSelector(selectContentItems);
+  const progressByItemId = useAppSelector(selectProgressByItemId);
+  const summary = summarizeProgress(
+    items.filter(item => item.topic === topic),
+    progressByItemId,
+  );
+  const { icon, tone } = TOPIC_APPEARANCES[topic];
+  const name = t(`topics.${topic}`);
+  const progressText = t('progress', { ...summary });
+  return (
+    <Card
+      tone={tone}
+      onPress={onPress}
+      aria-label={`${name}, ${progressText}`}
+      style={[styles.card, style]}
+    >
+      <Icon name={icon} size={30} color={tone} />
+      <View style={styles.texts}>
+        <Typography variant="label">{name}</Typography>
+        <Typography variant="caption" color="textMuted">
+          {t('fraction', {
+            value: summary.completedCount,
+            total: summary.totalCount,
+          })}
+        </Typography>
+      </View>
+      <ProgressBar
+        tone={tone}
+        label={progressText}
+        progress={summary.completedCount / Math.max(summary.totalCount, 1)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, padding: spacing.md },
+  texts: { flexGrow: 1 },
+});
