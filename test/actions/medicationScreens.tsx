@@ -14,9 +14,9 @@ import { Stack } from '../../src/navigation/Stack';
 import { selectAllRecords } from '../../src/redux/records/recordSelectors';
 import {
   nameVisibilityChosen,
-  reminderAccessRead,
   remindersToggled,
 } from '../../src/redux/reminders/remindersSlice';
+import { refreshReminderAccess } from '../../src/redux/reminders/reminderThunks';
 import type { NotificationPermission } from '../../src/services/reminderScheduler';
 import { ServicesContext } from '../../src/services/ServicesContext';
 import { medicationScreens } from '../../src/screens/medication/routes';
@@ -48,7 +48,8 @@ export async function renderMedicationScreen({
     now,
     records: { medications, doseEvents },
   });
-  store.dispatch(reminderAccessRead({ permission, obstacles: [] }));
+  services.reminderScheduler.setPermission(permission);
+  await store.dispatch(refreshReminderAccess());
   store.dispatch(remindersToggled(areRemindersEnabled));
   if (hasChosenNameVisibility) {
     store.dispatch(nameVisibilityChosen(false));
