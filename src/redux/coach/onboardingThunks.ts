@@ -1,5 +1,6 @@
 import { createProfileDraft } from '../../coach/onboardingProfile';
 import type { AnswerValues } from '../../coach/script';
+import { createInitialStepGoal } from '../goals/goalThunks';
 import { startProtocolWeek } from '../protocolWeek/protocolWeekThunks';
 import { selectAllRecords, selectProfile } from '../records/recordSelectors';
 import { deleteRecord, saveRecord } from '../records/recordThunks';
@@ -25,6 +26,7 @@ export function completeOnboarding(
         await dispatch(deleteRecord('protocolWeeks', id));
       }
     }
+    await dispatch(createInitialStepGoal());
     await dispatch(saveRecord('profiles', profile));
   };
 }

@@ -1,38 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { CategoryBadge } from '../../components/bloodPressure/CategoryBadge';
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
 import { getSessionTime } from '../../components/sessionDisplay';
+import { Typography } from '../../components/Typography';
+import { formatBloodPressure } from '../../domain/bloodPressure';
 import { useFormatter } from '../../hooks/useFormatter';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { selectLatestRecords } from '../../redux/records/recordSelectors';
-import { BloodPressureSummary } from './BloodPressureSummary';
 
-export function LastReadingCard() {
-  const { t } = useTranslation('home');
+export function LastReadingCard({ style }: { style: StyleProp<ViewStyle> }) {
+  const { t } = useTranslation(['home', 'bloodPressure']);
   const navigation = useNavigation();
   const { formatRelativeDate } = useFormatter();
   const today = useAppSelector(selectToday);
   const session = useAppSelector(
     state => selectLatestRecords(state, 'measurementSessions', 1)[0],
   );
+  const title = (
+    <Typography variant="caption" color="textMuted">
+      {t('lastReading.title')}
+    </Typography>
+  );
 
   if (!session) {
     return (
-      <RowGroup>
-        <ListRow
-          icon="heart-pulse"
-          tone="rose"
-          title={t('lastReading.title')}
-          subtitle={t('lastReading.empty')}
-        />
-      </RowGroup>
+      <Card style={style}>
+        {title}
+        <Typography variant="captionMedium">
+          {t('lastReading.empty')}
+        </Typography>
+      </Card>
     );
   }
+  const pressure = { sys: session.avgSys, dia: session.avgDia };
   return (
     <Card
+      style={style}
       onPress={() =>
         navigation.navigate('Tabs', {
           screen: 'Diaries',
@@ -40,11 +46,23 @@ export function LastReadingCard() {
         })
       }
     >
-      <BloodPressureSummary
-        title={t('lastReading.title')}
-        average={session}
-        detail={`${formatRelativeDate(session.date, today)} · ${getSessionTime(session)}`}
-      />
+      {title}
+      <Typography
+        variant="title"
+        aria-label={t('bloodPressure:spokenValue', pressure)}
+      >
+        {formatBloodPressure(pressure)}
+      </Typography>
+      <View style={styles.badge}>
+        <CategoryBadge {...pressure} />
+      </View>
+      <Typography variant="caption" color="textMuted">
+        {`${formatRelativeDate(session.date, today)} · ${getSessionTime(session)}`}
+      </Typography>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { flexDirection: 'row' },
+});

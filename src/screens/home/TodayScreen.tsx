@@ -3,9 +3,9 @@ import { WeekOutlookNotice } from '../protocolWeek/WeekOutlookNotice';
 import { StatusNotices } from '../status/StatusNotices';
 import { CoachCard } from './CoachCard';
 import { Greeting } from './Greeting';
-import { LastReadingCard } from './LastReadingCard';
 import { MeasurementHero } from './MeasurementHero';
 import { ProtocolWeekCard } from './ProtocolWeekCard';
+import { SummaryTiles } from './SummaryTiles';
 import { TodayTasks } from './TodayTasks';
 import { WeekOfferNotice } from './WeekOfferNotice';
 
@@ -17,7 +17,7 @@ export function TodayScreen() {
       <WeekOutlookNotice />
       <CoachCard />
       <WeekOfferNotice />
-      <LastReadingCard />
+      <SummaryTiles />
       <TodayTasks />
       <ProtocolWeekCard />
     </Screen>

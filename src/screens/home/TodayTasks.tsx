@@ -4,8 +4,10 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionHeading } from '../../components/SectionHeading';
 import { selectNowMs, selectTimeZone } from '../../redux/clock/clockSlice';
 import { selectCurrentDoses } from '../../redux/doses/doseSelectors';
+import { selectGoalTasks } from '../../redux/goals/goalSelectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/records/recordSelectors';
+import { GoalRow } from '../plan/GoalRow';
 import { MeasurementTaskRow } from './MeasurementTaskRow';
 import { listTasks } from './tasks';
 import { usePlannedSlots } from './usePlannedSlots';
@@ -17,12 +19,17 @@ export function TodayTasks() {
   const profile = useAppSelector(selectProfile);
   const doses = useAppSelector(selectCurrentDoses);
   const slots = usePlannedSlots();
-  const taskCount = slots.length + doses.length;
+  const goals = useAppSelector(selectGoalTasks);
+  const taskCount = slots.length + doses.length + goals.length;
 
   if (!profile || taskCount === 0) {
     return null;
   }
-  const tasks = listTasks(slots, doses, { nowMs, timeZone, times: profile });
+  const tasks = listTasks(slots, doses, goals, {
+    nowMs,
+    timeZone,
+    times: profile,
+  });
   const doneCount = tasks.filter(({ urgency }) => urgency === 'done').length;
   return (
     <>
@@ -34,6 +41,12 @@ export function TodayTasks() {
         {tasks.map(task =>
           'doses' in task ? (
             <CompactDoseRow key={task.key} doses={task.doses} />
+          ) : 'goalSummary' in task ? (
+            <GoalRow
+              key={task.key}
+              summary={task.goalSummary}
+              isChecked={task.urgency === 'done'}
+            />
           ) : (
             <MeasurementTaskRow
               key={task.key}

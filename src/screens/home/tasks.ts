@@ -5,6 +5,8 @@ import {
   type Dose,
   type DoseGroup,
 } from '../../domain/doses';
+import type { KnownGoal } from '../../domain/goalCatalog';
+import type { GoalSummary } from '../../domain/goalProgress';
 import {
   addDays,
   MINUTES_PER_DAY,
@@ -22,7 +24,9 @@ const URGENCY_ORDER = ['due', 'upcoming', 'missed', 'done'] as const;
 type Urgency = (typeof URGENCY_ORDER)[number];
 
 export type Task = { key: string; urgency: Urgency; scheduledMs: number } & (
-  { doses: DoseGroup['doses'] } | { protocolSlot: ProtocolSlot }
+  | { doses: DoseGroup['doses'] }
+  | { protocolSlot: ProtocolSlot }
+  | { goalSummary: GoalSummary<KnownGoal> }
 );
 
 interface TaskContext {
@@ -83,6 +87,16 @@ function createMeasurementTask(
   };
 }
 
+/** A goal has no time, so it follows the timed tasks of its urgency. */
+function createGoalTask(goalSummary: GoalSummary<KnownGoal>): Task {
+  return {
+    key: goalSummary.goal.id,
+    urgency: goalSummary.isDoneToday ? 'done' : 'due',
+    scheduledMs: Number.MAX_SAFE_INTEGER,
+    goalSummary,
+  };
+}
+
 /**
  * Orders by urgency, then by time, with a measurement before a dose of the
  * same time. Pending doses of one time form one task.
@@ -90,6 +104,7 @@ function createMeasurementTask(
 export function listTasks(
   slots: readonly ProtocolSlot[],
   doses: readonly Dose[],
+  goalSummaries: readonly GoalSummary<KnownGoal>[],
   context: TaskContext,
 ): Task[] {
   return [
@@ -100,6 +115,7 @@ export function listTasks(
     ...doses
       .filter(dose => !isDosePending(dose))
       .map(dose => createDoseTask([dose], context.nowMs)),
+    ...goalSummaries.map(createGoalTask),
   ].sort(
     (first, second) =>
       URGENCY_ORDER.indexOf(first.urgency) -

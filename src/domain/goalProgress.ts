@@ -1,0 +1,143 @@
+import {
+  countDaysBetween,
+  getCalendarWeek,
+  listDates,
+  toLocalDateTime,
+  type DateRange,
+  type LocalDate,
+} from './localTime';
+import type { Goal, GoalProgress, ProgressSource } from './records';
+import { sumValues } from './statistics';
+
+/** A daily goal's week is achieved with this many of its seven days. */
+export const REQUIRED_DAY_COUNT = 5;
+const DAYS_PER_WEEK = 7;
+
+export interface GoalDay {
+  date: LocalDate;
+  value: number;
+  /** The target that applied on `date`. */
+  target: number;
+  /** Null without an entry. */
+  source: ProgressSource | null;
+}
+
+export interface GoalContext {
+  today: LocalDate;
+  timeZone: string;
+}
+
+export interface GoalWeekResult {
+  range: DateRange;
+  days: GoalDay[];
+  /** The week's total for a weekly goal, the count of achieved days for a daily one. */
+  value: number;
+  /** The `value` that achieves the week. */
+  requiredValue: number;
+  /** False if the goal was added after the week's Monday. */
+  isFullWeek: boolean;
+  isAchieved: boolean;
+  /** Whether `value` reaches the share of `requiredValue` for the days that have ended. */
+  isOnTrack: boolean;
+}
+
+/** Of a manual and a health store entry on one date, the larger counts: both describe the same steps. */
+export function listGoalDays(
+  goal: Goal,
+  progress: readonly GoalProgress[],
+  range: DateRange,
+  today: LocalDate,
+): GoalDay[] {
+  const entriesByDate = new Map<LocalDate, GoalProgress>();
+  for (const entry of progress) {
+    const knownValue = entriesByDate.get(entry.date)?.value ?? 0;
+    if (entry.goalId === goal.id && entry.value > knownValue) {
+      entriesByDate.set(entry.date, entry);
+    }
+  }
+  return listDates(range).map(date => {
+    const entry = entriesByDate.get(date);
+    return {
+      date,
+      value: entry?.value ?? 0,
+      target: entry && date < today ? entry.target : goal.target,
+      source: entry?.source ?? null,
+    };
+  });
+}
+
+export function isDayAchieved({ value, target }: GoalDay): boolean {
+  return value >= target;
+}
+
+/** Returns the result of the Monday-to-Sunday week that contains `date`. */
+export function getGoalWeekResult(
+  goal: Goal,
+  progress: readonly GoalProgress[],
+  date: LocalDate,
+  { today, timeZone }: GoalContext,
+): GoalWeekResult {
+  const range = getCalendarWeek(date);
+  const days = listGoalDays(goal, progress, range, today);
+  const startDate = toLocalDateTime(new Date(goal.createdAt), timeZone).date;
+  const isFullWeek = startDate <= range.from;
+  const endedDayCount = days.filter(
+    day => startDate <= day.date && day.date < today,
+  ).length;
+  const lastEntryDay = days.filter(day => day.source).at(-1);
+  const hasEnded = countDaysBetween(range.to, today) > 0;
+  const weeklyTarget =
+    hasEnded && lastEntryDay ? lastEntryDay.target : goal.target;
+
+  const isDaily = goal.period === 'daily';
+  const value = isDaily
+    ? days.filter(isDayAchieved).length
+    : sumValues(days.map(day => day.value));
+  const requiredValue = isDaily ? REQUIRED_DAY_COUNT : weeklyTarget;
+  return {
+    range,
+    days,
+    value,
+    requiredValue,
+    isFullWeek,
+    isAchieved: value >= requiredValue,
+    isOnTrack:
+      value >= Math.floor((requiredValue * endedDayCount) / DAYS_PER_WEEK),
+  };
+}
+
+export interface GoalSummary<GoalType extends Goal = Goal> {
+  goal: GoalType;
+  week: GoalWeekResult;
+  todayValue: number;
+  /** Today's value for a daily goal, this week's for a weekly one. */
+  periodValue: number;
+  /** A weekly goal is done for today with any entry. */
+  isDoneToday: boolean;
+}
+
+export function summarizeGoal<GoalType extends Goal>(
+  goal: GoalType,
+  progress: readonly GoalProgress[],
+  context: GoalContext,
+): GoalSummary<GoalType> {
+  const week = getGoalWeekResult(goal, progress, context.today, context);
+  const todayValue =
+    week.days.find(({ date }) => date === context.today)?.value ?? 0;
+  const isDaily = goal.period === 'daily';
+  return {
+    goal,
+    week,
+    todayValue,
+    periodValue: isDaily ? todayValue : week.value,
+    isDoneToday: isDaily ? todayValue >= goal.target : todayValue > 0,
+  };
+}
+
+/** Excludes a weekly goal that earlier days have already achieved. */
+export function isTaskToday({ goal, week, todayValue }: GoalSummary): boolean {
+  return (
+    goal.status === 'active' &&
+    (goal.period === 'daily' || !week.isAchieved || todayValue > 0)
+  );
+}

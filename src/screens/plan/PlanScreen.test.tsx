@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+import { buildGoal } from '../../../test/factories/goal';
+import { renderApp } from '../../../test/renderApp';
+import type { GoalKind } from '../../domain/goalCatalog';
+
+async function renderPlan(...kinds: GoalKind[]) {
+  const goals = [
+    buildGoal('steps', { status: 'done' }),
+    ...kinds.map(kind => buildGoal(kind)),
+  ];
+  const app = await renderApp({ records: { goals } });
+  await app.user.press(screen.getByRole('tab', { name: 'Plan' }));
+  const pressButton = async (name: string | RegExp) =>
+    app.user.press(await screen.findByRole('button', { name }));
+  return { app, pressButton };
+}
+
+it('adds a suggestion with an adjusted target', async () => {
+  const { pressButton } = await renderPlan();
+  await pressButton('Add goal');
+  await pressButton(/^Low-salt days/);
+  await pressButton('Decrease Target');
+  await pressButton('Add to my plan');
+  expect(await screen.findByText('0 of 4 days this week')).toBeOnTheScreen();
+});
+
+it('logs in one tap and undoes it', async () => {
+  const { pressButton } = await renderPlan('fruitVegetables');
+  await pressButton('Add 1 portion: Fruit and vegetables');
+  expect(screen.getByText('1 of 5 portions today')).toBeOnTheScreen();
+  await pressButton('Undo');
+  expect(screen.getByText('0 of 5 portions today')).toBeOnTheScreen();
+});
+
+it('corrects a past day and refuses a value above the maximum', async () => {
+  const { app, pressButton } = await renderPlan('activeMinutes');
+  await pressButton(/^Active minutes/);
+  await pressButton(/^Yesterday/);
+  await app.user.type(screen.getByLabelText('Minutes'), '4500');
+  await pressButton('Save');
+  expect(
+    screen.getByText('Enter a whole number from 0 to 720.'),
+  ).toBeOnTheScreen();
+  await app.user.paste(screen.getByLabelText('Minutes'), '45');
+  await pressButton('Save');
+  expect(screen.getByText('45 of 150 minutes this week')).toBeOnTheScreen();
+});
+
+it('lists a goal on Home only while it is active', async () => {
+  const { app, pressButton } = await renderPlan('walk');
+  await app.user.press(screen.getByRole('tab', { name: 'Coach' }));
+  await pressButton(/^Daily walk/);
+  await pressButton('Pause goal');
+  await pressButton('Back');
+  expect(screen.queryByText('Daily walk')).not.toBeOnTheScreen();
+});
+
+it('logs the breathing exercise when it ends', async () => {
+  const { app, pressButton } = await renderPlan('breathing');
+  await pressButton('Start breathing exercise: Slow breathing');
+  await pressButton('Start');
+  app.services.clock.setNow('2027-01-12T07:36:00+01:00');
+  await app.advanceTime(1000);
+  await pressButton('Done');
+  expect(screen.getByText('1 of 4 times this week')).toBeOnTheScreen();
+});
