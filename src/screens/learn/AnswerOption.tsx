@@ -34,6 +34,7 @@ export function AnswerOption({
   return (
     <Touchable
       role="radio"
+      aria-label={label}
       aria-checked={checked}
       {...touchableProps}
       style={[

@@ -15,7 +15,7 @@ interface ResultScreenProps {
   item: ContentItem;
   graphic: ReactNode;
   heading: string;
-  message: string;
+  message?: string;
   children: ReactNode;
 }
 
@@ -44,9 +44,11 @@ export function ResultScreen({
         <Typography role="heading" variant="title" align="center">
           {heading}
         </Typography>
-        <Typography color="textMuted" align="center">
-          {message}
-        </Typography>
+        {message ? (
+          <Typography color="textMuted" align="center">
+            {message}
+          </Typography>
+        ) : null}
       </View>
       {children}
     </Screen>

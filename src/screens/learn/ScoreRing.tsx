@@ -1,21 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Typography } from '../../components/Typography';
-import type { Tone } from '../../theme/colors';
 
 interface ScoreRingProps {
   score: number;
   maximumScore: number;
   label: string;
-  tone?: Tone;
 }
 
-export function ScoreRing({
-  score,
-  maximumScore,
-  label,
-  tone,
-}: ScoreRingProps) {
+export function ScoreRing({ score, maximumScore, label }: ScoreRingProps) {
   const { t } = useTranslation('learn');
   return (
     <ProgressRing
@@ -23,7 +16,6 @@ export function ScoreRing({
       label={label}
       size={144}
       strokeWidth={10}
-      tone={tone}
     >
       <Typography variant="numeral">{score}</Typography>
       <Typography

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
+import { Badge } from '../../components/Badge';
+import { IconTile } from '../../components/IconTile';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeading } from '../../components/SectionHeading';
-import { Typography } from '../../components/Typography';
 import {
   calculateMaximumScore,
   findSelfTestResult,
@@ -11,9 +12,10 @@ import {
 } from '../../domain/learnItems';
 import { useAppSelector } from '../../redux/hooks';
 import { selectContentItem } from '../../redux/learn/learnSelectors';
+import { ITEM_APPEARANCES } from './appearances';
 import { ItemRow } from './ItemRow';
+import { Paragraphs } from './Paragraphs';
 import { ResultScreen } from './ResultScreen';
-import { ScoreRing } from './ScoreRing';
 import { SourceList } from './SourceList';
 import { useContentText } from './useContentText';
 
@@ -43,19 +45,17 @@ export function SelfTestResultView({
     <ResultScreen
       item={selfTest}
       graphic={
-        <ScoreRing
-          tone="indigo"
-          score={score}
-          maximumScore={total}
-          label={t('selfTest.score', { score, total })}
-        />
+        <>
+          <IconTile isRound {...ITEM_APPEARANCES.selftest} size={72} />
+          <Badge tone="indigo" label={t('selfTest.score', { score, total })} />
+        </>
       }
       heading={getText(result.title)}
-      message={getText(result.text)}
     >
+      <Paragraphs text={getText(result.text)} />
       <Notice message={t('selfTest.noDiagnosis')} />
       <SectionHeading title={t('selfTest.nextStep')} />
-      <Typography>{getText(result.nextStep)}</Typography>
+      <Paragraphs text={getText(result.nextStep)} />
       {nextItem && (
         <RowGroup>
           <ItemRow replacesScreen item={nextItem} />

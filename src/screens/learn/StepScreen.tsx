@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { StepProgress } from '../../components/StepProgress';
 import { Typography } from '../../components/Typography';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { size, spacing } from '../../theme/metrics';
 
@@ -35,6 +36,9 @@ export function StepScreen({
 }: StepScreenProps) {
   const { t } = useTranslation('learn');
   const isMotionReduced = useReducedMotion();
+  // With large text, a long title in the pinned header would displace the content.
+  const isNarrow = useIsNarrowLayout();
+  const position = t('fraction', { value: stepIndex + 1, total: stepCount });
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
   useEffect(() => {
@@ -47,16 +51,18 @@ export function StepScreen({
       header={
         <>
           <ScreenHeader
-            title={title}
+            title={isNarrow ? position : title}
             navigationIcon="close"
             trailing={
-              <Typography
-                variant="caption"
-                color="textMuted"
-                maxFontSizeMultiplier={1.2}
-              >
-                {t('fraction', { value: stepIndex + 1, total: stepCount })}
-              </Typography>
+              !isNarrow && (
+                <Typography
+                  variant="caption"
+                  color="textMuted"
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {position}
+                </Typography>
+              )
             }
           />
           <View style={styles.progress}>

@@ -16,12 +16,15 @@ import { TOPIC_APPEARANCES } from './appearances';
 
 interface TopicProgressCardProps {
   topic: ContentTopic;
+  /** False where the screen's title already names the topic. */
+  hasName?: boolean;
   onPress?(): void;
   style?: StyleProp<ViewStyle>;
 }
 
 export function TopicProgressCard({
   topic,
+  hasName = true,
   onPress,
   style,
 }: TopicProgressCardProps) {
@@ -44,13 +47,15 @@ export function TopicProgressCard({
     >
       <Icon name={icon} size={30} color={tone} />
       <View style={styles.texts}>
-        <Typography variant="label">{name}</Typography>
-        <Typography variant="caption" color="textMuted">
-          {t('fraction', {
-            value: summary.completedCount,
-            total: summary.totalCount,
-          })}
-        </Typography>
+        <Typography variant="label">{hasName ? name : progressText}</Typography>
+        {hasName && (
+          <Typography variant="caption" color="textMuted">
+            {t('fraction', {
+              value: summary.completedCount,
+              total: summary.totalCount,
+            })}
+          </Typography>
+        )}
       </View>
       <ProgressBar
         tone={tone}

@@ -19,7 +19,7 @@ export function TopicScreen({ route }: ScreenProps<'LearnTopic'>) {
   return (
     <Screen header={<ScreenHeader title={t(`topics.${topic}`)} />}>
       {items.length > 0 ? (
-        <TopicProgressCard topic={topic} />
+        <TopicProgressCard topic={topic} hasName={false} />
       ) : (
         <NoContentState />
       )}
