@@ -87,7 +87,8 @@ function updateManualProgress(
   getValue: (currentValue: number) => number,
 ): AppThunk<Promise<ProgressChange>> {
   return async (dispatch, getState) => {
-    const id = createGoalProgressId(goal.id, date, 'manual');
+    const source = 'manual' as const;
+    const id = createGoalProgressId(goal.id, date, source);
     const isPast = date < selectToday(getState());
     const { dailyMaximum } = GOAL_UNITS[goal.unit];
     let delta = 0;
@@ -101,7 +102,7 @@ function updateManualProgress(
         );
         delta = value - currentValue;
         const target = current && isPast ? current.target : goal.target;
-        return [{ id, goalId: goal.id, date, source: 'manual', value, target }];
+        return [{ id, goalId: goal.id, date, source, value, target }];
       }),
     );
     return { date, delta };

@@ -129,7 +129,7 @@ function BreathingExercise({ summary, onClose }: BreathingExerciseProps) {
             label: formatDuration(value),
           }))}
           value={minutes}
-          onChange={setMinutes}
+          onChange={(value: number) => setMinutes(value)}
         />
       )}
     </Screen>

@@ -18,7 +18,7 @@ async function renderPlan(...kinds: GoalKind[]) {
 it('adds a suggestion with an adjusted target', async () => {
   const { pressButton } = await renderPlan();
   await pressButton('Add goal');
-  await pressButton(/^Low-salt days/);
+  await pressButton(/Low-salt days/);
   await pressButton('Decrease Target');
   await pressButton('Add to my plan');
   expect(await screen.findByText('0 of 4 days this week')).toBeOnTheScreen();
@@ -34,8 +34,8 @@ it('logs in one tap and undoes it', async () => {
 
 it('corrects a past day and refuses a value above the maximum', async () => {
   const { app, pressButton } = await renderPlan('activeMinutes');
-  await pressButton(/^Active minutes/);
-  await pressButton(/^Yesterday/);
+  await pressButton(/Active minutes.*this week/);
+  await pressButton(/Yesterday/);
   await app.user.type(screen.getByLabelText('Minutes'), '4500');
   await pressButton('Save');
   expect(
@@ -49,8 +49,8 @@ it('corrects a past day and refuses a value above the maximum', async () => {
 it('lists a goal on Home only while it is active', async () => {
   const { app, pressButton } = await renderPlan('walk');
   await app.user.press(screen.getByRole('tab', { name: 'Coach' }));
-  await pressButton(/^Daily walk/);
-  await pressButton('Pause goal');
+  await pressButton(/Daily walk.*today/);
+  await pressButton(/Pause goal/);
   await pressButton('Back');
   expect(screen.queryByText('Daily walk')).not.toBeOnTheScreen();
 });
