@@ -42,3 +42,7 @@ export type GoalStatus = Schemas['GoalStatus'];
 export type GoalProgress = Schemas['GoalProgress'];
 export type ProgressSource = Schemas['ProgressSource'];
 export type ContentProgress = Schemas['ContentProgress'];
+export type GlucoseEntry = Schemas['GlucoseEntry'];
+export type GlucoseContext = Schemas['GlucoseContext'];
+export type SleepEntry = Schemas['SleepEntry'];
+export type SleepTherapy = Schemas['SleepTherapy'];

@@ -22,6 +22,9 @@ import { protocolWeekScreens } from '../screens/protocolWeek/routes';
 import { sessionScreens } from '../screens/sessions/routes';
 import { planScreens } from '../screens/plan/routes';
 import { learnScreens } from '../screens/learn/routes';
+import { glucoseScreens } from '../screens/glucose/routes';
+import { sleepScreens } from '../screens/sleep/routes';
+import { sleepTherapyScreens } from '../screens/sleepTherapy/routes';
 import { FirstSyncScreen } from '../screens/status/FirstSyncScreen';
 import { useRejectionToast } from '../screens/status/useRejectionToast';
 import { useTheme } from '../theme/useTheme';
@@ -51,6 +54,9 @@ const SCREENS_BY_PHASE = {
       {sessionScreens}
       {planScreens}
       {learnScreens}
+      {glucoseScreens}
+      {sleepScreens}
+      {sleepTherapyScreens}
       {profileScreens}
     </>
   ),

@@ -11,6 +11,9 @@ import type { ProtocolWeekRouteParams } from '../screens/protocolWeek/routes';
 import type { SessionRouteParams } from '../screens/sessions/routes';
 import type { PlanRouteParams } from '../screens/plan/routes';
 import type { LearnRouteParams } from '../screens/learn/routes';
+import type { GlucoseRouteParams } from '../screens/glucose/routes';
+import type { SleepRouteParams } from '../screens/sleep/routes';
+import type { SleepTherapyRouteParams } from '../screens/sleepTherapy/routes';
 
 export type DiaryName = 'bloodPressure' | 'glucose' | 'sleep' | 'medication';
 
@@ -35,6 +38,9 @@ export type RootStackParamList = {
   SessionRouteParams &
   PlanRouteParams &
   LearnRouteParams &
+  GlucoseRouteParams &
+  SleepRouteParams &
+  SleepTherapyRouteParams &
   ProfileRouteParams;
 
 export type ScreenProps<Name extends keyof RootStackParamList> =

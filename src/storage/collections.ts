@@ -1,3 +1,4 @@
+import { applyUtcOffset } from '../domain/localTime';
 import type { CollectionName, RecordOf } from '../domain/records';
 
 interface CollectionDefinition<Name extends CollectionName> {
@@ -29,6 +30,15 @@ const COLLECTIONS: { [Name in CollectionName]: CollectionDefinition<Name> } = {
   goals: { getSortKey: getCreatedAt },
   goalProgress: { getSortKey: getDate, getPartitionDate: getDate },
   contentProgress: { getSortKey: getCreatedAt },
+  glucoseEntries: {
+    getSortKey: entry =>
+      `${applyUtcOffset(new Date(entry.takenAt), entry.utcOffsetMinutes).date}/${entry.takenAt}`,
+    getPartitionDate: getCreatedAt,
+  },
+  sleepEntries: { getSortKey: getDate, getPartitionDate: getDate },
+  sleepTherapies: {
+    getSortKey: therapy => `${therapy.startedAt}/${therapy.createdAt}`,
+  },
 };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];

@@ -13,12 +13,15 @@ from app.schemas import ApiModel
 from app.sync.collections.chat_messages import ChatMessage
 from app.sync.collections.content_progress import ContentProgress
 from app.sync.collections.dose_events import DoseEvent
+from app.sync.collections.glucose_entries import GlucoseEntry
 from app.sync.collections.goal_progress import GoalProgress
 from app.sync.collections.goals import Goal
 from app.sync.collections.measurement_sessions import MeasurementSession
 from app.sync.collections.medications import Medication
 from app.sync.collections.profiles import Profile
 from app.sync.collections.protocol_weeks import ProtocolWeek
+from app.sync.collections.sleep_entries import SleepEntry
+from app.sync.collections.sleep_therapies import SleepTherapy
 from app.sync.models import SyncRecord
 
 
@@ -36,6 +39,9 @@ class SyncChanges(ApiModel):
     goals: list[Goal] = Field(default_factory=list)
     goal_progress: list[GoalProgress] = Field(default_factory=list)
     content_progress: list[ContentProgress] = Field(default_factory=list)
+    glucose_entries: list[GlucoseEntry] = Field(default_factory=list)
+    sleep_entries: list[SleepEntry] = Field(default_factory=list)
+    sleep_therapies: list[SleepTherapy] = Field(default_factory=list)
 
 
 CollectionName = StrEnum(  # type: ignore[misc]  # mypy needs literal members

@@ -121,6 +121,23 @@ def upgrade() -> None:
     )
     op.create_index("ix_dose_events_stamp", "dose_events", ["user_id", "stamp"], unique=False)
     op.create_table(
+        "glucose_entries",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stamp", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("value_mmol", sa.Float(), nullable=False),
+        sa.Column("context", sa.String(), nullable=False),
+        sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("utc_offset_minutes", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index(
+        "ix_glucose_entries_stamp", "glucose_entries", ["user_id", "stamp"], unique=False
+    )
+    op.create_table(
         "goal_progress",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("stamp", sa.BigInteger(), nullable=False),
@@ -239,6 +256,48 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sign_ins_expires_at"), "sign_ins", ["expires_at"], unique=False)
     op.create_table(
+        "sleep_entries",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stamp", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("bedtime", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("latency_min", sa.Integer(), nullable=False),
+        sa.Column("wakeups", sa.Integer(), nullable=False),
+        sa.Column("awake_min", sa.Integer(), nullable=False),
+        sa.Column("wake_time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("rise_time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("rating", sa.Integer(), nullable=False),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index("ix_sleep_entries_stamp", "sleep_entries", ["user_id", "stamp"], unique=False)
+    op.create_table(
+        "sleep_therapies",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stamp", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("started_at", sa.Date(), nullable=False),
+        sa.Column("rise_time", sa.String(), nullable=False),
+        sa.Column("initial_window_minutes", sa.Integer(), nullable=False),
+        sa.Column("has_doctor_approval", sa.Boolean(), nullable=False),
+        sa.Column("reviewed_week_count", sa.Integer(), nullable=False),
+        sa.Column("has_bedtime_reminder", sa.Boolean(), nullable=False),
+        sa.Column("has_morning_reminder", sa.Boolean(), nullable=False),
+        sa.Column("stopped_on", sa.Date(), nullable=True),
+        sa.Column("stop_reason", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index(
+        "ix_sleep_therapies_stamp", "sleep_therapies", ["user_id", "stamp"], unique=False
+    )
+    op.create_table(
         "tombstones",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("collection", sa.String(), nullable=False),
@@ -254,6 +313,10 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index("ix_tombstones_stamp", table_name="tombstones")
     op.drop_table("tombstones")
+    op.drop_index("ix_sleep_therapies_stamp", table_name="sleep_therapies")
+    op.drop_table("sleep_therapies")
+    op.drop_index("ix_sleep_entries_stamp", table_name="sleep_entries")
+    op.drop_table("sleep_entries")
     op.drop_index(op.f("ix_sign_ins_expires_at"), table_name="sign_ins")
     op.drop_table("sign_ins")
     op.drop_table("reset_codes")
@@ -269,6 +332,8 @@ def downgrade() -> None:
     op.drop_table("goals")
     op.drop_index("ix_goal_progress_stamp", table_name="goal_progress")
     op.drop_table("goal_progress")
+    op.drop_index("ix_glucose_entries_stamp", table_name="glucose_entries")
+    op.drop_table("glucose_entries")
     op.drop_index("ix_dose_events_stamp", table_name="dose_events")
     op.drop_table("dose_events")
     op.drop_index("ix_content_progress_stamp", table_name="content_progress")

@@ -5,6 +5,7 @@ import common from './common.json';
 import diaries from './diaries.json';
 import doses from './doses.json';
 import formats from './formats.json';
+import glucose from './glucose.json';
 import home from './home.json';
 import learn from './learn.json';
 import legal from './legal.json';
@@ -16,6 +17,8 @@ import profile from './profile.json';
 import protocolWeek from './protocolWeek.json';
 import reminders from './reminders.json';
 import sessions from './sessions.json';
+import sleep from './sleep.json';
+import sleepTherapy from './sleepTherapy.json';
 import status from './status.json';
 import steps from './steps.json';
 
@@ -27,6 +30,7 @@ export const en = {
   diaries,
   doses,
   formats,
+  glucose,
   home,
   learn,
   legal,
@@ -38,6 +42,8 @@ export const en = {
   protocolWeek,
   reminders,
   sessions,
+  sleep,
+  sleepTherapy,
   status,
   steps,
 };

@@ -1,0 +1,7 @@
+import { Stack } from '../../navigation/Stack';
+
+export type GlucoseRouteParams = {
+  GlucoseEntry: { entryId: string } | undefined;
+};
+
+export const glucoseScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,5 @@
+import { Stack } from '../../navigation/Stack';
+
+export type SleepTherapyRouteParams = { SleepTherapy: undefined };
+
+export const sleepTherapyScreens = <Stack.Group>{null}</Stack.Group>;
