@@ -16,9 +16,7 @@ export class SyncScheduler {
   /** Resolves when a run that started after this call has ended. */
   runNow(): Promise<void> {
     this.isRunRequested = true;
-    this.currentRun ??= this.runWhileRequested().finally(() => {
-      this.currentRun = null;
-    });
+    this.currentRun ??= this.runWhileRequested();
     return this.currentRun;
   }
 
@@ -42,6 +40,8 @@ export class SyncScheduler {
         this.failureCount += 1;
       }
     }
+    // Cleared synchronously, or a request could join a loop that has ended.
+    this.currentRun = null;
   }
 
   /** The jitter keeps phones from returning to a recovered server all at once. */
