@@ -94,13 +94,15 @@ export function addPack(
   medicationId: string,
   packSize: number,
 ): AppThunk<Promise<Medication>> {
-  return (dispatch, getState) =>
-    dispatch(
+  return async (dispatch, getState, { recordStore }) => {
+    await recordStore.loadHistory();
+    return dispatch(
       changeMedication(medicationId, (current, { now }) => {
         const quantity = selectStockQuantity(getState(), medicationId) ?? 0;
         return { ...current, stock: createStock(quantity + packSize, now) };
       }),
     );
+  };
 }
 
 export function stopStoredMedication(
@@ -119,7 +121,8 @@ export function resumeStoredMedication(
 export function deleteMedication(
   medicationId: string,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { recordStore }) => {
+    await recordStore.loadHistory();
     // The medication goes first, so an interruption cannot make a taken dose due.
     await dispatch(deleteRecord('medications', medicationId));
     const eventIds = selectAllRecords(getState(), 'doseEvents')
