@@ -10,7 +10,10 @@ import type { ReminderEvent } from '../services/reminderScheduler';
 import { DatabaseClosedError } from '../storage/Database';
 
 export interface ReminderEngine {
-  /** Resolves once the answer, the phone's reminders and the slices are written. */
+  /**
+   * Resolves once the answer, the phone's reminders and the slices are written
+   * and, in the background, a sync has ended.
+   */
   handleEvent(event: ReminderEvent): Promise<void>;
   /** Resolves when no further reminder will be scheduled. */
   stop(): Promise<void>;
@@ -19,12 +22,19 @@ export interface ReminderEngine {
 /** Keeps the phone's reminders in line with `store` until it is stopped. */
 export function startReminderEngine(
   store: AppStore,
-  { services, flushSlices }: ThunkContext,
+  { services, flushSlices, recordStore, syncScheduler }: ThunkContext,
 ): ReminderEngine {
   const { reportError } = services.crashReporter;
-  const reconciler = new CoalescingRunner(() =>
-    store.dispatch(reconcileReminders()).catch(reportError),
-  );
+  const reconciler = new CoalescingRunner(async () => {
+    // Refill dates depend on old dose events. Sync reports a failed read.
+    await recordStore.loadHistory().catch(() => undefined);
+    await store.dispatch(reconcileReminders()).catch(reportError);
+  });
+
+  async function reconcileAndFlush(): Promise<void> {
+    await reconciler.requestRun();
+    await flushSlices();
+  }
 
   let dependencies = listReminderDependencies(store.getState());
   const unsubscribeStore = store.subscribe(() => {
@@ -55,8 +65,12 @@ export function startReminderEngine(
           reportError,
         );
       }
-      await reconciler.requestRun();
-      await flushSlices();
+      await reconcileAndFlush();
+      // Android suspends timers, the sync debounce included, when the task ends.
+      if (!services.appLifecycle.isForeground()) {
+        await syncScheduler.runNow();
+        await reconcileAndFlush();
+      }
     },
     stop() {
       unsubscribeStore();
