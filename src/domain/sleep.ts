@@ -1,4 +1,9 @@
-import { MINUTE_MS, toLocalDateTime, type LocalDate } from './localTime';
+import {
+  addDays,
+  MINUTE_MS,
+  toLocalDateTime,
+  type LocalDate,
+} from './localTime';
 import { createNaturalId } from './recordIds';
 import type { SleepEntry } from './records';
 import { calculateRoundedMean } from './statistics';
@@ -11,6 +16,14 @@ export type SleepPeriod = Pick<
 
 export function createSleepEntryId(riseDate: LocalDate): string {
   return createNaturalId('sleepEntry', riseDate);
+}
+
+const EARLIEST_MORNING_TIME = '04:00';
+
+/** Returns the date of rising of the latest night that has ended. */
+export function getLastNightDate(nowMs: number, timeZone: string): LocalDate {
+  const { date, time } = toLocalDateTime(new Date(nowMs), timeZone);
+  return time < EARLIEST_MORNING_TIME ? addDays(date, -1) : date;
 }
 
 /** Returns the elapsed minutes between two ISO instants. */

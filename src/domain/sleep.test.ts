@@ -1,0 +1,73 @@
+import { buildSleepEntry } from '../../test/factories/sleepEntry';
+import {
+  calculateAverageEfficiency,
+  calculateMinutesInBed,
+  calculateSleepEfficiency,
+  getLastNightDate,
+  getSleepClockTimes,
+} from './sleep';
+import { calculateSleepStatistics, toNightMinutes } from './sleepStatistics';
+
+it('rounds an efficiency of 87.5 up', () => {
+  expect(calculateSleepEfficiency(buildSleepEntry())).toBe(88);
+});
+
+it('has no average efficiency without entries', () => {
+  expect(calculateAverageEfficiency([])).toBeNull();
+});
+
+it.each([
+  ['2027-01-12', '23:00', 480],
+  ['2027-01-12', '00:30', 390],
+  ['2027-03-28', '23:00', 420],
+  ['2027-10-31', '23:00', 540],
+])(
+  'counts elapsed time on %s from %s as %i minutes',
+  (date, bedtime, expected) => {
+    expect(calculateMinutesInBed(buildSleepEntry({ date, bedtime }))).toBe(
+      expected,
+    );
+  },
+);
+
+it('returns clock times in the zone of the night', () => {
+  expect(
+    getSleepClockTimes(buildSleepEntry({ timeZone: 'America/New_York' })),
+  ).toEqual({ bedtime: '23:00', wakeTime: '07:00', riseTime: '07:00' });
+});
+
+it.each([
+  ['03:59', '2027-01-11'],
+  ['04:00', '2027-01-12'],
+])('dates last night at %s as %s', (time, expected) => {
+  expect(
+    getLastNightDate(
+      Date.parse(`2027-01-12T${time}:00+01:00`),
+      'Europe/Berlin',
+    ),
+  ).toBe(expected);
+});
+
+it('averages the nights in the range and keeps gaps', () => {
+  const statistics = calculateSleepStatistics(
+    [
+      buildSleepEntry({ date: '2027-01-09', awakeMin: 300 }),
+      buildSleepEntry({ date: '2027-01-10', awakeMin: 90 }),
+      buildSleepEntry({ date: '2027-01-12' }),
+    ],
+    { from: '2027-01-10', to: '2027-01-12' },
+  );
+  expect(statistics).toMatchObject({
+    entryCount: 2,
+    averageEfficiency: 82,
+    averageSleepMinutes: 390,
+  });
+  expect(statistics.nights[1]).toEqual({ date: '2027-01-11', entry: null });
+});
+
+it('counts minutes before midnight as negative', () => {
+  expect(toNightMinutes({ bedtime: '23:45', riseTime: '06:30' })).toEqual({
+    start: -15,
+    end: 390,
+  });
+});

@@ -1,0 +1,46 @@
+import { addDays, type LocalDate } from '../../domain/localTime';
+import type { SleepEntry } from '../../domain/records';
+import { getLastNightDate } from '../../domain/sleep';
+import {
+  createDefaultSleepAnswers,
+  toSleepAnswers,
+  type SleepAnswers,
+} from '../../domain/sleepAnswers';
+import { selectNowMs, selectTimeZone } from '../clock/clockSlice';
+import {
+  selectLatestRecords,
+  selectRecordsInRange,
+} from '../records/recordSelectors';
+import type { RootState } from '../types';
+
+const PREFILL_LOOKBACK_DAYS = 30;
+
+export function selectLastNightDate(state: RootState): LocalDate {
+  return getLastNightDate(selectNowMs(state), selectTimeZone(state));
+}
+
+export function selectSleepEntry(
+  state: RootState,
+  riseDate: LocalDate,
+): SleepEntry | undefined {
+  return selectRecordsInRange(state, 'sleepEntries', riseDate, riseDate)[0];
+}
+
+/** Returns the saved answers of `riseDate`, else defaults from the previous night. Not memoized. */
+export function getInitialSleepAnswers(
+  state: RootState,
+  riseDate: LocalDate,
+): SleepAnswers {
+  const entry = selectSleepEntry(state, riseDate);
+  if (entry) {
+    return toSleepAnswers(entry);
+  }
+  const previousEntry =
+    selectRecordsInRange(
+      state,
+      'sleepEntries',
+      addDays(riseDate, -PREFILL_LOOKBACK_DAYS),
+      riseDate,
+    ).at(-1) ?? selectLatestRecords(state, 'sleepEntries', 1)[0];
+  return createDefaultSleepAnswers(previousEntry);
+}
