@@ -8,6 +8,7 @@ import { RangeSelector, type RangeDayCount } from './RangeSelector';
 interface ChartCardProps {
   title: string;
   value: string;
+  unit?: string;
   dayCount: RangeDayCount;
   onDayCountChange(dayCount: RangeDayCount): void;
   children: ReactNode;
@@ -16,6 +17,7 @@ interface ChartCardProps {
 export function ChartCard({
   title,
   value,
+  unit,
   dayCount,
   onDayCountChange,
   children,
@@ -27,7 +29,10 @@ export function ChartCard({
           <Typography variant="caption" color="textMuted">
             {title}
           </Typography>
-          <Typography variant="display">{value}</Typography>
+          <View style={styles.value}>
+            <Typography variant="display">{value}</Typography>
+            {unit ? <Typography color="textMuted">{unit}</Typography> : null}
+          </View>
         </View>
         <RangeSelector value={dayCount} onChange={onDayCountChange} />
       </View>
@@ -43,6 +48,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
+  },
+  value: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
   },
   figure: { flexShrink: 1 },
 });

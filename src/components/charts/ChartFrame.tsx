@@ -33,6 +33,7 @@ interface ChartFrameProps {
   limitTone?: Tone;
   /** Keeps thin lines and points clear of the dashes; bars would hide them. */
   hasLimitsBehindPlot?: boolean;
+  hasGridLines?: boolean;
   valueAxisWidth?: number;
   formatValue(value: number): string;
   /** The text of each column when selected. Columns share the width equally. */
@@ -57,6 +58,7 @@ export function ChartFrame({
   limits,
   limitTone,
   hasLimitsBehindPlot = false,
+  hasGridLines = true,
   valueAxisWidth = VALUE_AXIS_WIDTH,
   formatValue,
   columnLabels,
@@ -104,7 +106,8 @@ export function ChartFrame({
             ))}
           </View>
           <View style={styles.overlay}>
-            {!emptyMessage &&
+            {hasGridLines &&
+              !emptyMessage &&
               ticks.map(value => (
                 <View
                   key={value}

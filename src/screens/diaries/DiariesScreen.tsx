@@ -27,21 +27,24 @@ const DIARIES: Record<DiaryName, { icon: IconName; Content: ComponentType }> = {
 
 const DIARY_NAMES = Object.keys(DIARIES) as DiaryName[];
 
+const ENTRY_ROUTES = {
+  glucose: 'GlucoseEntry',
+  sleep: 'SleepEntry',
+  medication: 'MedicationForm',
+} as const;
+
 function AddEntryButton({ diary }: { diary: DiaryName }) {
   const { t } = useTranslation('diaries');
   const navigation = useNavigation();
   if (diary === 'bloodPressure') {
     return <AddMeasurementButton />;
   }
-  if (diary !== 'medication') {
-    return null;
-  }
   return (
     <IconButton
       variant="primary"
       icon="plus"
-      label={t('medication.add')}
-      onPress={() => navigation.navigate('MedicationForm')}
+      label={t(`${diary}.add`)}
+      onPress={() => navigation.navigate(ENTRY_ROUTES[diary])}
     />
   );
 }

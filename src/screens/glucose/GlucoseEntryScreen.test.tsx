@@ -1,0 +1,96 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import {
+  openGlucoseDiary,
+  submitGlucoseValue,
+} from '../../../test/actions/glucose';
+import { pressReplies } from '../../../test/actions/onboarding';
+import { buildProfile } from '../../../test/factories/buildProfile';
+import { buildGlucoseEntry } from '../../../test/factories/glucoseEntry';
+import { renderApp, type RenderedApp } from '../../../test/renderApp';
+import type { GlucoseEntry } from '../../domain/records';
+import { selectAllRecords } from '../../redux/records/recordSelectors';
+
+async function openForm(entry?: GlucoseEntry) {
+  const app = await renderApp({
+    records: {
+      profiles: [buildProfile({ hasType2Diabetes: true, glucoseUnit: 'mmol' })],
+      glucoseEntries: entry ? [entry] : [],
+    },
+  });
+  await openGlucoseDiary(app);
+  await app.user.press(
+    screen.getByRole('button', {
+      name: entry ? /mmol\/L, 07:45/ : 'Add blood sugar',
+    }),
+  );
+  return app;
+}
+
+function getEntries(app: RenderedApp) {
+  return selectAllRecords(app.store.getState(), 'glucoseEntries');
+}
+
+it('confirms the unit of 55 before giving the advice for low sugar', async () => {
+  const app = await openForm();
+  await submitGlucoseValue(app, '55');
+  expect(screen.getByText(/55 only makes sense in mg\/dL/)).toBeOnTheScreen();
+  expect(getEntries(app)).toEqual([]);
+
+  await pressReplies(app, '55 mg/dL');
+
+  expect(await screen.findByText('Your blood sugar is low')).toBeOnTheScreen();
+  expect(getEntries(app)).toMatchObject([{ valueMmol: 3.05 }]);
+});
+
+it('blocks an out-of-range value with the matching advice', async () => {
+  const app = await openForm();
+  await submitGlucoseValue(app, '0.5');
+  expect(screen.getByText(/Take 15–20 g of fast sugar/)).toBeOnTheScreen();
+  expect(getEntries(app)).toEqual([]);
+});
+
+it('gives the advice when the write fails', async () => {
+  const app = await openForm();
+  app.services.storage.shouldFailWrites = true;
+  await submitGlucoseValue(app, '2.5');
+  expect(screen.getByText('Your blood sugar is very low')).toBeOnTheScreen();
+  expect(
+    screen.getByText('This value could not be saved yet.'),
+  ).toBeOnTheScreen();
+});
+
+it('dials 112 from the advice for HI', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  const app = await openForm();
+  await pressReplies(app, 'My meter shows LO or HI');
+  await app.user.press(screen.getByRole('button', { name: /Too high/ }));
+  await pressReplies(app, 'Call 112');
+  expect(openUrl).toHaveBeenCalledWith('tel:112');
+});
+
+it('keeps the stored precision when only the context changes', async () => {
+  const app = await openForm(buildGlucoseEntry({ valueMmol: 6.38 }));
+  await app.user.press(screen.getByRole('radio', { name: 'After meal' }));
+  await submitGlucoseValue(app, '');
+  expect(getEntries(app)).toMatchObject([
+    { valueMmol: 6.38, context: 'afterMeal' },
+  ]);
+});
+
+it('restores a deleted entry on undo', async () => {
+  const app = await openForm(buildGlucoseEntry());
+  await pressReplies(app, 'Delete entry');
+  await app.advanceTime(0);
+  expect(getEntries(app)).toEqual([]);
+
+  await pressReplies(app, 'Undo');
+  await app.advanceTime(0);
+
+  expect(getEntries(app)).toMatchObject([{ valueMmol: 6.4 }]);
+});
+
+it('asks before discarding a typed value', async () => {
+  await pressReplies(await openForm(), '6', 'Close');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
