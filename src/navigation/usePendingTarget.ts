@@ -25,6 +25,10 @@ function openTarget(navigation: RootNavigation, target: ReminderTarget): void {
       return navigation.push('MedicationForm', {
         medicationId: target.medicationId,
       });
+    case 'sleepEntry':
+      return navigation.push('SleepEntry', { date: target.date });
+    case 'sleepTherapy':
+      return navigation.navigate('SleepTherapy');
     case 'home':
       if (navigation.isFocused()) {
         navigation.navigate('Tabs', { screen: 'Coach' });

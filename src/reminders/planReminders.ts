@@ -4,6 +4,7 @@ import { listDoseReminders } from './kinds/doseReminders';
 import { listMeasurementReminders } from './kinds/measurementReminders';
 import { listOpenAppReminder } from './kinds/openAppReminder';
 import { listRefillReminders } from './kinds/refillReminders';
+import { listSleepReminders } from './kinds/sleepReminders';
 import type { PlannedReminder, ReminderInput, ReminderKind } from './types';
 
 const REMINDER_KINDS: ReminderKind[] = [
@@ -11,6 +12,7 @@ const REMINDER_KINDS: ReminderKind[] = [
   listDoseReminders,
   listMeasurementReminders,
   listRefillReminders,
+  listSleepReminders,
 ];
 
 export const HORIZON_DAY_COUNT = 28;

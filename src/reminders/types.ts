@@ -7,7 +7,9 @@ import type {
   Medication,
   Profile,
   RecordOf,
+  SleepTherapy,
 } from '../domain/records';
+import type { TherapyWeek } from '../domain/sleepTherapy';
 import type { Formatter } from '../localization/formatter';
 import type { ReminderPayload } from '../services/reminderScheduler';
 
@@ -26,6 +28,9 @@ export interface ReminderInput {
   /** The doses dated in `range`, by time. */
   doses: readonly Dose[];
   weekStartDate: LocalDate | undefined;
+  sleepTherapy: SleepTherapy | undefined;
+  /** All weeks of `sleepTherapy`, including future ones. */
+  therapyWeeks: readonly TherapyWeek[];
   snoozes: Record<string, string>;
   /** The last scheduled instant of each reminder with `isTriggerStored`, by id. */
   storedTriggers: Record<string, number>;

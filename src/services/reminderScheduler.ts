@@ -15,6 +15,8 @@ export type ReminderTarget =
   | { kind: 'doses'; doseIds: string[]; date: LocalDate }
   | { kind: 'measurement' }
   | { kind: 'medication'; medicationId: string }
+  | { kind: 'sleepEntry'; date: LocalDate }
+  | { kind: 'sleepTherapy' }
   | { kind: 'home' };
 
 export interface ReminderPayload {

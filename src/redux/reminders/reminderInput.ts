@@ -14,6 +14,10 @@ import {
   selectProfile,
   selectRecordsInRange,
 } from '../records/recordSelectors';
+import {
+  selectLatestTherapy,
+  selectTherapyWeeks,
+} from '../sleepTherapy/sleepTherapySelectors';
 import { selectSyncState } from '../sync/syncSlice';
 import type { RootState } from '../types';
 import { selectReminderState } from './remindersSlice';
@@ -30,6 +34,7 @@ export function buildReminderInput(state: RootState): ReminderInput | null {
   const today = selectToday(state);
   const from = addDays(today, -1);
   const to = addDays(today, HORIZON_DAY_COUNT);
+  const sleepTherapy = selectLatestTherapy(state);
   return {
     isEnabled,
     countdownStep: selectCountdownStep(state),
@@ -41,6 +46,8 @@ export function buildReminderInput(state: RootState): ReminderInput | null {
     medications: selectAllRecords(state, 'medications'),
     doses: selectDoses(state, from, to),
     weekStartDate: selectLatestRecords(state, 'protocolWeeks', 1)[0]?.startDate,
+    sleepTherapy,
+    therapyWeeks: sleepTherapy ? selectTherapyWeeks(state, sleepTherapy) : [],
     snoozes,
     storedTriggers,
     showsMedicationNames: showsMedicationNames === true,

@@ -36,6 +36,8 @@ const payloadSchema: z.ZodType<ReminderPayload> = z.object({
     }),
     z.object({ kind: z.literal('measurement') }),
     z.object({ kind: z.literal('medication'), medicationId: z.string() }),
+    z.object({ kind: z.literal('sleepEntry'), date: z.iso.date() }),
+    z.object({ kind: z.literal('sleepTherapy') }),
     z.object({ kind: z.literal('home') }),
   ]),
   expiresAt: z.iso.datetime({ offset: true }).nullable(),

@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+import { buildNights, buildSleepTherapy } from '../factories/sleepTherapy';
+import { renderApp } from '../renderApp';
+
+type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
+
+async function openSleepDiary(records: RenderOptions['records']) {
+  const { user } = await renderApp({ records });
+  await user.press(screen.getByRole('tab', { name: /Diaries/ }));
+  await user.press(screen.getByRole('tab', { name: 'Sleep' }));
+  return {
+    user,
+    pressButton: (name: string | RegExp) =>
+      user.press(screen.getByRole('button', { name })),
+    async answerAllWithNo() {
+      for (const radio of screen.getAllByRole('radio', { name: /^No,/ })) {
+        await user.press(radio);
+      }
+    },
+  };
+}
+
+const SECOND_WEEK_RECORDS = {
+  sleepTherapies: [buildSleepTherapy()],
+  sleepEntries: buildNights('2027-01-05', 7, 92),
+};
+
+test('a positive answer delays the start until the doctor agrees', async () => {
+  const { user, pressButton, answerAllWithNo } = await openSleepDiary({
+    sleepEntries: buildNights('2027-01-06', 7, 78),
+  });
+  await pressButton(/Sleep therapy/);
+  await pressButton('Read the introduction');
+  while (screen.queryByRole('button', { name: 'Next' })) {
+    await pressButton('Next');
+  }
+  await pressButton('To the safety check');
+  await answerAllWithNo();
+  await user.press(screen.getByRole('radio', { name: /^Yes,.*shifts/ }));
+  await pressButton('Continue');
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  await user.press(screen.getByRole('checkbox', { name: /doctor agrees/ }));
+  await pressButton('Continue');
+  await pressButton('Start tonight');
+  expect(screen.getByText(/Go to bed at 00:00.*06:30/)).toBeOnTheScreen();
+});
+
+test('the weekly summary gives its reason and is answered once', async () => {
+  const { pressButton, answerAllWithNo } =
+    await openSleepDiary(SECOND_WEEK_RECORDS);
+  await pressButton(/weekly summary is ready/);
+  expect(screen.getByText(/grows by 15 minutes/)).toBeOnTheScreen();
+  await answerAllWithNo();
+  await pressButton('Save answers');
+  expect(screen.getByText('Week 2 of 8')).toBeOnTheScreen();
+  expect(screen.queryByText('See weekly summary')).toBeNull();
+});
+
+test('a fall stops the therapy', async () => {
+  const { user, pressButton, answerAllWithNo } =
+    await openSleepDiary(SECOND_WEEK_RECORDS);
+  await pressButton(/weekly summary is ready/);
+  await answerAllWithNo();
+  await user.press(screen.getByRole('radio', { name: /^Yes,.*fall/ }));
+  await pressButton('Save answers');
+  expect(screen.getByText('Your therapy has stopped')).toBeOnTheScreen();
+  expect(screen.getByText('Please talk to your doctor soon')).toBeOnTheScreen();
+});
