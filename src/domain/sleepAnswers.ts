@@ -31,7 +31,12 @@ export type SleepErrorCode =
   | 'latencyTooLong'
   | 'awakeTooLong';
 
-const timeSchema = z.iso.time({ precision: -1, error: 'timeInvalid' });
+// `abort` skips the cross-field checks, which need valid times.
+const timeSchema = z.iso.time({
+  precision: -1,
+  error: 'timeInvalid',
+  abort: true,
+});
 const createCountSchema = (max: number, min = 0, error = 'numberInvalid') =>
   z.number(error).int(error).min(min, error).max(max, error);
 
@@ -136,9 +141,6 @@ export function findSleepConflicts(
 /** The message of each issue is a `SleepErrorCode`. */
 export function createSleepAnswersSchema(night: SleepNight, nowMs: number) {
   return answersSchema.superRefine((answers, context) => {
-    if (context.issues.some(issue => issue.message === 'timeInvalid')) {
-      return;
-    }
     const errors = findSleepConflicts(answers, night);
     if (Date.parse(createSleepEntry(answers, night).riseTime) > nowMs) {
       errors.riseTime = 'riseInFuture';

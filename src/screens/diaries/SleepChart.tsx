@@ -89,7 +89,7 @@ export function SleepChart({ range, statistics }: SleepChartProps) {
   };
   const emptyMessage = entryCount === 0 ? t('chart.empty', summary) : undefined;
   const columnLabels = nights.map(night => {
-    const date = formatDate(night.date, 'dayMonth');
+    const date = formatDate(night.date, 'dayMonthShort');
     return night.entry
       ? t('chart.night', { date, ...getEntryValues(night.entry) })
       : t('chart.emptyNight', { date });

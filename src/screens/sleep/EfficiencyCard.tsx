@@ -75,6 +75,11 @@ export function EfficiencyCard({ period }: { period: SleepPeriod | null }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
-  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   titleText: { flexShrink: 1 },
 });

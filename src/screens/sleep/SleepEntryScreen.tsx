@@ -5,7 +5,9 @@ import type { ScrollView } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { ActionButton } from '../../components/ActionButton';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { displayToast } from '../../components/toast';
 import {
@@ -118,13 +120,15 @@ export function SleepEntryScreen({
         onChange={rating => changeAnswers({ rating })}
       />
       {entry && (
-        <ActionButton
-          variant="text"
-          icon="trash-can-outline"
-          label={t('form.delete')}
-          loading={isDeleting}
-          onPress={deleteEntry}
-        />
+        <RowGroup>
+          <ListRow
+            destructive
+            icon="trash-can-outline"
+            title={t('form.delete')}
+            disabled={isDeleting}
+            onPress={deleteEntry}
+          />
+        </RowGroup>
       )}
       <ConfirmSheet
         destructive
