@@ -125,6 +125,7 @@ export function SleepEntryScreen({
             destructive
             icon="trash-can-outline"
             title={t('form.delete')}
+            aria-label={t('form.delete')}
             disabled={isDeleting}
             onPress={deleteEntry}
           />
