@@ -94,3 +94,14 @@ it('asks before discarding a typed value', async () => {
   await pressReplies(await openForm(), '6', 'Close');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+it('shows an edited value when its day is tapped in the chart', async () => {
+  const app = await openForm(buildGlucoseEntry());
+  await submitGlucoseValue(app, '7.2');
+
+  await app.user.press(
+    screen.getByTestId('chart-column-5', { includeHiddenElements: true }),
+  );
+
+  expect(screen.getByText(/07:45 · 7.2 mmol\/L · fasting/)).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import { ChartCard } from '../../components/charts/ChartCard';
 import type { RangeDayCount } from '../../components/charts/RangeSelector';
 import { Divider } from '../../components/Divider';
 import { StatRow } from '../../components/StatRow';
+import { Typography } from '../../components/Typography';
 import { calculateGlucoseStatistics } from '../../domain/glucoseStatistics';
 import { getTrailingRange } from '../../domain/localTime';
 import { selectToday } from '../../redux/clock/clockSlice';
@@ -27,7 +28,6 @@ export const GlucoseOverview = memo(function OverviewContent() {
   const { contexts, overall } = statistics;
   const fasting = contexts.find(({ context }) => context === 'fasting');
   const headline = fasting ?? overall;
-  const otherContexts = contexts.filter(average => average !== fasting);
 
   return (
     <ChartCard
@@ -39,11 +39,14 @@ export const GlucoseOverview = memo(function OverviewContent() {
     >
       {/* The key clears the selected column when the range changes. */}
       <GlucoseChart key={from} range={{ from, to }} statistics={statistics} />
-      {otherContexts.length > 0 && (
+      {contexts.length > 1 && (
         <>
           <Divider />
+          <Typography variant="captionStrong" color="textMuted">
+            {t('overview.contextAverages')}
+          </Typography>
           <StatRow
-            stats={otherContexts.map(({ context, averageMmol }) => ({
+            stats={contexts.map(({ context, averageMmol }) => ({
               label: t(`context.${context}`),
               value: formatValue(averageMmol),
             }))}

@@ -29,6 +29,19 @@ export function UnitConfirmationSheet({
     <BottomSheet
       visible={visible}
       title={t('unitCheck.title')}
+      footer={(isAmbiguous ? [unit, otherUnit] : [otherUnit, unit]).map(
+        option => (
+          <ActionButton
+            key={option}
+            variant="secondary"
+            label={`${value} ${t(`unit.${option}`)}`}
+            onPress={() => {
+              onClose();
+              onConfirm(option);
+            }}
+          />
+        ),
+      )}
       onClose={onClose}
     >
       <Typography>
@@ -38,25 +51,14 @@ export function UnitConfirmationSheet({
           otherUnit: t(`unit.${otherUnit}`),
         })}
       </Typography>
-      {(isAmbiguous ? [unit, otherUnit] : [otherUnit, unit]).map(option => (
-        <ActionButton
-          key={option}
-          variant="secondary"
-          label={`${value} ${t(`unit.${option}`)}`}
-          onPress={() => {
-            onClose();
-            onConfirm(option);
-          }}
-        />
-      ))}
+      <Typography variant="caption" color="textMuted">
+        {t('unitCheck.profileHint')}
+      </Typography>
       <ActionButton
         variant="text"
         label={t('correctValue')}
         onPress={onClose}
       />
-      <Typography variant="caption" color="textMuted" align="center">
-        {t('unitCheck.profileHint')}
-      </Typography>
     </BottomSheet>
   );
 }

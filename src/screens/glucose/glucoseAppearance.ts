@@ -5,7 +5,7 @@ import type { Tone } from '../../theme/colors';
 
 interface Appearance {
   icon: IconName;
-  tone: Tone;
+  tone: Exclude<Tone, 'neutral'>;
 }
 
 export const CONTEXT_APPEARANCES: Record<GlucoseContext, Appearance> = {
