@@ -114,6 +114,20 @@ EXAMPLES: dict[str, Json] = {
         "stoppedOn": None,
         "stopReason": None,
     },
+    "adherenceReviews": {
+        "weekStart": "2027-01-04",
+        "percent": 71,
+        "strategy": "routine",
+        "routine": "Breakfast",
+        "obstacle": "forgot",
+        "didStrategyHelp": None,
+    },
+    "recommendations": {
+        "ruleId": "longGap",
+        "date": "2027-01-05",
+        "text": "Measure again.",
+        "dismissed": True,
+    },
     "chatMessages": {"sender": "coach", "text": "Hello", "flowId": "onboarding", "card": None},
 }
 

@@ -46,3 +46,7 @@ export type GlucoseEntry = Schemas['GlucoseEntry'];
 export type GlucoseContext = Schemas['GlucoseContext'];
 export type SleepEntry = Schemas['SleepEntry'];
 export type SleepTherapy = Schemas['SleepTherapy'];
+export type AdherenceReview = Schemas['AdherenceReview'];
+export type AdherenceStrategy = Schemas['AdherenceStrategy'];
+export type AdherenceObstacle = Schemas['AdherenceObstacle'];
+export type Recommendation = Schemas['Recommendation'];

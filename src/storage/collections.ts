@@ -39,6 +39,8 @@ const COLLECTIONS: { [Name in CollectionName]: CollectionDefinition<Name> } = {
   sleepTherapies: {
     getSortKey: therapy => `${therapy.startedAt}/${therapy.createdAt}`,
   },
+  adherenceReviews: { getSortKey: review => review.weekStart },
+  recommendations: { getSortKey: getDate, getPartitionDate: getDate },
 };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];

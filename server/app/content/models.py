@@ -22,3 +22,7 @@ class CoachScriptRow(ContentRow, table=True):
 
 class ContentItemRow(ContentRow, table=True):
     __tablename__ = "content_items"
+
+
+class RecommendationRuleRow(ContentRow, table=True):
+    __tablename__ = "recommendation_rules"

@@ -10,6 +10,7 @@ from sqlalchemy import Table
 from sqlmodel import SQLModel
 
 from app.schemas import ApiModel
+from app.sync.collections.adherence_reviews import AdherenceReview
 from app.sync.collections.chat_messages import ChatMessage
 from app.sync.collections.content_progress import ContentProgress
 from app.sync.collections.dose_events import DoseEvent
@@ -20,6 +21,7 @@ from app.sync.collections.measurement_sessions import MeasurementSession
 from app.sync.collections.medications import Medication
 from app.sync.collections.profiles import Profile
 from app.sync.collections.protocol_weeks import ProtocolWeek
+from app.sync.collections.recommendations import Recommendation
 from app.sync.collections.sleep_entries import SleepEntry
 from app.sync.collections.sleep_therapies import SleepTherapy
 from app.sync.models import SyncRecord
@@ -42,6 +44,8 @@ class SyncChanges(ApiModel):
     glucose_entries: list[GlucoseEntry] = Field(default_factory=list)
     sleep_entries: list[SleepEntry] = Field(default_factory=list)
     sleep_therapies: list[SleepTherapy] = Field(default_factory=list)
+    adherence_reviews: list[AdherenceReview] = Field(default_factory=list)
+    recommendations: list[Recommendation] = Field(default_factory=list)
 
 
 CollectionName = StrEnum(  # type: ignore[misc]  # mypy needs literal members

@@ -53,6 +53,14 @@ def upgrade() -> None:
         op.f("ix_queued_mail_next_attempt_at"), "queued_mail", ["next_attempt_at"], unique=False
     )
     op.create_table(
+        "recommendation_rules",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("body", postgresql.JSONB(), nullable=False),
+        sa.Column("shipped_body", postgresql.JSONB(), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("insurance_number_hash", sa.LargeBinary(), nullable=False),
@@ -65,6 +73,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("email"),
         sa.UniqueConstraint("insurance_number_hash"),
+    )
+    op.create_table(
+        "adherence_reviews",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stamp", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("percent", sa.Integer(), nullable=False),
+        sa.Column("strategy", sa.String(), nullable=True),
+        sa.Column("routine", sa.String(), nullable=True),
+        sa.Column("obstacle", sa.String(), nullable=True),
+        sa.Column("did_strategy_help", sa.Boolean(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index(
+        "ix_adherence_reviews_stamp", "adherence_reviews", ["user_id", "stamp"], unique=False
     )
     op.create_table(
         "chat_messages",
@@ -238,6 +265,23 @@ def upgrade() -> None:
     )
     op.create_index("ix_protocol_weeks_stamp", "protocol_weeks", ["user_id", "stamp"], unique=False)
     op.create_table(
+        "recommendations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stamp", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("rule_id", sa.String(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("dismissed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index(
+        "ix_recommendations_stamp", "recommendations", ["user_id", "stamp"], unique=False
+    )
+    op.create_table(
         "reset_codes",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("code_hash", sa.LargeBinary(), nullable=False),
@@ -320,6 +364,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sign_ins_expires_at"), table_name="sign_ins")
     op.drop_table("sign_ins")
     op.drop_table("reset_codes")
+    op.drop_index("ix_recommendations_stamp", table_name="recommendations")
+    op.drop_table("recommendations")
     op.drop_index("ix_protocol_weeks_stamp", table_name="protocol_weeks")
     op.drop_table("protocol_weeks")
     op.drop_index("ix_profiles_stamp", table_name="profiles")
@@ -340,7 +386,10 @@ def downgrade() -> None:
     op.drop_table("content_progress")
     op.drop_index("ix_chat_messages_stamp", table_name="chat_messages")
     op.drop_table("chat_messages")
+    op.drop_index("ix_adherence_reviews_stamp", table_name="adherence_reviews")
+    op.drop_table("adherence_reviews")
     op.drop_table("users")
+    op.drop_table("recommendation_rules")
     op.drop_index(op.f("ix_queued_mail_next_attempt_at"), table_name="queued_mail")
     op.drop_table("queued_mail")
     op.drop_table("members")

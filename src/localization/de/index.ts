@@ -11,10 +11,12 @@ import learn from './learn.json';
 import legal from './legal.json';
 import measurement from './measurement.json';
 import medication from './medication.json';
+import medicationReview from './medicationReview.json';
 import notifications from './notifications.json';
 import plan from './plan.json';
 import profile from './profile.json';
 import protocolWeek from './protocolWeek.json';
+import recommendations from './recommendations.json';
 import reminders from './reminders.json';
 import sessions from './sessions.json';
 import sleep from './sleep.json';
@@ -36,10 +38,12 @@ export const de = {
   legal,
   measurement,
   medication,
+  medicationReview,
   notifications,
   plan,
   profile,
   protocolWeek,
+  recommendations,
   reminders,
   sessions,
   sleep,
