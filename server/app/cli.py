@@ -11,6 +11,7 @@ from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
 from sqlmodel import Session
 
+from app.content.check import find_content_faults
 from app.content.service import load_shipped_content
 from app.database import create_database_engine
 from app.main import create_api
@@ -43,6 +44,16 @@ def load_content() -> None:
     print(f"Content rows written: {row_count}")
 
 
+def check_content() -> None:
+    with open_transaction(DatabaseSettings().database_url) as session:
+        faults = list(find_content_faults(session))
+    for fault in faults:
+        print(fault)
+    print(f"Faults found: {len(faults)}")
+    if faults:
+        sys.exit(1)
+
+
 def export_openapi() -> None:
     print(json.dumps(create_api().openapi(), indent=2))
 
@@ -53,6 +64,7 @@ def create_parser() -> argparse.ArgumentParser:
     import_parser = commands.add_parser("import-members", help="add or correct members")
     import_parser.add_argument("file", type=Path, help="CSV with insurance_number, date_of_birth")
     commands.add_parser("load-content", help="load the shipped content, keeping edited rows")
+    commands.add_parser("check-content", help="list the faults in all content rows and drafts")
     commands.add_parser("export-openapi", help="print the OpenAPI document")
     return parser
 
@@ -65,6 +77,8 @@ def main(argv: Sequence[str] | None = None) -> None:
                 import_members(arguments.file)
             case "load-content":
                 load_content()
+            case "check-content":
+                check_content()
             case "export-openapi":
                 export_openapi()
     except MemberFileError as error:
