@@ -10,6 +10,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectHasUnfinishedMeasurement } from '../../redux/measurement/measurementSelectors';
 import { selectLatestProtocolWeek } from '../../redux/protocolWeek/protocolWeekSelectors';
 import { selectProfile } from '../../redux/records/recordSelectors';
+import { useRoutineHeroContent } from './useRoutineHeroContent';
 import { WeekProgressButton } from './WeekProgressButton';
 
 function useHeroContent() {
@@ -18,14 +19,11 @@ function useHeroContent() {
   const now = useAppSelector(selectLocalNow);
   const profile = useAppSelector(selectProfile);
   const week = useAppSelector(selectLatestProtocolWeek);
+  const routineContent = useRoutineHeroContent();
   const nextSlot = week?.slots.find(({ status }) => status === 'next');
 
   if (!profile || !week || !nextSlot) {
-    return {
-      overline: t('hero.noWeek'),
-      title: t('hero.ready'),
-      actionLabel: t('hero.measure'),
-    };
+    return routineContent;
   }
 
   const { range } = week;

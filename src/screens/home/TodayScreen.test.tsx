@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildSession } from '../../../test/factories/buildSession';
+import { buildMedication } from '../../../test/factories/medication';
 import { buildProtocolWeek } from '../../../test/factories/protocolWeek';
 import { renderApp } from '../../../test/renderApp';
 import type { MeasurementSession } from '../../domain/records';
@@ -70,4 +71,59 @@ it('shows an error when the week cannot be saved', async () => {
   expect(
     await screen.findByText('That could not be saved. Please try again.'),
   ).toBeOnTheScreen();
+});
+
+it('offers a routine measurement between weeks', async () => {
+  await renderApp({ now: '2027-01-14T07:30:00+01:00' });
+  expect(
+    screen.getByRole('button', { name: 'Start morning measurement' }),
+  ).toBeOnTheScreen();
+});
+
+it('names the next routine day between weeks', async () => {
+  await renderApp();
+  expect(
+    screen.getByRole('heading', { name: 'Next: Thursday at 07:30' }),
+  ).toBeOnTheScreen();
+});
+
+it('shows the all-done state after the last task', async () => {
+  const { user } = await renderApp({
+    now: '2027-01-12T08:05:00+01:00',
+    records: { medications: [buildMedication()] },
+  });
+  expect(screen.queryByText('All done for today')).not.toBeOnTheScreen();
+  await user.press(screen.getByRole('button', { name: /^Mark.*taken/ }));
+  expect(await screen.findByText('All done for today')).toBeOnTheScreen();
+});
+
+it('does not call a day with a missed dose all done', async () => {
+  await renderApp({
+    now: '2027-01-12T15:00:00+01:00',
+    records: { medications: [buildMedication()] },
+  });
+  expect(screen.getByText('Nothing more planned today')).toBeOnTheScreen();
+});
+
+it('moves to the new day when left open past midnight', async () => {
+  const { advanceTime } = await renderApp({
+    now: '2027-01-12T23:59:00+01:00',
+    records: {
+      medications: [buildMedication()],
+      protocolWeeks: [buildProtocolWeek('2027-01-09')],
+      measurementSessions: [
+        buildSession({ date: '2027-01-12', slot: 'evening', time: '19:30' }),
+      ],
+    },
+  });
+  expect(screen.getByText('Next: tomorrow at 07:30')).toBeOnTheScreen();
+  expect(screen.getByText('Missed')).toBeOnTheScreen();
+
+  await act(() => advanceTime(2 * 60_000));
+
+  expect(screen.getByText(/^Wednesday.*13/)).toBeOnTheScreen();
+  expect(screen.getByText('Measurement week · day 5 of 7')).toBeOnTheScreen();
+  expect(screen.getByText('Next: today at 07:30')).toBeOnTheScreen();
+  expect(screen.getByText('Yesterday · 19:30')).toBeOnTheScreen();
+  expect(screen.queryByText('Missed')).not.toBeOnTheScreen();
 });

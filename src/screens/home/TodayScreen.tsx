@@ -2,6 +2,7 @@ import { Screen } from '../../components/Screen';
 import { WeekOutlookNotice } from '../protocolWeek/WeekOutlookNotice';
 import { StatusNotices } from '../status/StatusNotices';
 import { CoachCard } from './CoachCard';
+import { DueDoses } from './DueDoses';
 import { Greeting } from './Greeting';
 import { MeasurementHero } from './MeasurementHero';
 import { ProtocolWeekCard } from './ProtocolWeekCard';
@@ -14,6 +15,7 @@ export function TodayScreen() {
     <Screen header={<Greeting />}>
       <StatusNotices />
       <MeasurementHero />
+      <DueDoses />
       <WeekOutlookNotice />
       <CoachCard />
       <WeekOfferNotice />

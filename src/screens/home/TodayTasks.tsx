@@ -8,6 +8,7 @@ import { selectGoalTasks } from '../../redux/goals/goalSelectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/records/recordSelectors';
 import { GoalRow } from '../plan/GoalRow';
+import { CompletionCard } from './CompletionCard';
 import { MeasurementTaskRow } from './MeasurementTaskRow';
 import { listTasks } from './tasks';
 import { usePlannedSlots } from './usePlannedSlots';
@@ -31,14 +32,25 @@ export function TodayTasks() {
     times: profile,
   });
   const doneCount = tasks.filter(({ urgency }) => urgency === 'done').length;
+  const hasOpenTask = tasks.some(
+    ({ urgency }) => urgency === 'due' || urgency === 'upcoming',
+  );
+  // DueDoses renders the omitted tasks.
+  const listedTasks = tasks.filter(
+    task => !('doses' in task && task.urgency === 'due'),
+  );
+  if (listedTasks.length === 0) {
+    return null;
+  }
   return (
     <>
       <SectionHeading
         title={t('tasks.title')}
         detail={t('tasks.progress', { doneCount, taskCount })}
       />
+      {!hasOpenTask && <CompletionCard hasMissedTask={doneCount < taskCount} />}
       <RowGroup>
-        {tasks.map(task =>
+        {listedTasks.map(task =>
           'doses' in task ? (
             <CompactDoseRow key={task.key} doses={task.doses} />
           ) : 'goalSummary' in task ? (
