@@ -13,8 +13,8 @@ Object.assign(Platform.constants, {
 
 const setRealTimeout = setTimeout;
 
+// Fake timers stay installed: on real ones, a runtime that a test left running
+// would keep Jest from exiting. Its pending work ends before the next test.
 afterEach(async () => {
-  // An unfinished reconciliation would start real timers and keep Jest alive.
   await new Promise<void>(resolve => setRealTimeout(resolve, 0));
-  jest.useRealTimers();
 });

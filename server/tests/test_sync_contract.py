@@ -2,6 +2,7 @@
 
 import pytest
 from fastapi.testclient import TestClient
+from pydantic.alias_generators import to_camel
 from sqlalchemy import Engine
 
 from app.sync.registry import COLLECTIONS, CollectionName
@@ -144,10 +145,12 @@ def test_another_user_cannot_delete_a_record(
     assert (response["changes"], response["deletions"]) == ({collection: [record]}, [])
 
 
-def test_requires_every_field(user_client: TestClient, collection: str) -> None:
+def test_requires_every_field_without_a_default(user_client: TestClient, collection: str) -> None:
+    fields = COLLECTIONS[CollectionName(collection)].record_type.model_fields
+    required_keys = [to_camel(name) for name, field in fields.items() if field.is_required()]
     records = [
         {key: value for key, value in build_record(collection).items() if key != omitted_key}
-        for omitted_key in build_record(collection)
+        for omitted_key in required_keys
         if omitted_key != "id"
     ]
     assert post_sync(user_client, {collection: records}).json()["records"] == [
