@@ -12,5 +12,9 @@ function readJsonFiles(directoryName: string) {
 }
 
 export function readShippedContent(): Schemas['ContentResponse'] {
-  return { scripts: readJsonFiles('scripts'), items: readJsonFiles('items') };
+  return {
+    scripts: readJsonFiles('scripts'),
+    items: readJsonFiles('items'),
+    rules: readJsonFiles('rules'),
+  };
 }

@@ -7,7 +7,8 @@ from typing import Any, Generic, Protocol, TypeVar
 from pydantic import TypeAdapter
 
 from app.content.item_schema import ContentItem
-from app.content.models import CoachScriptRow, ContentItemRow, ContentRow
+from app.content.models import CoachScriptRow, ContentItemRow, ContentRow, RecommendationRuleRow
+from app.content.rule_schema import RecommendationRule
 from app.content.script_schema import CoachScript
 from app.settings import SERVER_DIRECTORY
 
@@ -36,5 +37,6 @@ class ContentKind(Generic[DocumentT]):
 
 SCRIPTS = ContentKind(CoachScriptRow, "scripts", TypeAdapter(CoachScript))
 ITEMS = ContentKind[ContentItem](ContentItemRow, "items", TypeAdapter(ContentItem))
+RULES = ContentKind(RecommendationRuleRow, "rules", TypeAdapter(RecommendationRule))
 
-CONTENT_KINDS: tuple[ContentKind[Any], ...] = (SCRIPTS, ITEMS)
+CONTENT_KINDS: tuple[ContentKind[Any], ...] = (SCRIPTS, ITEMS, RULES)

@@ -5,7 +5,7 @@ from pydantic import ValidationError
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
 
-from app.content.kinds import CONTENT_KINDS, ITEMS, SCRIPTS, ContentKind, DocumentT
+from app.content.kinds import CONTENT_KINDS, ITEMS, RULES, SCRIPTS, ContentKind, DocumentT
 from app.content.schemas import ContentResponse
 
 logger = logging.getLogger(__name__)
@@ -40,6 +40,7 @@ def read_published_content(session: Session) -> ContentResponse:
     return ContentResponse(
         scripts=read_published_documents(session, SCRIPTS),
         items=read_published_documents(session, ITEMS),
+        rules=read_published_documents(session, RULES),
     )
 
 

@@ -13,7 +13,7 @@ interface ContentState {
   etag: string | null;
 }
 
-const EMPTY_CONTENT: Content = { scripts: [], items: [] };
+const EMPTY_CONTENT: Content = { scripts: [], items: [], rules: [] };
 
 const initialState: ContentState = { content: {}, etag: null };
 

@@ -1,0 +1,16 @@
+import type { Schemas } from '../../domain/records';
+import type { ScriptValue } from '../script';
+
+export type RecommendationRule = Schemas['RecommendationRule'];
+export type RuleAction = Schemas['RuleAction'];
+export type RuleFact = Schemas['RuleFact'];
+
+/** A fact without data is `null`. */
+export type RuleFacts = Record<RuleFact, ScriptValue>;
+
+export const MAX_COOLDOWN_DAYS = 90;
+
+/** Returns the rounded share, or null if `total` is 0. */
+export function calculatePercent(part: number, total: number): number | null {
+  return total === 0 ? null : Math.round((100 * part) / total);
+}
