@@ -78,6 +78,15 @@ export function createFormatter(language: Language) {
     return numberFormat.format(value);
   }
 
+  /** Returns "2", "½" or "1½", and a decimal number for other fractions. */
+  function formatQuantity(quantity: number): string {
+    const wholePart = Math.floor(quantity);
+    if (quantity - wholePart === 0.5) {
+      return wholePart === 0 ? '½' : `${formatNumber(wholePart)}½`;
+    }
+    return formatNumber(quantity, quantity === wholePart ? 0 : 1);
+  }
+
   /** Returns "6 h 10 min", "7 h" or "45 min". */
   function formatDuration(totalMinutes: number): string {
     const hours = Math.floor(totalMinutes / 60);
@@ -103,6 +112,7 @@ export function createFormatter(language: Language) {
     formatDuration,
     formatList,
     formatNumber,
+    formatQuantity,
     formatRelativeDate,
   };
 }

@@ -3,6 +3,7 @@ import { listCountdownReminder } from './kinds/countdownReminder';
 import { listDoseReminders } from './kinds/doseReminders';
 import { listMeasurementReminders } from './kinds/measurementReminders';
 import { listOpenAppReminder } from './kinds/openAppReminder';
+import { listPillBoxReminders } from './kinds/pillBoxReminders';
 import { listRefillReminders } from './kinds/refillReminders';
 import { listSleepReminders } from './kinds/sleepReminders';
 import type { PlannedReminder, ReminderInput, ReminderKind } from './types';
@@ -11,6 +12,7 @@ const REMINDER_KINDS: ReminderKind[] = [
   listCountdownReminder,
   listDoseReminders,
   listMeasurementReminders,
+  listPillBoxReminders,
   listRefillReminders,
   listSleepReminders,
 ];

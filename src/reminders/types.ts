@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import type { ActiveStrategies } from '../domain/adherenceReview';
 import type { Dose } from '../domain/doses';
 import type { DateRange, LocalDate } from '../domain/localTime';
 import type { CountdownStep } from '../domain/measurementStep';
@@ -27,6 +28,7 @@ export interface ReminderInput {
   medications: readonly Medication[];
   /** The doses dated in `range`, by time. */
   doses: readonly Dose[];
+  strategies: ActiveStrategies;
   weekStartDate: LocalDate | undefined;
   sleepTherapy: SleepTherapy | undefined;
   /** All weeks of `sleepTherapy`, including future ones. */

@@ -108,6 +108,13 @@ test('a late snooze fires before the dose is missed', async () => {
   expect(listTriggerTimes(device, DOSE_ID)).toEqual(['10:55']);
 });
 
+test('a snooze in the last 5 minutes fires halfway to the expiry', async () => {
+  const { device, scheduler } = await createRemindedDevice();
+  await runUntil(device, `${TODAY}T10:56+01:00`);
+  await scheduler.pressNotification(DOSE_ID, 'later');
+  expect(listTriggerTimes(device, DOSE_ID)).toEqual(['10:58']);
+});
+
 test('a failed write shows the notification again, and a retry saves', async () => {
   const { device, scheduler } = await createRemindedDevice();
   device.services.storage.shouldFailWrites = true;

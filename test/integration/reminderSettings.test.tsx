@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
+import type { AdherenceReview } from '../../src/domain/records';
 import { selectProfile } from '../../src/redux/records/recordSelectors';
 import {
   remindersToggled,
   selectReminderState,
 } from '../../src/redux/reminders/remindersSlice';
 import { changeReminderAccess } from '../actions/reminderAccess';
+import { buildAdherenceReview } from '../factories/adherenceReview';
 import { buildMedication } from '../factories/medication';
 import { answerDateTimePicker } from '../fakes/FakeDateTimePicker';
 import { renderApp, type RenderedApp } from '../renderApp';
@@ -19,9 +21,9 @@ async function pressElement(
   await app.user.press(await screen.findByRole(role, { name }));
 }
 
-async function renderSettings() {
+async function renderSettings(adherenceReviews: AdherenceReview[] = []) {
   const app = await renderApp({
-    ...WITH_MEDICATION,
+    records: { ...WITH_MEDICATION.records, adherenceReviews },
     now: '2027-01-12T07:45:00+01:00',
   });
   await pressElement(app, 'tab', 'Profile');
@@ -34,6 +36,18 @@ function getProfile(app: RenderedApp) {
 }
 
 describe('Reminders screen', () => {
+  it('ends the active routine after a confirmation', async () => {
+    const app = await renderSettings([
+      buildAdherenceReview({ strategy: 'routine', routine: 'Feeding the cat' }),
+    ]);
+    expect(screen.getByText('Feeding the cat')).toBeOnTheScreen();
+
+    await pressElement(app, 'button', 'End: Your routine');
+    await pressElement(app, 'button', 'End');
+
+    expect(screen.queryByText('Feeding the cat')).not.toBeOnTheScreen();
+  });
+
   it('saves an evening time after midnight', async () => {
     const app = await renderSettings();
 

@@ -11,7 +11,8 @@ import {
 } from '../../redux/doses/doseThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectReminderState } from '../../redux/reminders/remindersSlice';
-import { SNOOZE_MS, snoozeDoses } from '../../redux/reminders/snoozeThunks';
+import { snoozeDoses } from '../../redux/reminders/snoozeThunks';
+import { SNOOZE_MS } from '../../reminders/kinds/doseReminders';
 import { useServices } from '../../services/ServicesContext';
 import { displayToast } from '../toast';
 import { useDoseText } from './useDoseText';

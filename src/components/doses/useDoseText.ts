@@ -5,7 +5,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { selectNowMs, selectTimeZone } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { selectSnoozes } from '../../redux/reminders/remindersSlice';
-import { formatQuantity } from '../../screens/medication/medicationText';
 
 export function useDoseText() {
   const { t } = useTranslation('doses');
@@ -23,7 +22,7 @@ export function useDoseText() {
     return [
       doseText,
       quantity &&
-        t('quantity', { quantity: formatQuantity(formatter, quantity) }),
+        t('quantity', { quantity: formatter.formatQuantity(quantity) }),
     ]
       .filter(Boolean)
       .join(' · ');

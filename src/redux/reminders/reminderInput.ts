@@ -7,6 +7,7 @@ import { selectNowMs, selectTimeZone, selectToday } from '../clock/clockSlice';
 import { selectDoses } from '../doses/doseSelectors';
 import { selectCountdownStep } from '../measurement/measurementSelectors';
 import { selectRefillDate } from '../medication/stockSelectors';
+import { selectActiveStrategies } from '../medicationReview/medicationReviewSelectors';
 import { selectLanguage } from '../preferences/preferencesSlice';
 import {
   selectAllRecords,
@@ -45,6 +46,7 @@ export function buildReminderInput(state: RootState): ReminderInput | null {
     profile,
     medications: selectAllRecords(state, 'medications'),
     doses: selectDoses(state, from, to),
+    strategies: selectActiveStrategies(state),
     weekStartDate: selectLatestRecords(state, 'protocolWeeks', 1)[0]?.startDate,
     sleepTherapy,
     therapyWeeks: sleepTherapy ? selectTherapyWeeks(state, sleepTherapy) : [],

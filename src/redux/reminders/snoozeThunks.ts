@@ -1,8 +1,7 @@
-import { DAY_MS, MINUTE_MS } from '../../domain/localTime';
+import { DAY_MS } from '../../domain/localTime';
+import { SNOOZE_MS } from '../../reminders/kinds/doseReminders';
 import type { AppThunk } from '../types';
 import { selectSnoozes, snoozesChanged } from './remindersSlice';
-
-export const SNOOZE_MS = 15 * MINUTE_MS;
 
 /** Reminds of `doseIds` again after `SNOOZE_MS`. Resolves once that is stored. */
 export function snoozeDoses(doseIds: string[]): AppThunk<Promise<void>> {

@@ -4,7 +4,8 @@ import type { PlannedReminder, ReminderInput } from '../types';
 
 const FOLLOW_UP_INTERVAL_MS = 30 * MINUTE_MS;
 const FOLLOW_UP_COUNTS = { none: 0, once: 1, repeated: Infinity };
-/** A snooze ends this long before its dose is missed, at the latest. */
+export const SNOOZE_MS = 15 * MINUTE_MS;
+/** The interval between a shortened snooze's trigger and the dose's expiry. */
 const SNOOZE_MARGIN_MS = 5 * MINUTE_MS;
 
 /** Pending doses that share their time and their snooze. */
@@ -20,6 +21,16 @@ function getSnoozeEndMs(dose: Dose, { snoozes }: ReminderInput): number | null {
   }
   // iOS drops the milliseconds, and an early notification would count as stale.
   return Math.ceil(Date.parse(snoozeEnd) / 1000) * 1000;
+}
+
+/** A snooze that starts less than two margins before `missedAtMs` ends halfway to it. */
+function getSnoozeTriggerAtMs(snoozeEndMs: number, missedAtMs: number): number {
+  const remainingSeconds = (missedAtMs - (snoozeEndMs - SNOOZE_MS)) / 1000;
+  const marginMs = Math.min(
+    SNOOZE_MARGIN_MS,
+    Math.ceil(remainingSeconds / 2) * 1000,
+  );
+  return Math.min(snoozeEndMs, missedAtMs - marginMs);
 }
 
 function listBatches(input: ReminderInput): DoseBatch[] {
@@ -49,7 +60,7 @@ function describeDoses(
       const label = `${name} ${doseText}`.trim();
       return quantity === null || quantity === 1
         ? label
-        : `${formatter.formatNumber(quantity, Number.isInteger(quantity) ? 0 : 1)} × ${label}`;
+        : `${formatter.formatQuantity(quantity)} × ${label}`;
     }),
   );
 }
@@ -59,11 +70,18 @@ function listBatchReminders(
   input: ReminderInput,
 ): PlannedReminder[] {
   const { t, profile } = input;
+  const { routine } = input.strategies;
   const [{ date, time, scheduledAt }] = doses;
   const missedAtMs = getMissedAtMs(doses[0]);
   const getInitialText = () => ({
     title: t('dose.title', { time }),
-    body: describeDoses(doses, input),
+    body:
+      routine === null
+        ? describeDoses(doses, input)
+        : t('dose.routineBody', {
+            routine,
+            medications: describeDoses(doses, input),
+          }),
   });
   const getFollowUpText = () => ({
     title: t('dose.followUpTitle', { time }),
@@ -84,7 +102,7 @@ function listBatchReminders(
       : {
           ...initial,
           id: `${initial.id}/snooze/${snoozeEndMs}`,
-          triggerAtMs: Math.min(snoozeEndMs, missedAtMs - SNOOZE_MARGIN_MS),
+          triggerAtMs: getSnoozeTriggerAtMs(snoozeEndMs, missedAtMs),
           getText: getFollowUpText,
         };
   const followUpCount = Math.min(

@@ -7,7 +7,6 @@ import type { DoseTime } from '../../domain/records';
 import { useFormatter } from '../../hooks/useFormatter';
 import { radius, size, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
-import { formatQuantity } from './medicationText';
 
 interface DoseTimeChipProps {
   doseTime: DoseTime;
@@ -24,7 +23,7 @@ export function DoseTimeChip({
   const { colors } = useTheme();
   const formatter = useFormatter();
   const quantityText =
-    quantity === null ? null : formatQuantity(formatter, quantity);
+    quantity === null ? null : formatter.formatQuantity(quantity);
 
   return (
     <View

@@ -10,7 +10,6 @@ import {
 } from '../../domain/medicationInput';
 import type { DoseTime } from '../../domain/records';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatQuantity } from './medicationText';
 
 interface DoseTimeSheetProps {
   doseTime: DoseTime;
@@ -49,7 +48,7 @@ export function DoseTimeSheet({
           formatValue={quantity =>
             quantity === 0
               ? t('times.noQuantity')
-              : formatQuantity(formatter, quantity)
+              : formatter.formatQuantity(quantity)
           }
           onChange={quantity =>
             onChange({

@@ -10,7 +10,6 @@ import { Typography } from '../../components/Typography';
 import { createPackSchema } from '../../domain/medicationInput';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../theme/metrics';
-import { formatQuantity } from './medicationText';
 import { useErrorText } from './useErrorText';
 
 const COMMON_PACK_SIZES = ['20', '30', '50', '100'];
@@ -67,7 +66,7 @@ export function NewPackSheet({
       </View>
       <Typography variant="caption" color="textMuted">
         {t('pack.explanation', {
-          quantity: formatQuantity(formatter, stockQuantity),
+          quantity: formatter.formatQuantity(stockQuantity),
         })}
       </Typography>
     </BottomSheet>

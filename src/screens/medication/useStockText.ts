@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { calculateStockDays } from '../../domain/medicationStock';
 import type { MedicationSchedule } from '../../domain/records';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatQuantity } from './medicationText';
 
 /** Returns a function that describes a stock, such as "46 tablets left, about 23 days". */
 export function useStockText() {
@@ -14,7 +13,7 @@ export function useStockText() {
   ): string => {
     const stock = t('stock.left', {
       count: quantity,
-      quantity: formatQuantity(formatter, quantity),
+      quantity: formatter.formatQuantity(quantity),
     });
     const dayCount = calculateStockDays(quantity, schedule);
     return dayCount ? t('stock.days', { stock, count: dayCount }) : stock;

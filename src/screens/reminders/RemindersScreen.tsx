@@ -17,6 +17,7 @@ import { DoseSettings } from './DoseSettings';
 import { MeasurementSettings } from './MeasurementSettings';
 import { PhoneSettings } from './PhoneSettings';
 import { ReminderNotices } from './ReminderNotices';
+import { StrategySettings } from './StrategySettings';
 import { useErrorToast } from './useErrorToast';
 
 export function RemindersScreen() {
@@ -61,6 +62,7 @@ export function RemindersScreen() {
       <PhoneSettings />
       {profile && <MeasurementSettings profile={profile} />}
       {profile && <DoseSettings profile={profile} />}
+      <StrategySettings />
       {isNarrow && testButton}
     </Screen>
   );
