@@ -127,3 +127,10 @@ it('moves to the new day when left open past midnight', async () => {
   expect(screen.getByText('Yesterday · 19:30')).toBeOnTheScreen();
   expect(screen.queryByText('Missed')).not.toBeOnTheScreen();
 });
+
+it('announces an unread week result on the chat entry', async () => {
+  await renderWeek('2027-01-02', [buildSession({ date: '2027-01-04' })]);
+  const chatEntry = screen.getByRole('button', { name: /Your coach/ });
+  expect(chatEntry).toHaveTextContent(/Your week’s result is ready/);
+  expect(chatEntry).toHaveTextContent(/[1-9] new/);
+});
