@@ -1,7 +1,7 @@
 import { countDaysBetween, type LocalDate } from '../../domain/localTime';
 import type { Recommendation } from '../../domain/records';
 import { COMPARISONS } from '../conditions';
-import { PLACEHOLDER_PATTERN } from '../transcript';
+import { PLACEHOLDER_PATTERN } from '../stepContents';
 import type { RecommendationRule, RuleFacts } from './rule';
 
 const MAX_OPEN_COUNT = 3;

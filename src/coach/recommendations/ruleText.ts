@@ -7,7 +7,7 @@ import { createFormatter } from '../../localization/formatter';
 import { i18n } from '../../localization/i18n';
 import type { Language } from '../../localization/language';
 import type { ScriptValue } from '../script';
-import { PLACEHOLDER_PATTERN } from '../transcript';
+import { PLACEHOLDER_PATTERN } from '../stepContents';
 import { FACT_FORMATS, type FactFormat } from './factFormats';
 import type { RecommendationRule, RuleFact, RuleFacts } from './rule';
 

@@ -267,7 +267,7 @@ it('opens the three highest priorities, one per group', async () => {
 
 it.each([
   ['en', 'mgdl', 'averaged 144 mg/dL.'],
-  ['de', 'mmol', 'im Mittel bei 8,0 mmol/L.'],
+  ['de', 'mmol', 'im Mittel bei 8,0 mmol/l.'],
 ] as const)(
   'formats blood sugar for %s and %s',
   async (language, glucoseUnit, expected) => {

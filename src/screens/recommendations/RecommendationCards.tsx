@@ -4,7 +4,7 @@ import { selectOpenRecommendations } from '../../redux/recommendations/recommend
 import { spacing } from '../../theme/metrics';
 import { RecommendationCard } from './RecommendationCard';
 
-/** Renders nothing without open recommendations. */
+/** The highest priority comes last, since the chat opens scrolled to its end. */
 export function RecommendationCards() {
   const recommendations = useAppSelector(selectOpenRecommendations);
   if (recommendations.length === 0) {
@@ -12,7 +12,7 @@ export function RecommendationCards() {
   }
   return (
     <View style={styles.list}>
-      {recommendations.map(recommendation => (
+      {[...recommendations].reverse().map(recommendation => (
         <RecommendationCard
           key={recommendation.ruleId}
           recommendation={recommendation}

@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+import { buildSession } from '../../../test/factories/buildSession';
+import { renderApp } from '../../../test/renderApp';
+
+const TITLE = 'See your doctor within days';
+
+async function openConversation() {
+  const measurementSessions = ['2027-01-10', '2027-01-11'].map(date =>
+    buildSession({ date, avgSys: 165 }),
+  );
+  const app = await renderApp({ records: { measurementSessions } });
+  await app.user.press(
+    await screen.findByRole('button', { name: /your coach/i }),
+  );
+  await screen.findByRole('heading', { name: TITLE }, { timeout: 5000 });
+  const pressButton = async (name: string) =>
+    app.user.press(await screen.findByRole('button', { name }));
+  return { services: app.services, pressButton };
+}
+
+it('explains a card with the user’s figures', async () => {
+  const { pressButton } = await openConversation();
+  await pressButton(`Why this? ${TITLE}`);
+  expect(screen.getByText(/2 of your measurements/)).toBeOnTheScreen();
+});
+
+it('opens the screen of the action', async () => {
+  const { pressButton } = await openConversation();
+  await pressButton('View readings');
+  expect(
+    await screen.findByRole('heading', { name: 'Diaries' }),
+  ).toBeOnTheScreen();
+});
+
+it('restores a dismissed card on undo', async () => {
+  const { pressButton } = await openConversation();
+  await pressButton(`Dismiss: ${TITLE}`);
+  expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
+  await pressButton('Undo');
+  expect(await screen.findByText(TITLE)).toBeOnTheScreen();
+});
+
+it('keeps the card if the dismissal cannot be saved', async () => {
+  const { pressButton, services } = await openConversation();
+  services.storage.shouldFailWrites = true;
+  await pressButton(`Dismiss: ${TITLE}`);
+  expect(screen.getByText(TITLE)).toBeOnTheScreen();
+});
