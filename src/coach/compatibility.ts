@@ -1,14 +1,18 @@
 import { COMPARISONS } from './conditions';
+import { FACT_AREAS } from './facts';
 import type {
   CoachAction,
   CoachCard,
   CoachCondition,
-  CoachFact,
   CoachInput,
   CoachScript,
   CoachStep,
 } from './script';
-import { PLACEHOLDER_PATTERN } from './transcript';
+import {
+  listConditions,
+  listPlaceholderFacts,
+  listReplies,
+} from './stepContents';
 
 // Records, not arrays, so that a member added to the API is a type error here.
 const ACTIONS: Record<CoachAction, true> = {
@@ -16,26 +20,29 @@ const ACTIONS: Record<CoachAction, true> = {
   completeOnboarding: true,
   openBloodPressureDiary: true,
   openExactAlarmSettings: true,
+  openGoalSuggestions: true,
+  openLearn: true,
+  openMedicationDiary: true,
+  openPlan: true,
+  openSleepDiary: true,
+  openSleepTherapy: true,
   requestNotificationPermission: true,
+  saveGoalTargets: true,
+  saveMedicationReview: true,
+  saveSleepEntry: true,
+  startGoalReview: true,
   startMeasurement: true,
+  startMedicationReview: true,
   startProtocolWeek: true,
+  startSleepCheckIn: true,
 };
-const FACTS: Record<CoachFact, true> = {
-  closedWeekSessionCount: true,
-  closedWeekStartDate: true,
-  doseTimeBeforeMeasurement: true,
-  hasDoseBeforeMeasurement: true,
-  hasMeasurements: true,
-  hasNotificationPermission: true,
-  isClosedWeekCompleted: true,
-  isExactAlarmDenied: true,
-  isNextWeekDue: true,
-  isWeekActive: true,
-  medicationCount: true,
-  newWeekStartsToday: true,
-  nextWeekOfferDate: true,
+const CARDS: Record<CoachCard, true> = {
+  goalWeek: true,
+  medicationReview: true,
+  medications: true,
+  sleepEntry: true,
+  weekResult: true,
 };
-const CARDS: Record<CoachCard, true> = { medications: true, weekResult: true };
 const INPUT_TYPES: Record<CoachInput['type'], true> = {
   number: true,
   replies: true,
@@ -52,26 +59,16 @@ export function isCardSupported(kind: string): kind is CoachCard {
 }
 
 function isConditionSupported({ fact, operator }: CoachCondition): boolean {
-  return isAbsentOrKnown(fact, FACTS) && operator in COMPARISONS;
+  return isAbsentOrKnown(fact, FACT_AREAS) && operator in COMPARISONS;
 }
 
-function arePlaceholdersSupported(template: string): boolean {
-  return [...template.matchAll(PLACEHOLDER_PATTERN)].every(
-    ([, source, name]) => source !== 'fact' || isAbsentOrKnown(name, FACTS),
-  );
-}
-
-function isStepSupported({ text, card, input, branches }: CoachStep): boolean {
-  const replies = input?.type === 'replies' ? input.replies : [];
-  const conditions = [...(branches ?? []), ...replies].flatMap(
-    guard => guard.when ?? [],
-  );
+function isStepSupported(step: CoachStep): boolean {
   return (
-    Object.values(text ?? {}).every(arePlaceholdersSupported) &&
-    isAbsentOrKnown(card, CARDS) &&
-    isAbsentOrKnown(input?.type, INPUT_TYPES) &&
-    replies.every(reply => isAbsentOrKnown(reply.action, ACTIONS)) &&
-    conditions.every(isConditionSupported)
+    listPlaceholderFacts(step).every(fact => fact in FACT_AREAS) &&
+    isAbsentOrKnown(step.card, CARDS) &&
+    isAbsentOrKnown(step.input?.type, INPUT_TYPES) &&
+    listReplies(step).every(reply => isAbsentOrKnown(reply.action, ACTIONS)) &&
+    listConditions(step).every(isConditionSupported)
   );
 }
 

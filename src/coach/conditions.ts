@@ -16,7 +16,7 @@ function getOperand(
   scope: ScriptScope,
 ): ScriptValue {
   if (fact) {
-    return scope.facts[fact];
+    return scope.facts[fact] ?? null;
   }
   return answer ? (scope.answers[answer] ?? null) : null;
 }

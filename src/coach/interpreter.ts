@@ -8,6 +8,7 @@ import type {
   ScriptScope,
   ScriptValue,
 } from './script';
+import { listReplies } from './stepContents';
 
 export interface Answer {
   stepId: string;
@@ -16,7 +17,7 @@ export interface Answer {
   replyIndex?: number;
 }
 
-interface RecordedAnswer extends Answer {
+export interface RecordedAnswer extends Answer {
   /** The facts at the time of the answer, so later data never rewrites the past. */
   facts: CoachFacts;
 }
@@ -45,6 +46,12 @@ export interface ScriptRun {
   /** The turn that waits for input; undefined once the script has ended. */
   pendingTurn?: Turn;
   answerValues: AnswerValues;
+}
+
+export function getAnswerValues(answers: readonly Answer[]): AnswerValues {
+  return Object.fromEntries(
+    answers.map(({ stepId, value }) => [stepId, value]),
+  );
 }
 
 function findNextStep(
@@ -96,8 +103,7 @@ export function runScript(
 
 /** Returns the quick replies of `turn` whose conditions hold. */
 export function listAvailableReplies({ step, scope }: Turn) {
-  const replies = step.input?.type === 'replies' ? step.input.replies : [];
-  return replies
+  return listReplies(step)
     .map((reply, replyIndex) => ({ reply, replyIndex }))
     .filter(({ reply }) => evaluateConditions(reply.when, scope));
 }

@@ -8,11 +8,13 @@ export type CoachCondition = Schemas['CoachCondition'];
 export type CoachAction = Schemas['CoachAction'];
 export type CoachFact = Schemas['CoachFact'];
 export type CoachCard = Schemas['CoachCard'];
+export type CoachIcon = Schemas['CoachIcon'];
 
 /** `null` is a skipped answer, or a fact without data. */
 export type ScriptValue = CoachCondition['value'] | null;
 
-export type CoachFacts = Record<CoachFact, ScriptValue>;
+/** Holds only the areas that a script reads. */
+export type CoachFacts = Partial<Record<CoachFact, ScriptValue>>;
 
 /** The latest answer to each step, by step id. */
 export type AnswerValues = Partial<Record<string, ScriptValue>>;
@@ -24,4 +26,9 @@ export interface ScriptScope {
 }
 
 /** The ids of the scripts that the app starts. */
-export type ScriptId = 'onboarding' | 'menu' | 'weekResult';
+export type ScriptId =
+  'onboarding' | 'menu' | 'weekResult' | RequestableScriptId;
+
+/** The scripts that the user can start at any time. */
+export type RequestableScriptId =
+  'goalReview' | 'medicationReview' | 'sleepCheckIn';

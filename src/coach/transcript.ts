@@ -2,13 +2,15 @@ import type { ChatMessage } from '../domain/records';
 import type { Language } from '../localization/language';
 import type { Answer, ScriptRun } from './interpreter';
 import type { CoachCard, CoachFact, CoachInput, ScriptScope } from './script';
-
-export const PLACEHOLDER_PATTERN = /\{\{(fact|answer)\.(\w+)\}\}/g;
+import { PLACEHOLDER_PATTERN } from './stepContents';
 
 export type TranscriptMessage = Pick<ChatMessage, 'sender' | 'text' | 'card'>;
 
 /** The fact whose value a stored card keeps as its `reference`. */
-const CARD_REFERENCE_FACTS: Partial<Record<CoachCard, CoachFact>> = {
+export const CARD_REFERENCE_FACTS: Partial<Record<CoachCard, CoachFact>> = {
+  goalWeek: 'goalWeekReference',
+  medicationReview: 'reviewWeekStartDate',
+  sleepEntry: 'sleepDate',
   weekResult: 'closedWeekStartDate',
 };
 

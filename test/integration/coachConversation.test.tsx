@@ -6,6 +6,8 @@ import { requestSync } from '../../src/redux/sync/syncThunks';
 import { useChatHistory } from '../../src/screens/coach/useChatHistory';
 import { pressReplies } from '../actions/onboarding';
 import { createTestStore } from '../createTestStore';
+import { buildSession } from '../factories/buildSession';
+import { buildGoal, buildGoalProgress } from '../factories/goal';
 import { renderApp } from '../renderApp';
 
 function buildMessage(text: string, createdAt: string): ChatMessage {
@@ -20,8 +22,13 @@ function buildMessage(text: string, createdAt: string): ChatMessage {
   };
 }
 
-async function renderConversation(chatMessages: ChatMessage[] = []) {
-  const app = await renderApp({ records: { chatMessages } });
+type Records = NonNullable<Parameters<typeof renderApp>[0]>['records'];
+
+async function renderConversation(
+  chatMessages: ChatMessage[] = [],
+  records?: Records,
+) {
+  const app = await renderApp({ records: { chatMessages, ...records } });
   await app.user.press(screen.getByRole('button', { name: /Your coach/ }));
   return app;
 }
@@ -74,7 +81,7 @@ describe('coach conversation', () => {
   it('keeps an answered topic and offers the menu again', async () => {
     const app = await renderConversation();
 
-    await pressReplies(app, 'Why a whole week?');
+    await pressReplies(app, 'Learn', 'Why a whole week?');
 
     expect(screen.getByText(/from hour to hour/)).toBeOnTheScreen();
     expect(screen.getAllByText('What would you like to do?')).toHaveLength(2);
@@ -88,6 +95,66 @@ describe('coach conversation', () => {
     await pressReplies(app, 'I feel unwell');
 
     expect(screen.getByRole('button', { name: 'Call 112' })).toBeOnTheScreen();
+  });
+
+  it('answers "How am I doing?" with the average of the last 7 days', async () => {
+    const measurementSessions = [
+      { date: '2027-01-05', sys: 170 },
+      { date: '2027-01-06', sys: 140 },
+      { date: '2027-01-11', sys: 144 },
+    ].map(({ date, sys }) =>
+      buildSession({ date, slot: 'morning', readings: [{ sys, dia: 88 }] }),
+    );
+    const app = await renderConversation([], { measurementSessions });
+
+    await pressReplies(app, 'How am I doing?');
+
+    expect(
+      screen.getByText(/142\/88 mmHg, from 2 measurements/),
+    ).toBeOnTheScreen();
+    expect(screen.getByText(/That is elevated/)).toBeOnTheScreen();
+  });
+
+  it('runs the sleep check-in from the menu and returns to it', async () => {
+    const app = await renderConversation();
+
+    await pressReplies(
+      app,
+      'Sleep',
+      'Record last night',
+      '23:00',
+      '07:00',
+      'Yes',
+      '30',
+      '1',
+      '30',
+      'Well',
+    );
+
+    expect(await screen.findByText('88%')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'How am I doing?' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens with the goal review and shows the result of the week', async () => {
+    const goal = buildGoal('activeMinutes');
+    await renderConversation([], {
+      goals: [goal],
+      goalProgress: [buildGoalProgress(goal, '2027-01-06', 90)],
+    });
+
+    expect(screen.getByText('90 of 150 minutes')).toBeOnTheScreen();
+  });
+
+  it('offers the menu after "Not now"', async () => {
+    const app = await renderConversation([], { goals: [buildGoal('walk')] });
+
+    await pressReplies(app, 'Not now');
+
+    expect(
+      await screen.findByText('What would you like to do?'),
+    ).toBeOnTheScreen();
   });
 
   it('starts a measurement', async () => {

@@ -11,33 +11,59 @@ import {
 } from '../../src/coach/interpreter';
 import { createProfileDraft } from '../../src/coach/onboardingProfile';
 import type {
+  CoachFact,
   CoachFacts,
   CoachScript,
-  CoachStep,
+  ScriptValue,
 } from '../../src/coach/script';
+import {
+  listConditions,
+  listPlaceholderFacts,
+} from '../../src/coach/stepContents';
 import { buildTranscript } from '../../src/coach/transcript';
 import { MEASUREMENT_TIME_RANGES } from '../../src/domain/measurementTimes';
 import { LANGUAGES } from '../../src/localization/language';
-import { createCoachFacts } from '../factories/coachScript';
 import { readShippedContent } from '../fakes/shippedContent';
 
-const FACT_SAMPLES: CoachFacts[] = [
-  createCoachFacts(),
-  createCoachFacts({ isNextWeekDue: true }),
-  createCoachFacts({ isClosedWeekCompleted: true, isWeekActive: true }),
-  createCoachFacts({ hasNotificationPermission: false }),
-  createCoachFacts({
-    doseTimeBeforeMeasurement: '06:00',
-    hasDoseBeforeMeasurement: true,
-    hasMeasurements: true,
-    isExactAlarmDenied: true,
-    medicationCount: 2,
-    newWeekStartsToday: false,
-  }),
-];
+/** Facts in a run are independent, so a rare combination needs many runs. */
+const MIN_RUN_COUNT = 100;
+const MAX_RUN_COUNT = 5000;
+const MAX_ANSWER_COUNT = 40;
 
-/** Bounds the enumeration of scripts that can return to an earlier step. */
-const MAX_VISIT_COUNT = 2;
+type PickElement = <Element>(elements: readonly Element[]) => Element;
+
+/** A Lehmer generator with a fixed seed, so every test run walks the same paths. */
+function createElementPicker(): PickElement {
+  let seed = 1;
+  return elements => {
+    seed = (seed * 48271) % 2147483647;
+    const element = elements[seed % elements.length];
+    if (element === undefined) {
+      throw new Error('elements must not be empty');
+    }
+    return element;
+  };
+}
+
+/** Returns values on both sides of each condition, and a sample for a fact that only texts use. */
+function listFactSamples({ steps }: CoachScript): [CoachFact, ScriptValue[]][] {
+  const samples = new Map<CoachFact, ScriptValue[]>();
+  for (const { fact, value } of steps.flatMap(listConditions)) {
+    if (fact) {
+      const values =
+        typeof value === 'number'
+          ? [value, value === 0 ? 1 : value - 1]
+          : [value, typeof value === 'boolean' ? !value : 'other'];
+      samples.set(fact, [
+        ...new Set([...(samples.get(fact) ?? []), ...values]),
+      ]);
+    }
+  }
+  for (const fact of steps.flatMap(listPlaceholderFacts)) {
+    samples.set(fact, samples.get(fact) ?? ['sample']);
+  }
+  return [...samples];
+}
 
 function listSampleAnswers(turn: Turn): Answer[] {
   const { id: stepId, input } = turn.step;
@@ -60,39 +86,29 @@ function listSampleAnswers(turn: Turn): Answer[] {
   }
 }
 
-/** Returns the facts that the action of `answer` can lead to, besides `facts`. */
-function listActionResults(
-  { input }: CoachStep,
-  { replyIndex = 0 }: Answer,
-  facts: CoachFacts,
-): CoachFacts[] {
-  return input?.type === 'replies' &&
-    input.replies[replyIndex]?.action === 'openExactAlarmSettings'
-    ? [{ ...facts, isExactAlarmDenied: false }]
-    : [];
-}
-
-function listCompleteRuns(
-  conversation: Conversation,
-  facts: CoachFacts,
-): ScriptRun[] {
-  const run = runScript(conversation, facts);
-  if (!run.pendingTurn) {
-    return [run];
-  }
-  const { step } = run.pendingTurn;
-  if (run.turns.filter(turn => turn.step === step).length > MAX_VISIT_COUNT) {
-    return [];
-  }
-  return listSampleAnswers(run.pendingTurn).flatMap(answer => {
+/** Returns undefined if the script has not ended after `MAX_ANSWER_COUNT` answers. */
+function walkScript(
+  script: CoachScript,
+  pickElement: PickElement,
+): ScriptRun | undefined {
+  const factSamples = listFactSamples(script);
+  let conversation: Conversation = { id: 'sample', script, answers: [] };
+  while (conversation.answers.length < MAX_ANSWER_COUNT) {
+    const facts: CoachFacts = Object.fromEntries(
+      factSamples.map(([fact, values]) => [fact, pickElement(values)]),
+    );
+    const run = runScript(conversation, facts);
+    if (!run.pendingTurn) {
+      return run;
+    }
+    const answer = pickElement(listSampleAnswers(run.pendingTurn));
     const next = applyEvent(conversation, { type: 'answered', answer, facts });
     if (next === conversation) {
       throw new Error(`Step ${answer.stepId} rejects ${answer.value}`);
     }
-    return [facts, ...listActionResults(step, answer, facts)].flatMap(
-      nextFacts => listCompleteRuns(next, nextFacts),
-    );
-  });
+    conversation = next;
+  }
+  return undefined;
 }
 
 function listDeclaredEdges({ steps }: CoachScript): string[] {
@@ -109,10 +125,26 @@ function listTraversedEdges({ turns }: ScriptRun): string[] {
   );
 }
 
+function listCompleteRuns(script: CoachScript): ScriptRun[] {
+  const pickElement = createElementPicker();
+  const untraversedEdges = new Set(listDeclaredEdges(script));
+  const runs: ScriptRun[] = [];
+  for (
+    let index = 0;
+    index < (untraversedEdges.size > 0 ? MAX_RUN_COUNT : MIN_RUN_COUNT);
+    index += 1
+  ) {
+    const run = walkScript(script, pickElement);
+    if (run) {
+      runs.push(run);
+      listTraversedEdges(run).forEach(edge => untraversedEdges.delete(edge));
+    }
+  }
+  return runs;
+}
+
 describe.each(readShippedContent().scripts)('script $id', script => {
-  const runs = FACT_SAMPLES.flatMap(facts =>
-    listCompleteRuns({ id: 'sample', script, answers: [] }, facts),
-  );
+  const runs = listCompleteRuns(script);
 
   it('is supported by this app version', () => {
     expect(isScriptSupported(script)).toBe(true);
@@ -127,6 +159,7 @@ describe.each(readShippedContent().scripts)('script $id', script => {
   it.each(LANGUAGES)('fills every placeholder of every run in %s', language => {
     const texts = runs
       .flatMap(run => buildTranscript(run, language))
+      .filter(({ text, card }) => text || !card)
       .map(message => message.text);
 
     expect(texts.filter(text => /^$|\{\{|–|undefined/.test(text))).toEqual([]);

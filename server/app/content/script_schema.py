@@ -10,6 +10,7 @@ from typing import Annotated, Literal, Self
 from annotated_types import Ge, Interval, MinLen
 from pydantic import ConfigDict, Field, FiniteFloat, StringConstraints, model_validator
 
+from app.content.script_vocabulary import CoachAction, CoachCard, CoachFact, CoachIcon
 from app.schemas import ApiModel
 from app.sync.fields import TimeOfDay
 
@@ -18,37 +19,6 @@ PLACEHOLDER_PATTERN = re.compile(r"\{\{(.*?)\}\}")
 Identifier = Annotated[str, StringConstraints(pattern=r"^[a-z][A-Za-z0-9]{0,49}$")]
 Translation = Annotated[str, StringConstraints(min_length=1, max_length=1000)]
 ScriptValue = bool | FiniteFloat | str
-
-
-class CoachAction(StrEnum):
-    ADD_MEDICATION = "addMedication"
-    COMPLETE_ONBOARDING = "completeOnboarding"
-    OPEN_BLOOD_PRESSURE_DIARY = "openBloodPressureDiary"
-    OPEN_EXACT_ALARM_SETTINGS = "openExactAlarmSettings"
-    REQUEST_NOTIFICATION_PERMISSION = "requestNotificationPermission"
-    START_MEASUREMENT = "startMeasurement"
-    START_PROTOCOL_WEEK = "startProtocolWeek"
-
-
-class CoachFact(StrEnum):
-    CLOSED_WEEK_SESSION_COUNT = "closedWeekSessionCount"
-    CLOSED_WEEK_START_DATE = "closedWeekStartDate"
-    DOSE_TIME_BEFORE_MEASUREMENT = "doseTimeBeforeMeasurement"
-    HAS_DOSE_BEFORE_MEASUREMENT = "hasDoseBeforeMeasurement"
-    HAS_MEASUREMENTS = "hasMeasurements"
-    HAS_NOTIFICATION_PERMISSION = "hasNotificationPermission"
-    IS_CLOSED_WEEK_COMPLETED = "isClosedWeekCompleted"
-    IS_EXACT_ALARM_DENIED = "isExactAlarmDenied"
-    IS_NEXT_WEEK_DUE = "isNextWeekDue"
-    IS_WEEK_ACTIVE = "isWeekActive"
-    MEDICATION_COUNT = "medicationCount"
-    NEW_WEEK_STARTS_TODAY = "newWeekStartsToday"
-    NEXT_WEEK_OFFER_DATE = "nextWeekOfferDate"
-
-
-class CoachCard(StrEnum):
-    MEDICATIONS = "medications"
-    WEEK_RESULT = "weekResult"
 
 
 class CoachOperator(StrEnum):
@@ -66,6 +36,7 @@ REQUIRED_ANSWERS: Mapping[CoachAction, tuple[str, ...]] = {
         "morningTime",
         "eveningTime",
     ),
+    CoachAction.SAVE_SLEEP_ENTRY: ("bedtime", "riseTime", "latencyMin", "wakeups", "rating"),
 }
 
 
@@ -97,9 +68,14 @@ class CoachCondition(ScriptModel):
 
 
 class CoachReply(ScriptModel):
-    """A quick reply. Without `value` it only runs `action`, and the step stays open."""
+    """A quick reply. Without `value` it only runs `action`, and the step stays open.
+
+    A reply with a `description` is shown as a row, any other as a chip.
+    """
 
     label: CoachText
+    description: CoachText | None = None
+    icon: CoachIcon | None = None
     value: ScriptValue | None = None
     action: CoachAction | None = None
     when: list[CoachCondition] | None = None
@@ -129,11 +105,15 @@ class CoachNumberInput(ScriptModel):
     label: CoachText
     minimum: Annotated[int, Ge(0)]
     maximum: int
+    suggestions: list[int] | None = None
 
     @model_validator(mode="after")
     def check_range(self) -> Self:
         if self.minimum > self.maximum:
             raise ValueError(f"minimum {self.minimum} is greater than maximum {self.maximum}")
+        for suggestion in self.suggestions or []:
+            if not self.minimum <= suggestion <= self.maximum:
+                raise ValueError(f"suggestion {suggestion} is outside minimum and maximum")
         return self
 
 
@@ -253,7 +233,9 @@ def find_graph_faults(steps: list[CoachStep]) -> Iterator[str]:
             yield f"step '{step.id}' is unreachable"
         for action in sorted({reply.action for reply in step.list_replies() if reply.action}):
             for answer_id in REQUIRED_ANSWERS.get(action, ()):
-                if step.id in find_reachable_ids(steps, blocking_input_id=answer_id):
+                unanswered_ids = find_reachable_ids(steps, blocking_input_id=answer_id)
+                # A reply's action can read the reply's own value.
+                if step.id in unanswered_ids - {answer_id}:
                     yield f"step '{step.id}' can run '{action}' without answer '{answer_id}'"
 
 

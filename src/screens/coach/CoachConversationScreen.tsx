@@ -3,23 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { UnwellSheet } from '../../components/bloodPressure/UnwellSheet';
 import { Screen } from '../../components/Screen';
-import { selectDueScriptId } from '../../redux/coach/dueScripts';
-import { useAppSelector } from '../../redux/hooks';
+import type { ScreenProps } from '../../navigation/routeParams';
+import { ChatRecommendations } from './ChatRecommendations';
 import { CoachHeader } from './CoachHeader';
-import { MessageList } from './MessageList';
+import { MessageList, type MessageListItem } from './MessageList';
 import { ScriptControls } from './ScriptControls';
 import { ScriptUnavailableNotice } from './ScriptUnavailableNotice';
+import { useActiveScriptId } from './useActiveScriptId';
 import { useChatHistory } from './useChatHistory';
 import { useScriptChat } from './useScriptChat';
 
-export function CoachConversationScreen() {
+export function CoachConversationScreen({
+  route,
+}: ScreenProps<'CoachConversation'>) {
   const { t } = useTranslation('coach');
   const [isUnwellSheetVisible, setIsUnwellSheetVisible] = useState(false);
   const history = useChatHistory();
-  const scriptId = useAppSelector(selectDueScriptId) ?? 'menu';
+  const scriptId = useActiveScriptId(route.params?.scriptId);
   const { items: scriptItems, run, subtitle } = useScriptChat(scriptId);
 
-  const items = [
+  const [lastKeyOnMount] = useState(history.items.at(-1)?.key);
+
+  const messageItems: MessageListItem[] = [
     ...history.items,
     ...scriptItems.map((item, index) => ({
       ...item,
@@ -28,6 +33,24 @@ export function CoachConversationScreen() {
       dayLabel: index === 0 ? history.nextDayLabel : undefined,
     })),
   ];
+  // The cards open the visit, so that an answer is never pushed out of view by them.
+  const visitStartIndex =
+    history.items.findIndex(({ key }) => key === lastKeyOnMount) + 1;
+  const items = messageItems.map((item, index) =>
+    index === visitStartIndex && scriptId === 'menu'
+      ? {
+          ...item,
+          leading: (
+            <ChatRecommendations
+              isInView={
+                index === history.items.length &&
+                !run?.turns.some(turn => turn.answer)
+              }
+            />
+          ),
+        }
+      : item,
+  );
 
   return (
     <Screen scrollable={false} header={<CoachHeader subtitle={subtitle} />}>

@@ -40,6 +40,17 @@ export function KeyboardAnswerInput({
 
   return (
     <>
+      {isNumeric && input.suggestions && (
+        <ChipRow>
+          {input.suggestions.map(value => (
+            <Chip
+              key={value}
+              label={String(value)}
+              onPress={() => onSubmit(value)}
+            />
+          ))}
+        </ChipRow>
+      )}
       <TextField
         label={input.label[language]}
         value={text}

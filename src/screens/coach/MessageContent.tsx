@@ -5,7 +5,10 @@ import type { CoachCard } from '../../coach/script';
 import type { TranscriptMessage } from '../../coach/transcript';
 import { CoachBubble } from '../../components/CoachBubble';
 import { spacing } from '../../theme/metrics';
+import { MedicationReviewMessage } from '../medicationReview/MedicationReviewMessage';
+import { GoalWeekMessage } from './GoalWeekMessage';
 import { MedicationCards } from './MedicationCards';
+import { SleepEntryMessage } from './SleepEntryMessage';
 import { UserBubble } from './UserBubble';
 import { WeekResultMessage } from './WeekResultMessage';
 
@@ -13,7 +16,10 @@ const CARD_COMPONENTS: Record<
   CoachCard,
   ComponentType<{ reference: string }>
 > = {
+  goalWeek: GoalWeekMessage,
+  medicationReview: MedicationReviewMessage,
   medications: MedicationCards,
+  sleepEntry: SleepEntryMessage,
   weekResult: WeekResultMessage,
 };
 

@@ -14,6 +14,8 @@ export interface MessageListItem {
   isNew: boolean;
   /** Set on the first message of a day. */
   dayLabel?: string;
+  /** Shown between `dayLabel` and the message. */
+  leading?: ReactNode;
 }
 
 interface MessageListProps {
@@ -60,6 +62,7 @@ export function MessageList({
               {item.dayLabel}
             </Typography>
           ) : null}
+          {item.leading}
           <TypingIndicator
             isAnimated={item.isNew}
             hasDots={!newestFirst[index + 1]?.isNew}

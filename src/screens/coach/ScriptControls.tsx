@@ -1,14 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Answer, ScriptRun } from '../../coach/interpreter';
+import {
+  type Answer,
+  listAvailableReplies,
+  type ScriptRun,
+} from '../../coach/interpreter';
 import type { CoachAction, CoachReply, ScriptId } from '../../coach/script';
 import { ActionButton } from '../../components/ActionButton';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import {
+  leaveScript,
+  runReplyAction,
   submitAnswer,
   undoLastAnswer,
 } from '../../redux/coach/conversationThunks';
-import { useAppDispatch } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectLanguage } from '../../redux/preferences/preferencesSlice';
 import { spacing } from '../../theme/metrics';
 import { AnswerInput } from './AnswerInput';
 import { useCoachActions } from './useCoachActions';
@@ -18,12 +25,13 @@ interface ScriptControlsProps {
   run: ScriptRun;
 }
 
-/** The input of the pending step, and the link that takes an answer back. */
+/** The input of the pending step, and the links that take an answer back or leave the script. */
 export function ScriptControls({ scriptId, run }: ScriptControlsProps) {
   const { t } = useTranslation('coach');
   const dispatch = useAppDispatch();
+  const language = useAppSelector(selectLanguage);
   const actionHandlers = useCoachActions();
-  const { pendingTurn, turns, answerValues } = run;
+  const { pendingTurn, turns } = run;
 
   const { save: saveAnswer, isSaving } = useSaveAction(
     (answer: Answer, action?: CoachAction | null) =>
@@ -35,14 +43,32 @@ export function ScriptControls({ scriptId, run }: ScriptControlsProps) {
         ),
       ),
   );
-  const { save: runAction } = useSaveAction(async (action: CoachAction) =>
-    actionHandlers[action](answerValues),
+  const { save: runAction } = useSaveAction((action: CoachAction) =>
+    dispatch(runReplyAction(scriptId, actionHandlers[action])),
+  );
+  const { save: leave, isSaving: isLeaving } = useSaveAction(
+    (replyText: string) => dispatch(leaveScript(scriptId, replyText)),
   );
 
   if (!pendingTurn) {
-    return null;
+    // The script has no question, or changed facts have removed its last one.
+    return (
+      <ActionButton
+        label={t('continue')}
+        loading={isLeaving}
+        onPress={() => leave(t('continue'))}
+      />
+    );
   }
   const stepId = pendingTurn.step.id;
+  const hasAnswers = turns.some(turn => turn.answer);
+  const isMenu = scriptId === 'menu';
+  const exitLabel = t(isMenu ? 'anotherTopic' : 'notNow');
+  const hasExitReply = listAvailableReplies(pendingTurn).some(
+    ({ reply }) => reply.label[language] === exitLabel,
+  );
+  const canLeave =
+    scriptId !== 'onboarding' && !hasExitReply && (hasAnswers || !isMenu);
 
   function handleReply(
     { value = null, action }: CoachReply,
@@ -64,17 +90,31 @@ export function ScriptControls({ scriptId, run }: ScriptControlsProps) {
         onReply={handleReply}
         onSubmit={value => saveAnswer({ stepId, value })}
       />
-      {turns.some(turn => turn.answer) && (
-        <ActionButton
-          variant="text"
-          compact
-          label={t('changeLastAnswer')}
-          disabled={isSaving}
-          onPress={() => dispatch(undoLastAnswer(scriptId))}
-        />
-      )}
+      <View style={styles.links}>
+        {hasAnswers && !isMenu && (
+          <ActionButton
+            variant="text"
+            compact
+            label={t('changeLastAnswer')}
+            disabled={isSaving || isLeaving}
+            onPress={() => dispatch(undoLastAnswer(scriptId))}
+          />
+        )}
+        {canLeave && (
+          <ActionButton
+            variant="text"
+            compact
+            label={exitLabel}
+            disabled={isSaving || isLeaving}
+            onPress={() => leave(exitLabel)}
+          />
+        )}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ container: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

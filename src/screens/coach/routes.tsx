@@ -1,10 +1,11 @@
+import type { RequestableScriptId } from '../../coach/script';
 import { Stack } from '../../navigation/Stack';
 import { CoachConversationScreen } from './CoachConversationScreen';
 import { OnboardingScreen } from './OnboardingScreen';
 
 export type CoachRouteParams = {
   Onboarding: undefined;
-  CoachConversation: undefined;
+  CoachConversation: { scriptId: RequestableScriptId } | undefined;
 };
 
 export const onboardingScreens = (

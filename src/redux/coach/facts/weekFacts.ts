@@ -1,12 +1,12 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { createFormatter } from '../../localization/formatter';
-import { selectLanguage } from '../preferences/preferencesSlice';
+import { createFormatter } from '../../../localization/formatter';
+import { selectLanguage } from '../../preferences/preferencesSlice';
 import {
   selectLatestClosedWeek,
   selectLatestProtocolWeek,
   selectNextWeekOffer,
-} from '../protocolWeek/protocolWeekSelectors';
+} from '../../protocolWeek/protocolWeekSelectors';
 
 export const selectWeekFacts = createSelector(
   [
