@@ -130,6 +130,7 @@ describe('due state', () => {
     const device = await createReminderDevice({ medications: [] });
     expect(getFacts(device)).toMatchObject({
       isMedicationReviewDue: false,
+      reviewPattern: 'noData',
       reviewPercent: null,
     });
   });

@@ -114,7 +114,7 @@ export const selectMedicationReviewFacts = createSelector(
       reviewCompleteDayCount: summarizeAdherenceByDay(doses, week).filter(
         day => day.percent === 100,
       ).length,
-      reviewPattern: pattern?.kind ?? null,
+      reviewPattern: pattern?.kind ?? 'noData',
       reviewPatternMedication:
         pattern?.kind === 'medication' ? pattern.name : null,
       reviewPatternWeekday:
