@@ -26,7 +26,8 @@ def create_branches(**operand: str) -> list[Json]:
 def test_shipped_scripts_are_valid() -> None:
     scripts = [CoachScript.model_validate_json(path.read_bytes()) for path in SCRIPT_PATHS]
 
-    assert [script.id for script in scripts] == ["menu", "onboarding", "weekResult"]
+    assert [script.id for script in scripts] == [path.stem for path in SCRIPT_PATHS]
+    assert {"menu", "onboarding", "weekResult"} <= {script.id for script in scripts}
 
 
 def test_accepts_a_loop_through_an_input() -> None:

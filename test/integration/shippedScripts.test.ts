@@ -11,6 +11,7 @@ import {
 } from '../../src/coach/interpreter';
 import { createProfileDraft } from '../../src/coach/onboardingProfile';
 import type {
+  CoachCondition,
   CoachFact,
   CoachFacts,
   CoachScript,
@@ -45,15 +46,23 @@ function createElementPicker(): PickElement {
   };
 }
 
+/** Returns a value for which `condition` evaluates differently than for its own `value`. */
+function getOppositeValue({ operator, value }: CoachCondition): ScriptValue {
+  if (typeof value === 'number') {
+    return operator === 'atLeast' || operator === 'lessThan'
+      ? value - 1
+      : value + 1;
+  }
+  return typeof value === 'boolean' ? !value : 'other';
+}
+
 /** Returns values on both sides of each condition, and a sample for a fact that only texts use. */
 function listFactSamples({ steps }: CoachScript): [CoachFact, ScriptValue[]][] {
   const samples = new Map<CoachFact, ScriptValue[]>();
-  for (const { fact, value } of steps.flatMap(listConditions)) {
+  for (const condition of steps.flatMap(listConditions)) {
+    const { fact } = condition;
     if (fact) {
-      const values =
-        typeof value === 'number'
-          ? [value, value === 0 ? 1 : value - 1]
-          : [value, typeof value === 'boolean' ? !value : 'other'];
+      const values = [condition.value, getOppositeValue(condition)];
       samples.set(fact, [
         ...new Set([...(samples.get(fact) ?? []), ...values]),
       ]);

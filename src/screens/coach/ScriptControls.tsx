@@ -95,6 +95,7 @@ export function ScriptControls({ scriptId, run }: ScriptControlsProps) {
           <ActionButton
             variant="text"
             compact
+            style={styles.link}
             label={t('changeLastAnswer')}
             disabled={isSaving || isLeaving}
             onPress={() => dispatch(undoLastAnswer(scriptId))}
@@ -104,6 +105,7 @@ export function ScriptControls({ scriptId, run }: ScriptControlsProps) {
           <ActionButton
             variant="text"
             compact
+            style={styles.link}
             label={exitLabel}
             disabled={isSaving || isLeaving}
             onPress={() => leave(exitLabel)}
@@ -117,4 +119,5 @@ export function ScriptControls({ scriptId, run }: ScriptControlsProps) {
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  link: { maxWidth: '100%' },
 });
