@@ -49,9 +49,8 @@ function createElementPicker(): PickElement {
 /** Returns a value for which `condition` evaluates differently than for its own `value`. */
 function getOppositeValue({ operator, value }: CoachCondition): ScriptValue {
   if (typeof value === 'number') {
-    return operator === 'atLeast' || operator === 'lessThan'
-      ? value - 1
-      : value + 1;
+    // A count can be tested for equality with 0, but is never negative.
+    return value === 0 && operator === 'equals' ? 1 : value - 1;
   }
   return typeof value === 'boolean' ? !value : 'other';
 }
