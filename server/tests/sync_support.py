@@ -40,6 +40,7 @@ EXAMPLES: dict[str, Json] = {
         "morningTime": "07:00",
         "eveningTime": "19:30",
         "monitorModel": None,
+        "patientName": None,
         "doseFollowUp": "once",
         "measurementFrequency": "daily",
     },

@@ -25,6 +25,7 @@ import { learnScreens } from '../screens/learn/routes';
 import { glucoseScreens } from '../screens/glucose/routes';
 import { sleepScreens } from '../screens/sleep/routes';
 import { sleepTherapyScreens } from '../screens/sleepTherapy/routes';
+import { reportScreens } from '../screens/report/routes';
 import { FirstSyncScreen } from '../screens/status/FirstSyncScreen';
 import { useRejectionToast } from '../screens/status/useRejectionToast';
 import { useTheme } from '../theme/useTheme';
@@ -57,6 +58,7 @@ const SCREENS_BY_PHASE = {
       {glucoseScreens}
       {sleepScreens}
       {sleepTherapyScreens}
+      {reportScreens}
       {profileScreens}
     </>
   ),

@@ -14,6 +14,7 @@ import type { LearnRouteParams } from '../screens/learn/routes';
 import type { GlucoseRouteParams } from '../screens/glucose/routes';
 import type { SleepRouteParams } from '../screens/sleep/routes';
 import type { SleepTherapyRouteParams } from '../screens/sleepTherapy/routes';
+import type { ReportRouteParams } from '../screens/report/routes';
 
 export type DiaryName = 'bloodPressure' | 'glucose' | 'sleep' | 'medication';
 
@@ -41,6 +42,7 @@ export type RootStackParamList = {
   GlucoseRouteParams &
   SleepRouteParams &
   SleepTherapyRouteParams &
+  ReportRouteParams &
   ProfileRouteParams;
 
 export type ScreenProps<Name extends keyof RootStackParamList> =

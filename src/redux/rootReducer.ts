@@ -3,6 +3,7 @@ import { accountSlice } from './account/accountSlice';
 import { clockSlice } from './clock/clockSlice';
 import { conversationSlice } from './coach/conversationSlice';
 import { contentSlice } from './content/contentSlice';
+import { feedbackSlice } from './feedback/feedbackSlice';
 import { measurementFlowSlice } from './measurement/measurementFlowSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { recordsSlice } from './records/recordsSlice';
@@ -27,6 +28,7 @@ export function createRootReducer(
     preferences: persistForDevice(preferencesSlice, ['languageOverride']),
     content: persistForUser(contentSlice, ['content', 'etag']),
     conversation: persistForUser(conversationSlice),
+    feedback: persistForUser(feedbackSlice),
     measurementFlow: persistForUser(measurementFlowSlice),
     reminders: persistForUser(remindersSlice, [
       'isEnabled',

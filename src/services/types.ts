@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
+import type { FileService } from './files';
 import type { ReminderScheduler } from './reminderScheduler';
 import type { StepsSource } from './stepsSource';
 
@@ -65,6 +66,7 @@ export interface Services {
   appLifecycle: AppLifecycle;
   clock: Clock;
   crashReporter: CrashReporter;
+  files: FileService;
   network: NetworkMonitor;
   reminderScheduler: ReminderScheduler;
   stepsSource: StepsSource;

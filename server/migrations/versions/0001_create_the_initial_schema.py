@@ -246,6 +246,7 @@ def upgrade() -> None:
         sa.Column("morning_time", sa.String(), nullable=False),
         sa.Column("evening_time", sa.String(), nullable=False),
         sa.Column("monitor_model", sa.String(), nullable=True),
+        sa.Column("patient_name", sa.String(), nullable=True),
         sa.Column("dose_follow_up", sa.String(), nullable=False),
         sa.Column("measurement_frequency", sa.String(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),

@@ -2,8 +2,10 @@ import account from './account.json';
 import bloodPressure from './bloodPressure.json';
 import coach from './coach.json';
 import common from './common.json';
+import dataExport from './dataExport.json';
 import diaries from './diaries.json';
 import doses from './doses.json';
+import feedback from './feedback.json';
 import formats from './formats.json';
 import glucose from './glucose.json';
 import home from './home.json';
@@ -18,6 +20,8 @@ import profile from './profile.json';
 import protocolWeek from './protocolWeek.json';
 import recommendations from './recommendations.json';
 import reminders from './reminders.json';
+import report from './report.json';
+import reportDocument from './reportDocument.json';
 import sessions from './sessions.json';
 import sleep from './sleep.json';
 import sleepTherapy from './sleepTherapy.json';
@@ -29,8 +33,10 @@ export const en = {
   bloodPressure,
   coach,
   common,
+  dataExport,
   diaries,
   doses,
+  feedback,
   formats,
   glucose,
   home,
@@ -45,6 +51,8 @@ export const en = {
   protocolWeek,
   recommendations,
   reminders,
+  report,
+  reportDocument,
   sessions,
   sleep,
   sleepTherapy,

@@ -33,6 +33,9 @@ class Profile(SyncRecord):
     morning_time: TimeOfDay
     evening_time: TimeOfDay
     monitor_model: Text | None = Field(max_length=100, sa_type=TEXT)
+    patient_name: Text | None = Field(
+        default=None, max_length=100, description="Printed on the report.", sa_type=TEXT
+    )
     dose_follow_up: DoseFollowUp = Field(default=DoseFollowUp.ONCE, sa_type=TEXT)
     measurement_frequency: MeasurementFrequency = Field(
         default=MeasurementFrequency.TWICE_WEEKLY, sa_type=TEXT

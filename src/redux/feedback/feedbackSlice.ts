@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const feedbackSlice = createSlice({
+  name: 'feedback',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,5 @@
+import { Stack } from '../../navigation/Stack';
+
+export type ReportRouteParams = { Report: undefined; DataExport: undefined };
+
+export const reportScreens = <Stack.Group>{null}</Stack.Group>;
