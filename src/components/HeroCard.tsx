@@ -8,10 +8,16 @@ import { Typography } from './Typography';
 interface HeroCardProps {
   overline?: string;
   title: string;
+  titleVariant?: 'title' | 'display';
   children?: ReactNode;
 }
 
-export function HeroCard({ overline, title, children }: HeroCardProps) {
+export function HeroCard({
+  overline,
+  title,
+  titleVariant = 'title',
+  children,
+}: HeroCardProps) {
   const { colors } = useTheme();
   return (
     <View style={[styles.card, { backgroundColor: colors.primaryContainer }]}>
@@ -34,7 +40,11 @@ export function HeroCard({ overline, title, children }: HeroCardProps) {
             {overline}
           </Typography>
         ) : null}
-        <Typography role="heading" variant="title" color="onPrimaryContainer">
+        <Typography
+          role="heading"
+          variant={titleVariant}
+          color="onPrimaryContainer"
+        >
           {title}
         </Typography>
       </View>
@@ -50,5 +60,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.cardLarge,
     overflow: 'hidden',
   },
-  wave: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 50 },
+  wave: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '30%' },
 });

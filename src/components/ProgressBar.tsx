@@ -8,18 +8,23 @@ interface ProgressBarProps {
   progress: number;
   label: string;
   tone?: Tone;
+  isOnTint?: boolean;
 }
 
 export function ProgressBar({
   progress,
   label,
   tone = 'accent',
+  isOnTint = false,
 }: ProgressBarProps) {
   const { colors, tones } = useTheme();
   return (
     <View
       {...getProgressAccessibilityProps(label, progress)}
-      style={[styles.bar, { backgroundColor: colors.border }]}
+      style={[
+        styles.bar,
+        { backgroundColor: isOnTint ? colors.surface : colors.border },
+      ]}
     >
       <View
         style={[

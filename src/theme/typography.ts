@@ -31,7 +31,7 @@ export const typography = {
     fontFamily: fontFamily.bold,
     fontSize: 22,
     lineHeight: 28,
-    letterSpacing: -0.4,
+    letterSpacing: -0.2,
   },
   heading: {
     fontFamily: fontFamily.semiBold,

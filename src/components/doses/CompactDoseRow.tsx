@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isDoseImminent, type DoseGroup } from '../../domain/doses';
 import { selectNowMs } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
@@ -28,34 +28,38 @@ export function CompactDoseRow({ doses }: Pick<DoseGroup, 'doses'>) {
   const statusText = formatStatus(dose);
   const hasBadge = status === 'missed' || status === 'skipped';
 
-  return (
-    <ListRow
-      icon={doses.length > 1 ? 'pill-multiple' : 'pill'}
-      tone={tone}
-      title={titles.join('\n')}
-      subtitle={hasBadge ? dose.time : statusText}
-      aria-label={[
-        ...titles,
-        ...(hasBadge ? [dose.time] : []),
-        statusText,
-      ].join(', ')}
-      onPress={() => openDetails(doses)}
-      trailing={status !== 'pending' && <DoseStatusMark status={status} />}
-      control={
-        isImminent && (
-          <ActionButton
-            compact
-            {...getActionLabels('take', doses)}
-            onPress={() => saveAnswer('taken')}
-            style={doses.length > 1 && styles.groupButton}
-          />
-        )
-      }
+  const isGroup = doses.length > 1;
+  const takeButton = isImminent && (
+    <ActionButton
+      compact
+      {...getActionLabels('take', doses)}
+      onPress={() => saveAnswer('taken')}
+      style={isGroup && styles.groupButton}
     />
+  );
+
+  // Several names need the row's whole width, so their button goes below.
+  return (
+    <View>
+      <ListRow
+        icon={isGroup ? 'pill-multiple' : 'pill'}
+        tone={tone}
+        title={titles.join('\n')}
+        subtitle={hasBadge ? dose.time : statusText}
+        aria-label={[
+          ...titles,
+          ...(hasBadge ? [dose.time] : []),
+          statusText,
+        ].join(', ')}
+        onPress={() => openDetails(doses)}
+        trailing={status !== 'pending' && <DoseStatusMark status={status} />}
+        control={!isGroup && takeButton}
+      />
+      {isGroup && takeButton}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The longer label wraps below the row, next to the divider.
-  groupButton: { marginBottom: spacing.sm },
+  groupButton: { marginBottom: spacing.md },
 });

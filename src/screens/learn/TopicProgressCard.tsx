@@ -58,6 +58,7 @@ export function TopicProgressCard({
         )}
       </View>
       <ProgressBar
+        isOnTint
         tone={tone}
         label={progressText}
         progress={summary.completedCount / Math.max(summary.totalCount, 1)}

@@ -23,7 +23,11 @@ export function WindowHero({
 }: WindowHeroProps) {
   const { t } = useTranslation('sleepTherapy');
   const content = (
-    <HeroCard overline={overline} title={t('window.range', { ...window })}>
+    <HeroCard
+      titleVariant="display"
+      overline={overline}
+      title={t('window.range', { ...window })}
+    >
       <View style={styles.row}>
         <Typography
           variant="caption"
