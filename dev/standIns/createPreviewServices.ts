@@ -7,6 +7,7 @@ import { createPreviewStepsSource } from './createPreviewStepsSource';
 import { PreviewClock } from './PreviewClock';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { PreviewNetwork } from './PreviewNetwork';
+import { previewFileService } from './previewFileService';
 import { previewTokenStore } from './previewTokenStore';
 
 const DEFAULT_API_PORT = '8000';
@@ -30,6 +31,7 @@ export function createPreviewServices() {
     network,
     reminderScheduler: createPreviewReminderScheduler(clock, appLifecycle),
     stepsSource: createPreviewStepsSource(),
+    files: previewFileService,
     tokenStore: previewTokenStore,
     DateTimePicker: PreviewDateTimePicker,
     getLanguageTags: () => [...navigator.languages],

@@ -4,6 +4,7 @@ import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeClock } from './FakeClock';
 import { FakeCrashReporter } from './FakeCrashReporter';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeFileService } from './FakeFileService';
 import { FakeNetwork } from './FakeNetwork';
 import {
   FakeReminderScheduler,
@@ -52,6 +53,7 @@ export function createFakeServices({
     appLifecycle,
     clock,
     crashReporter: new FakeCrashReporter(),
+    files: new FakeFileService(),
     network,
     reminderScheduler: new FakeReminderScheduler({
       appLifecycle,
