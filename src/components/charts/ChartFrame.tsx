@@ -13,7 +13,7 @@ import {
   VALUE_AXIS_WIDTH,
   type PlotSize,
 } from './chartMetrics';
-import { getValueOffset } from './chartScale';
+import { getValueOffset } from '../../domain/chartScale';
 import { TimeAxis } from './TimeAxis';
 
 interface ChartFrameProps {

@@ -3,7 +3,7 @@ import Svg, { Circle, Rect } from 'react-native-svg';
 import type { Tone } from '../../theme/colors';
 import { useTheme } from '../../theme/useTheme';
 import type { PlotSize } from './chartMetrics';
-import { getValueOffset, type ValueDomain } from './chartScale';
+import { getValueOffset, type ValueDomain } from '../../domain/chartScale';
 
 export interface PlotDot {
   id: string;

@@ -6,7 +6,7 @@ import {
   getColumnCenter,
   getValueOffset,
   type ValueDomain,
-} from './chartScale';
+} from '../../domain/chartScale';
 
 export interface ValueSpan {
   upper: number;

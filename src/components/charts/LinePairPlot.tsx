@@ -9,7 +9,7 @@ import {
   getValueOffset,
   splitAtGaps,
   type ValueDomain,
-} from './chartScale';
+} from '../../domain/chartScale';
 
 const SERIES_NAMES = ['upper', 'lower'] as const;
 

@@ -10,7 +10,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../theme/metrics';
 import { Typography } from '../Typography';
 import { AXIS_MAX_FONT_SCALE } from './chartMetrics';
-import { getColumnCenter } from './chartScale';
+import { getColumnCenter } from '../../domain/chartScale';
 
 const DATE_LABEL_WIDTH = 68;
 

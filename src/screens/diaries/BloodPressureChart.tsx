@@ -1,10 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChartFrame } from '../../components/charts/ChartFrame';
-import {
-  calculateValueScale,
-  findNearestIndex,
-} from '../../components/charts/chartScale';
+import { calculateValueScale, findNearestIndex } from '../../domain/chartScale';
 import { LinePairPlot } from '../../components/charts/LinePairPlot';
 import {
   CATEGORY_THRESHOLDS,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { ChartFrame } from '../../components/charts/ChartFrame';
-import { findNearestIndex } from '../../components/charts/chartScale';
+import { findNearestIndex } from '../../domain/chartScale';
 import {
   FloatingBarPlot,
   type ValueSpan,
