@@ -2,6 +2,11 @@ import type { Breadcrumb, ErrorEvent, Exception } from '@sentry/react-native';
 
 // Every function copies allow-listed fields, so a field that a later SDK version adds is dropped.
 
+const BUNDLE_FILENAMES = new Set<string | undefined>([
+  'app:///index.android.bundle',
+  'app:///main.jsbundle',
+]);
+
 /** Keeps only HTTP requests, without query or body. */
 export function sanitizeBreadcrumb({
   category,
@@ -30,9 +35,9 @@ function sanitizeException({
   stacktrace,
   type,
 }: Exception): Exception {
-  // The stack parser takes a message line such as "142/88" for a frame without a position.
+  // The stack parser takes a message line such as "142/88 at 07:30:15" for a frame.
   const frames = stacktrace?.frames
-    ?.filter(frame => frame.lineno !== undefined && frame.colno !== undefined)
+    ?.filter(frame => BUNDLE_FILENAMES.has(frame.filename))
     .map(frame => ({
       colno: frame.colno,
       filename: frame.filename,
