@@ -16,11 +16,14 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
 }));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
+jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('@sayem314/react-native-keep-awake', () => ({}));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn() }));
 jest.mock('react-native-bootsplash', () => ({}));
+jest.mock('react-native-fs', () => ({ exists: async () => false }));
 jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-localize', () => ({}));
+jest.mock('react-native-share', () => ({}));
 jest.mock('./configuration', () => ({
   loadConfiguration: () => ({
     apiBaseUrl: 'https://api.example.com',

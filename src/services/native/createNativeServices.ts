@@ -6,6 +6,7 @@ import { appLifecycle } from './appLifecycle';
 import { clock } from './clock';
 import { loadConfiguration } from './configuration';
 import { createCrashReporter } from './crashReporter';
+import { createFileService } from './files/createFileService';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { setKeepAwake } from './keepAwake';
 import { getLanguageTags } from './languageTags';
@@ -23,6 +24,7 @@ export function createNativeServices(): Services {
     appLifecycle,
     clock,
     crashReporter,
+    files: createFileService({ appLifecycle, clock, crashReporter }),
     network: createNetworkMonitor(apiBaseUrl),
     reminderScheduler: createReminderScheduler(
       createAsyncStorage('ebbwell-notifications'),
