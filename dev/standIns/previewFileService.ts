@@ -1,5 +1,8 @@
 import type { FileService, SharedFile } from '../../src/services/files';
 
+// Chromium drops every download after the tenth in a burst.
+const DOWNLOAD_INTERVAL_MS = 150;
+
 function downloadFile({ bytes, fileName, mimeType }: SharedFile) {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(
@@ -36,7 +39,10 @@ function readDataUrl(file: File) {
  */
 export const previewFileService: FileService = {
   async shareFiles(files) {
-    files.forEach(downloadFile);
+    for (const file of files) {
+      downloadFile(file);
+      await new Promise(resolve => setTimeout(resolve, DOWNLOAD_INTERVAL_MS));
+    }
   },
 
   async readFont(fileName) {
