@@ -24,6 +24,7 @@ const ACTIONS: Record<CoachAction, true> = {
   openLearn: true,
   openMedicationDiary: true,
   openPlan: true,
+  openReport: true,
   openSleepDiary: true,
   openSleepTherapy: true,
   requestNotificationPermission: true,

@@ -27,6 +27,7 @@ class RuleAction(StrEnum):
     OPEN_MEDICATION_DIARY = "openMedicationDiary"
     OPEN_PLAN = "openPlan"
     OPEN_REMINDERS = "openReminders"
+    OPEN_REPORT = "openReport"
     OPEN_SLEEP_DIARY = "openSleepDiary"
     OPEN_SLEEP_THERAPY = "openSleepTherapy"
     OPEN_WEEK = "openWeek"

@@ -34,6 +34,7 @@ export const ACTION_ROUTES: Record<
   ],
   openPlan: () => ['Tabs', { screen: 'Plan' }],
   openReminders: () => ['Reminders', undefined],
+  openReport: () => ['Report', undefined],
   openSleepDiary: () => [
     'Tabs',
     { screen: 'Diaries', params: { diary: 'sleep' } },

@@ -39,6 +39,7 @@ export function useCoachActions(): Record<CoachAction, ActionHandler> {
 
     // Blood pressure
     openBloodPressureDiary: () => openDiary('bloodPressure'),
+    openReport: () => navigation.navigate('Report'),
     startMeasurement: () => navigation.navigate('Measurement'),
     startProtocolWeek: () => dispatch(startProtocolWeek()),
 

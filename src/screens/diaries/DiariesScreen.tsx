@@ -2,7 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
 import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -11,7 +12,7 @@ import { TabHeader } from '../../components/TabHeader';
 import type { DiaryName, TabParamList } from '../../navigation/routeParams';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/records/recordSelectors';
-import { size, spacing } from '../../theme/metrics';
+import { radius, size, spacing } from '../../theme/metrics';
 import { AddMeasurementButton } from './AddMeasurementButton';
 import { BloodPressureDiary } from './BloodPressureDiary';
 import { GlucoseDiary } from './GlucoseDiary';
@@ -27,11 +28,37 @@ const DIARIES: Record<DiaryName, { icon: IconName; Content: ComponentType }> = {
 
 const DIARY_NAMES = Object.keys(DIARIES) as DiaryName[];
 
+/** Below this window width, the title and a labelled button need two rows. */
+const MIN_LABELLED_BUTTON_WIDTH = 385;
+
 const ENTRY_ROUTES = {
   glucose: 'GlucoseEntry',
   sleep: 'SleepEntry',
   medication: 'MedicationForm',
 } as const;
+
+function ReportButton() {
+  const { t } = useTranslation('diaries');
+  const navigation = useNavigation();
+  const openReport = () => navigation.navigate('Report');
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_LABELLED_BUTTON_WIDTH ? (
+    <IconButton
+      icon="file-document-outline"
+      label={t('report')}
+      onPress={openReport}
+    />
+  ) : (
+    <ActionButton
+      compact
+      variant="secondary"
+      icon="file-document-outline"
+      label={t('report')}
+      onPress={openReport}
+      style={styles.reportButton}
+    />
+  );
+}
 
 function AddEntryButton({ diary }: { diary: DiaryName }) {
   const { t } = useTranslation('diaries');
@@ -70,7 +97,12 @@ export function DiariesScreen({
       header={
         <TabHeader
           title={t('title')}
-          actions={<AddEntryButton diary={selectedName} />}
+          actions={
+            <>
+              <ReportButton />
+              <AddEntryButton diary={selectedName} />
+            </>
+          }
         />
       }
     >
@@ -93,6 +125,7 @@ export function DiariesScreen({
 }
 
 const styles = StyleSheet.create({
+  reportButton: { borderRadius: radius.pill },
   selector: {
     marginHorizontal: size.screenPadding,
     marginTop: spacing.xs,

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
@@ -34,6 +36,7 @@ const APPEARANCES: Record<WeekAdviceLevel, { icon: IconName; tone: Tone }> = {
 
 export function WeekAdviceCard({ week }: { week: ProtocolWeekSummary }) {
   const { t } = useTranslation('protocolWeek');
+  const navigation = useNavigation();
   const isNarrow = useIsNarrowLayout();
   const treatmentStatus = useAppSelector(selectTreatmentStatus);
   const isEarlierWeek = useAppSelector(
@@ -70,6 +73,15 @@ export function WeekAdviceCard({ week }: { week: ProtocolWeekSummary }) {
       <Typography variant="caption" color="textMuted">
         {t('advice.personalTarget')}
       </Typography>
+      <ActionButton
+        compact
+        variant="secondary"
+        icon="file-document-outline"
+        label={t('advice.createReport')}
+        onPress={() =>
+          navigation.navigate('Report', { firstDate: week.range.from })
+        }
+      />
     </Card>
   );
 }

@@ -26,9 +26,9 @@ it('explains a card with the user’s figures', async () => {
 
 it('opens the screen of the action', async () => {
   const { pressButton } = await openConversation();
-  await pressButton('View readings');
+  await pressButton('Create report');
   expect(
-    await screen.findByRole('heading', { name: 'Diaries' }),
+    await screen.findByRole('heading', { name: 'Report for your doctor' }),
   ).toBeOnTheScreen();
 });
 

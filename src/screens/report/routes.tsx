@@ -1,5 +1,17 @@
+import type { LocalDate } from '../../domain/localTime';
 import { Stack } from '../../navigation/Stack';
+import { DataExportScreen } from './DataExportScreen';
+import { ReportScreen } from './ReportScreen';
 
-export type ReportRouteParams = { Report: undefined; DataExport: undefined };
+export type ReportRouteParams = {
+  /** The initial period contains `firstDate`. */
+  Report: { firstDate: LocalDate } | undefined;
+  DataExport: undefined;
+};
 
-export const reportScreens = <Stack.Group>{null}</Stack.Group>;
+export const reportScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Report" component={ReportScreen} />
+    <Stack.Screen name="DataExport" component={DataExportScreen} />
+  </Stack.Group>
+);
