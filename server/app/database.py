@@ -2,7 +2,7 @@ from sqlalchemy import Engine, create_engine, make_url
 
 CONNECT_TIMEOUT_SECONDS = 5
 # Background jobs take their connections from the overflow, so requests never wait for them.
-JOB_CONNECTION_COUNT = 2
+JOB_CONNECTION_COUNT = 3
 
 
 def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:

@@ -6,11 +6,13 @@ from contextlib import asynccontextmanager
 import anyio
 from fastapi import FastAPI
 
+from app.account.router import router as account_router
 from app.auth.router import router as auth_router
 from app.body_limit import BodyLimitMiddleware
 from app.content.router import router as content_router
 from app.database import create_database_engine
 from app.errors import ErrorResponse, add_error_handlers
+from app.feedback.router import router as feedback_router
 from app.health.router import router as health_router
 from app.jobs import create_scheduler
 from app.mail.mailer import Mailer, SmtpMailer
@@ -20,7 +22,9 @@ from app.sync.router import router as sync_router
 
 @asynccontextmanager
 async def run_background_jobs(app: FastAPI) -> AsyncIterator[None]:
-    scheduler = create_scheduler(app.state.engine, app.state.mailer)
+    scheduler = create_scheduler(
+        app.state.engine, app.state.mailer, app.state.settings.attachment_directory
+    )
     scheduler.start()
     yield
     scheduler.shutdown()
@@ -40,7 +44,14 @@ def create_api() -> FastAPI:
     )
     app.add_middleware(BodyLimitMiddleware)
     add_error_handlers(app)
-    for router in (auth_router, sync_router, content_router, health_router):
+    for router in (
+        auth_router,
+        account_router,
+        sync_router,
+        content_router,
+        feedback_router,
+        health_router,
+    ):
         app.include_router(router)
     return app
 

@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, EmailStr, Field, PositiveInt, SecretStr
+from pydantic import AfterValidator, DirectoryPath, EmailStr, Field, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
@@ -42,6 +42,8 @@ class MemberSettings(DatabaseSettings):
 class Settings(MemberSettings):
     jwt_secret: StrongSecret
     mail_from: EmailStr
+    feedback_email: EmailStr
+    attachment_directory: DirectoryPath
     smtp_host: str
     smtp_port: int = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"

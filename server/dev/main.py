@@ -11,7 +11,7 @@ from sqlalchemy.exc import ArgumentError, DBAPIError
 
 from app.mail.mailer import Mail
 from app.main import create_app
-from app.settings import Settings
+from app.settings import SERVER_DIRECTORY, Settings
 from dev.database import (
     DevelopmentDatabaseSettings,
     create_database_if_missing,
@@ -20,6 +20,7 @@ from dev.database import (
 )
 from dev.seed import SeedMember, read_seed_members, seed_database
 
+ATTACHMENT_DIRECTORY = SERVER_DIRECTORY / ".attachments"
 LOCAL_ORIGIN_PATTERN = r"https?://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
 
 
@@ -31,15 +32,20 @@ class ListenerSettings(DevelopmentDatabaseSettings):
 class ConsoleMailer:
     def send_mail(self, mail: Mail) -> None:
         print(f"\nMail to {mail.recipient}: {mail.subject}\n{mail.body}", flush=True)
+        if mail.attachment_path:
+            print(f"Attachment: {ATTACHMENT_DIRECTORY / mail.attachment_path}", flush=True)
 
 
 def create_development_settings(database_url: str) -> Settings:
+    ATTACHMENT_DIRECTORY.mkdir(exist_ok=True)
     return Settings(
         database_url=database_url,
         jwt_secret=SecretStr("development-only-token-signing-secret"),
         insurance_number_key=SecretStr("development-only-insurance-number-key"),
         smtp_host="localhost",
         mail_from="ebbwell@example.org",
+        feedback_email="team@example.org",
+        attachment_directory=ATTACHMENT_DIRECTORY,
         rate_limit_factor=1000,
     )
 

@@ -1,5 +1,6 @@
 from collections.abc import Iterator
 from datetime import date
+from pathlib import Path
 
 import pytest
 from fastapi import FastAPI
@@ -27,8 +28,8 @@ def reduce_password_hash_cost() -> None:
 
 
 @pytest.fixture
-def settings(database_url: str) -> Settings:
-    return create_settings(database_url)
+def settings(database_url: str, tmp_path: Path) -> Settings:
+    return create_settings(database_url, tmp_path)
 
 
 @pytest.fixture
@@ -49,16 +50,19 @@ def mailer() -> RecordingMailer:
 
 
 @pytest.fixture(scope="session")
-def app(database_url: str) -> Iterator[FastAPI]:
-    app = create_app(create_settings(database_url), RecordingMailer())
+def app(database_url: str, tmp_path_factory: pytest.TempPathFactory) -> Iterator[FastAPI]:
+    app = create_app(
+        create_settings(database_url, tmp_path_factory.mktemp("attachments")), RecordingMailer()
+    )
     yield app
     app.state.engine.dispose()
 
 
 @pytest.fixture
-def client(app: FastAPI, engine: Engine, mailer: RecordingMailer) -> TestClient:
+def client(app: FastAPI, engine: Engine, mailer: RecordingMailer, settings: Settings) -> TestClient:
     """A client without a token. Background jobs run only inside `with client`."""
     app.state.mailer = mailer
+    app.state.settings = settings
     return TestClient(app)
 
 

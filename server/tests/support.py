@@ -1,8 +1,10 @@
 """Fakes and request helpers that the test modules share."""
 
 from datetime import UTC, datetime, timedelta
+from pathlib import Path
 from threading import Event
 from typing import Any
+from uuid import uuid4
 
 import time_machine
 from fastapi.testclient import TestClient
@@ -18,6 +20,7 @@ Response = Any
 
 EMAIL = "member@example.org"
 PASSWORD = "correct password"
+PNG_HEADER = b"\x89PNG\r\n\x1a\n\x00\x00\x00\rIHDR"
 
 
 class RecordingMailer:
@@ -33,7 +36,7 @@ class RecordingMailer:
         self.sent_event.set()
 
 
-def create_settings(database_url: str) -> Settings:
+def create_settings(database_url: str, attachment_directory: Path) -> Settings:
     return Settings(
         _env_file=None,
         database_url=database_url,
@@ -41,6 +44,8 @@ def create_settings(database_url: str) -> Settings:
         insurance_number_key=SecretStr("test-only-insurance-number-key-0123"),
         smtp_host="127.0.0.1",
         mail_from="ebbwell@example.org",
+        feedback_email="team@example.org",
+        attachment_directory=attachment_directory,
         rate_limit_factor=1,
     )
 
@@ -58,6 +63,23 @@ def post_registration(client: TestClient, **overrides: object) -> Response:
 
 def post_login(client: TestClient, email: str = EMAIL, password: str = PASSWORD) -> Response:
     return client.post("/auth/login", json={"email": email, "password": password})
+
+
+def post_feedback(client: TestClient, picture: bytes | None = None, **overrides: str) -> Response:
+    fields = {
+        "id": str(uuid4()),
+        "text": "The graph is too small.",
+        "createdAt": "2027-01-05T07:00:00.000Z",
+        "appVersion": "1.0.0",
+    }
+    parts: Json = {name: (None, value) for name, value in (fields | overrides).items()}
+    if picture is not None:
+        parts["picture"] = ("../screenshot.png", picture, "image/png")
+    return client.post("/feedback", files=parts)
+
+
+def list_files(directory: Path) -> list[Path]:
+    return sorted(path for path in directory.rglob("*") if path.is_file())
 
 
 def authorize_client(client: TestClient, auth_response: Response) -> TestClient:

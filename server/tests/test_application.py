@@ -54,7 +54,9 @@ def test_reports_health(client: TestClient, method: str) -> None:
 
 
 def test_reports_an_unreachable_database(tmp_path: Path) -> None:
-    client = TestClient(create_app(create_settings(f"postgresql:///unused?host={tmp_path}")))
+    client = TestClient(
+        create_app(create_settings(f"postgresql:///unused?host={tmp_path}", tmp_path))
+    )
     assert get_error(client.get("/health")) == (503, "database_unavailable")
 
 

@@ -4,6 +4,7 @@ from email import message_from_bytes, policy
 from smtplib import SMTPNotSupportedError
 from socketserver import StreamRequestHandler, TCPServer
 from threading import Thread
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import Engine, text
@@ -12,7 +13,7 @@ from sqlmodel import Session
 from app.mail.mailer import Mail, SmtpMailer
 from app.mail.service import queue_mail, send_queued_mail
 from app.settings import Settings
-from tests.support import RecordingMailer, advance_clock
+from tests.support import PNG_HEADER, RecordingMailer, advance_clock
 
 MAIL = Mail("member@example.org", "Ihr Ebbwell-Code", "Gültig für 15 Minuten")
 
@@ -20,7 +21,7 @@ MAIL = Mail("member@example.org", "Ihr Ebbwell-Code", "Gültig für 15 Minuten")
 @pytest.fixture(autouse=True)
 def queue_example_mail(engine: Engine) -> None:
     with Session(engine) as session, session.begin():
-        queue_mail(session, MAIL, expires_at=datetime.now(UTC) + timedelta(minutes=15))
+        queue_mail(session, uuid4(), MAIL, expires_at=datetime.now(UTC) + timedelta(minutes=15))
 
 
 @pytest.fixture
@@ -86,6 +87,22 @@ def test_smtp_mailer_delivers_the_text(settings: Settings, smtp_messages: list[b
     SmtpMailer(settings).send_mail(MAIL)
     message = message_from_bytes(smtp_messages[0], policy=policy.default)
     assert (message["To"], message.get_content().strip()) == (MAIL.recipient, MAIL.body)
+
+
+def test_smtp_mailer_attaches_the_file_and_keeps_markup_as_text(
+    settings: Settings, smtp_messages: list[bytes]
+) -> None:
+    settings.smtp_security = "none"
+    (settings.attachment_directory / "picture.png").write_bytes(PNG_HEADER)
+    body = "Bcc: other@example.org\n\n<b>Größe</b>"
+    SmtpMailer(settings).send_mail(Mail("team@example.org", "Feedback", body, "picture.png"))
+    message = message_from_bytes(smtp_messages[0], policy=policy.default)
+    text_part, picture_part = message.iter_parts()
+    assert message["Bcc"] is None
+    assert text_part.get_content_type() == "text/plain"
+    assert text_part.get_content().splitlines() == ["Bcc: other@example.org", "", "<b>Größe</b>"]
+    assert picture_part.get_content_type() == "image/png"
+    assert picture_part.get_content() == PNG_HEADER
 
 
 def test_smtp_mailer_refuses_a_server_without_starttls(

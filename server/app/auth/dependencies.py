@@ -11,9 +11,13 @@ from sqlmodel import Session, col, exists, select
 from app.auth.errors import AccountDeletedError, InvalidTokenError
 from app.auth.models import SignIn, User
 from app.auth.tokens import decode_token
-from app.dependencies import SessionDependency, SettingsDependency
+from app.dependencies import EngineDependency, SessionDependency, SettingsDependency
 
 AUTHENTICATION_ERRORS = (InvalidTokenError, AccountDeletedError)
+
+CredentialsDependency = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
 
 
 @dataclass(frozen=True)
@@ -38,15 +42,20 @@ def authenticate_token(session: Session, secret: SecretStr, token: str) -> Princ
 
 
 def authenticate_request(
-    credentials: Annotated[
-        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-    ],
-    session: SessionDependency,
-    settings: SettingsDependency,
+    credentials: CredentialsDependency, session: SessionDependency, settings: SettingsDependency
 ) -> Principal:
     if credentials is None:
         raise InvalidTokenError
     return authenticate_token(session, settings.jwt_secret, credentials.credentials)
 
 
+def authenticate_in_separate_session(
+    credentials: CredentialsDependency, engine: EngineDependency, settings: SettingsDependency
+) -> Principal:
+    """Authenticate and release the connection, which a rate-limited route needs for its counter."""
+    with Session(engine) as session:
+        return authenticate_request(credentials, session, settings)
+
+
 PrincipalDependency = Annotated[Principal, Depends(authenticate_request)]
+DetachedPrincipalDependency = Annotated[Principal, Depends(authenticate_in_separate_session)]

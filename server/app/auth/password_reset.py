@@ -43,7 +43,9 @@ def hash_code(settings: Settings, email: str, code: str) -> bytes:
 
 def issue_code(session: Session, settings: Settings, request: ResetRequest) -> None:
     """Replace the user's code and queue its mail. An unknown email is ignored."""
-    user_id = session.exec(select(User.id).where(User.email == request.email)).first()
+    # The lock makes a concurrent account deletion wait, so that its sweep finds this mail.
+    query = select(User.id).where(User.email == request.email)
+    user_id = session.exec(query.with_for_update(read=True, key_share=True)).first()
     if user_id is None:
         return
     code = f"{secrets.randbelow(1_000_000):06}"
@@ -59,7 +61,8 @@ def issue_code(session: Session, settings: Settings, request: ResetRequest) -> N
         .on_conflict_do_update(index_elements=["user_id"], set_=values)
     )
     body = MAIL_BODIES[request.language].format(code=code, minutes=CODE_LIFETIME_MINUTES)
-    queue_mail(session, Mail(request.email, MAIL_SUBJECTS[request.language], body), expires_at)
+    mail = Mail(request.email, MAIL_SUBJECTS[request.language], body)
+    queue_mail(session, user_id, mail, expires_at)
 
 
 def count_code_attempt(engine: Engine, email: str) -> None:

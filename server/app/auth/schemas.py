@@ -12,6 +12,7 @@ Email = Annotated[EmailStr, AfterValidator(str.lower)]
 NewPassword = Annotated[str, Field(min_length=10, max_length=128, repr=False)]
 # passlib and PostgreSQL both refuse NUL.
 WITHOUT_NUL = StringConstraints(pattern=r"^[^\x00]*$")
+CurrentPassword = Annotated[str, Field(max_length=128, repr=False), WITHOUT_NUL]
 
 
 class Language(StrEnum):
@@ -29,7 +30,7 @@ class RegisterRequest(ApiModel):
 
 class LoginRequest(ApiModel):
     email: Email
-    password: Annotated[str, Field(max_length=128, repr=False), WITHOUT_NUL]
+    password: CurrentPassword
 
 
 class ResetRequest(ApiModel):

@@ -9,6 +9,7 @@ from sqlmodel import Session, col, select
 
 from app.auth.dependencies import Principal
 from app.auth.errors import (
+    AccountDeletedError,
     AlreadyRegisteredError,
     EmailTakenError,
     IdentityMismatchError,
@@ -52,6 +53,14 @@ def verify_credentials(session: Session, request: LoginRequest) -> User:
     is_password_correct = verify_password(request.password, user.password_hash if user else None)
     if user is None or not is_password_correct:
         raise InvalidCredentialsError
+    return user
+
+
+def lock_user(session: Session, user_id: UUID) -> User:
+    """Lock the user's row until the transaction ends, so that a concurrent deletion waits."""
+    user = session.get(User, user_id, with_for_update=True)
+    if user is None:
+        raise AccountDeletedError
     return user
 
 

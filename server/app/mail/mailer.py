@@ -3,7 +3,10 @@ import ssl
 from dataclasses import dataclass
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
+from pathlib import Path
 from typing import Protocol
+
+import filetype
 
 from app.settings import Settings
 
@@ -15,11 +18,19 @@ class Mail:
     recipient: str
     subject: str
     body: str
+    # Relative to ATTACHMENT_DIRECTORY.
+    attachment_path: str | None = None
 
 
 class Mailer(Protocol):
     def send_mail(self, mail: Mail) -> None:
         """Deliver `mail`, or raise an exception so that the queue retries it."""
+
+
+def attach_file(message: EmailMessage, path: Path) -> None:
+    content = path.read_bytes()
+    maintype, subtype = filetype.guess_mime(content).split("/")
+    message.add_attachment(content, maintype=maintype, subtype=subtype, filename=path.name)
 
 
 class SmtpMailer:
@@ -35,6 +46,8 @@ class SmtpMailer:
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=settings.mail_from.rpartition("@")[2])
         message.set_content(mail.body, cte="quoted-printable")
+        if mail.attachment_path:
+            attach_file(message, settings.attachment_directory / mail.attachment_path)
         with self._open_connection() as connection:
             if settings.smtp_security == "starttls":
                 connection.starttls(context=ssl.create_default_context())

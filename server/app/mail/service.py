@@ -1,6 +1,7 @@
 import logging
 from dataclasses import asdict
 from datetime import UTC, datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import Engine
 from sqlmodel import Session, col, select
@@ -14,10 +15,15 @@ MAX_BACKOFF_EXPONENT = 8
 logger = logging.getLogger(__name__)
 
 
-def queue_mail(session: Session, mail: Mail, expires_at: datetime) -> None:
+def queue_mail(session: Session, user_id: UUID, mail: Mail, expires_at: datetime) -> None:
     """Queue `mail` in the caller's transaction. Delivery is retried until `expires_at`."""
     session.add(
-        QueuedMail(**asdict(mail), next_attempt_at=datetime.now(UTC), expires_at=expires_at)
+        QueuedMail(
+            **asdict(mail),
+            user_id=user_id,
+            next_attempt_at=datetime.now(UTC),
+            expires_at=expires_at,
+        )
     )
 
 
@@ -38,8 +44,11 @@ def send_queued_mail(engine: Engine, mailer: Mailer) -> None:
 
 
 def attempt_delivery(session: Session, mailer: Mailer, queued_mail: QueuedMail) -> None:
+    mail = Mail(
+        queued_mail.recipient, queued_mail.subject, queued_mail.body, queued_mail.attachment_path
+    )
     try:
-        mailer.send_mail(Mail(queued_mail.recipient, queued_mail.subject, queued_mail.body))
+        mailer.send_mail(mail)
     except Exception as error:
         # Only the type is logged, because SMTP errors quote the recipient.
         logger.warning("Delivery of mail %s failed: %s", queued_mail.id, type(error).__name__)

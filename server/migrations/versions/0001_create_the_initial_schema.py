@@ -39,11 +39,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("insurance_number_hash"),
     )
     op.create_table(
+        "pending_deletions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("user_id"),
+    )
+    op.create_table(
         "queued_mail",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("recipient", sa.String(), nullable=False),
         sa.Column("subject", sa.String(), nullable=False),
         sa.Column("body", sa.String(), nullable=False),
+        sa.Column("attachment_path", sa.String(), nullable=True),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
@@ -52,6 +59,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_queued_mail_next_attempt_at"), "queued_mail", ["next_attempt_at"], unique=False
     )
+    op.create_index(op.f("ix_queued_mail_user_id"), "queued_mail", ["user_id"], unique=False)
     op.create_table(
         "recommendation_rules",
         sa.Column("id", sa.String(), nullable=False),
@@ -147,6 +155,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id"),
     )
     op.create_index("ix_dose_events_stamp", "dose_events", ["user_id", "stamp"], unique=False)
+    op.create_table(
+        "feedback",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("app_version", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attachment_path", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
     op.create_table(
         "glucose_entries",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -381,6 +400,7 @@ def downgrade() -> None:
     op.drop_table("goal_progress")
     op.drop_index("ix_glucose_entries_stamp", table_name="glucose_entries")
     op.drop_table("glucose_entries")
+    op.drop_table("feedback")
     op.drop_index("ix_dose_events_stamp", table_name="dose_events")
     op.drop_table("dose_events")
     op.drop_index("ix_content_progress_stamp", table_name="content_progress")
@@ -391,8 +411,10 @@ def downgrade() -> None:
     op.drop_table("adherence_reviews")
     op.drop_table("users")
     op.drop_table("recommendation_rules")
+    op.drop_index(op.f("ix_queued_mail_user_id"), table_name="queued_mail")
     op.drop_index(op.f("ix_queued_mail_next_attempt_at"), table_name="queued_mail")
     op.drop_table("queued_mail")
+    op.drop_table("pending_deletions")
     op.drop_table("members")
     op.drop_table("content_items")
     op.drop_table("coach_scripts")
