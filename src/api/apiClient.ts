@@ -4,6 +4,7 @@ import type { ApiConnection } from '../services/types';
 import { ApiError, convertToApiError } from './apiError';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+const UPLOAD_TIMEOUT_MS = 180_000;
 
 export interface ApiAuthorization {
   readToken(): Promise<string | null>;
@@ -68,6 +69,21 @@ export function createApiClient(
     revokeToken: () => postAuthorized<void>('/auth/logout'),
     exchangeChanges: (request: Schemas['SyncRequest']) =>
       postAuthorized<Schemas['SyncResponse']>('/sync', request),
+    deleteAccount: (password: string) =>
+      sendAuthorized<void>({
+        method: 'delete',
+        url: '/account',
+        data: { password },
+      }),
+    sendFeedback: (formData: FormData) =>
+      sendAuthorized<void>({
+        method: 'post',
+        url: '/feedback',
+        data: formData,
+        // Outside a browser, axios would default to a URL-encoded content type.
+        headers: { 'Content-Type': 'multipart/form-data' },
+        timeout: UPLOAD_TIMEOUT_MS,
+      }),
 
     /** Resolves to null if the content still has the tag `knownEtag`. */
     async fetchContent(knownEtag: string | null) {

@@ -18,6 +18,8 @@ export interface AccountSwitcher {
   openAccount(response: Schemas['AuthResponse']): Promise<void>;
   /** Erases the current user's data from the phone and signs out. */
   eraseAccount(): Promise<void>;
+  /** Like `eraseAccount`, then marks the signed-out state with `wasDeleted`. */
+  eraseDeletedAccount(): Promise<void>;
 }
 
 export interface ThunkContext {
@@ -25,10 +27,14 @@ export interface ThunkContext {
   api: ApiClient;
   recordStore: RecordStore;
   syncScheduler: SyncScheduler;
+  /** Separate from `syncScheduler`, so that an upload never delays records. */
+  feedbackScheduler: SyncScheduler;
   accountSwitcher: AccountSwitcher;
   replaceToken(token: string): Promise<void>;
   /** Resolves when the persisted slices are written. */
   flushSlices(): Promise<void>;
+  /** Like `flushSlices`, but rejects if a write fails. */
+  commitSlices(): Promise<void>;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;

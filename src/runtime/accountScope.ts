@@ -5,13 +5,14 @@ import { addDays } from '../domain/localTime';
 import { accountOpened, tokenRejected } from '../redux/account/accountSlice';
 import { selectToday } from '../redux/clock/clockSlice';
 import { refreshClock } from '../redux/clock/clockThunks';
+import { uploadFeedbackQueue } from '../redux/feedback/feedbackThunks';
 import {
   recordsUpdated,
   unreadableSliceFound,
 } from '../redux/records/recordsSlice';
 import { createRootReducer } from '../redux/rootReducer';
 import { createSlicePersister } from '../redux/slicePersister';
-import { runSync } from '../redux/sync/syncThunks';
+import { countPendingEntries, runSync } from '../redux/sync/syncThunks';
 import type { AccountSwitcher, AppStore, ThunkContext } from '../redux/types';
 import type { ReminderEvent } from '../services/reminderScheduler';
 import type { Services } from '../services/types';
@@ -53,10 +54,12 @@ export async function openAccountScope({
   );
   const token = new ScopedToken(services.tokenStore);
   const readErrors: unknown[] = [];
+  let lastWriteError: Error | null = null;
   const sliceListener = {
     onUnreadableValue: () => store.dispatch(unreadableSliceFound()),
     onReadError: (error: unknown) => readErrors.push(error),
     onWriteError(error: Error) {
+      lastWriteError = error;
       if (!(error instanceof DatabaseClosedError)) {
         reportError(error);
       }
@@ -71,14 +74,25 @@ export async function openAccountScope({
       readToken: () => token.read(),
       onTokenRejected: () => isOpen && store.dispatch(tokenRejected()),
       onAccountDeleted: () =>
-        isOpen && accountSwitcher.eraseAccount().catch(reportError),
+        isOpen && accountSwitcher.eraseDeletedAccount().catch(reportError),
     }),
-    recordStore: new RecordStore(database, update =>
-      store.dispatch(recordsUpdated(update)),
-    ),
+    recordStore: new RecordStore(database, update => {
+      store.dispatch(recordsUpdated(update));
+      store.dispatch(countPendingEntries());
+    }),
     syncScheduler: new SyncScheduler(() => store.dispatch(runSync())),
+    feedbackScheduler: new SyncScheduler(() =>
+      store.dispatch(uploadFeedbackQueue()),
+    ),
     replaceToken: newToken => token.replace(newToken),
     flushSlices: () => persistor.flush(),
+    async commitSlices() {
+      lastWriteError = null;
+      await persistor.flush();
+      if (lastWriteError) {
+        throw lastWriteError;
+      }
+    },
   };
   const store: AppStore = configureStore({
     reducer: createRootReducer(
@@ -120,6 +134,7 @@ export async function openAccountScope({
       isOpen = false;
       persistor.pause();
       stopWatchers();
+      context.feedbackScheduler.stop();
       token.close();
       // Last, so that reminders continue if closing the database fails.
       await reminderEngine.stop();

@@ -1,4 +1,5 @@
 import { findBestLanguage } from '../localization/language';
+import { accountDeleted } from '../redux/account/accountSlice';
 import type { AccountSwitcher, AppStore } from '../redux/types';
 import { cancelForeignReminders } from '../reminders/applyPlan';
 import { scheduleAnswerFailureNotice } from '../reminders/oneOffReminders';
@@ -95,7 +96,16 @@ export function createRuntime(services: Services): Runtime {
         await services.tokenStore.writeToken(token);
       }),
     eraseAccount: () =>
-      switchAccount(null, () => writeStoredUser(deviceDatabase, null)),
+      switchAccount(null, async () => {
+        await services.files
+          .deleteAllFiles()
+          .catch(services.crashReporter.reportError);
+        await writeStoredUser(deviceDatabase, null);
+      }),
+    async eraseDeletedAccount() {
+      await accountSwitcher.eraseAccount();
+      scope?.store.dispatch(accountDeleted());
+    },
   };
 
   async function start(): Promise<RuntimeState> {

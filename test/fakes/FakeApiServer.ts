@@ -25,6 +25,8 @@ interface Account {
   resetCode?: string;
   isDeleted: boolean;
   log: FakeSyncLog;
+  /** The received multipart bodies by feedback id. */
+  feedback: Map<string, Record<string, unknown>>;
 }
 
 interface Reply {
@@ -42,6 +44,10 @@ export class FakeApiServer {
   content = readShippedContent();
   /** Every request gets this error while it is set. */
   failure: { status: number; code: string } | null = null;
+  /** `POST /feedback` gets this error while it is set. */
+  feedbackFailure: { status: number; code: string } | null = null;
+  /** `POST /feedback` is answered after this delay. */
+  feedbackDelayMs = 0;
   /** Sync refuses the records with these ids. */
   readonly invalidRecordIds = new Set<string>();
   readonly requestedUrls: string[] = [];
@@ -50,6 +56,9 @@ export class FakeApiServer {
   private readonly accountsByToken = new Map<string, Account>();
 
   readonly adapter: AxiosAdapter = async config => {
+    if (config.url === '/feedback' && this.feedbackDelayMs > 0) {
+      await new Promise(resolve => setTimeout(resolve, this.feedbackDelayMs));
+    }
     const { status, data = null, headers = {} } = this.handleRequest(config);
     const response = {
       status,
@@ -84,6 +93,7 @@ export class FakeApiServer {
       insuranceNumber,
       isDeleted: false,
       log: new FakeSyncLog(),
+      feedback: new Map(),
     };
     this.accounts.set(email, account);
     return account;
@@ -128,7 +138,7 @@ export class FakeApiServer {
     if (this.failure) {
       return buildErrorReply(this.failure.status, this.failure.code);
     }
-    const body = config.data ? JSON.parse(config.data) : {};
+    const body = typeof config.data === 'string' ? JSON.parse(config.data) : {};
     const account = this.accounts.get(body.email);
     switch (config.url) {
       case '/auth/register':
@@ -154,8 +164,8 @@ export class FakeApiServer {
   }
 
   private handleAuthorizedRequest(
-    { url, headers }: InternalAxiosRequestConfig,
-    body: Schemas['SyncRequest'],
+    { url, headers, data }: InternalAxiosRequestConfig,
+    body: Schemas['SyncRequest'] & { password?: string },
   ): Reply {
     const token = String(headers.Authorization).replace('Bearer ', '');
     const account = this.accountsByToken.get(token);
@@ -171,6 +181,14 @@ export class FakeApiServer {
       case '/auth/logout':
         this.accountsByToken.delete(token);
         return { status: 204 };
+      case '/account':
+        if (body.password !== account.password) {
+          return buildErrorReply(403, 'wrong_password');
+        }
+        this.deleteAccount(account.user.email);
+        return { status: 204 };
+      case '/feedback':
+        return this.storeFeedback(account, data);
       case '/content':
         return this.serveContent(headers['If-None-Match']);
       case '/sync':
@@ -197,6 +215,21 @@ export class FakeApiServer {
     return this.accounts.has(email)
       ? buildErrorReply(409, 'email_taken')
       : this.issueToken(this.addAccount(request));
+  }
+
+  private storeFeedback(
+    account: Account,
+    parts: Iterable<[string, unknown]>,
+  ): Reply {
+    if (this.feedbackFailure) {
+      return buildErrorReply(
+        this.feedbackFailure.status,
+        this.feedbackFailure.code,
+      );
+    }
+    const fields = Object.fromEntries(parts);
+    account.feedback.set(String(fields.id), fields);
+    return { status: 204 };
   }
 
   private issueToken(account: Account): Reply {

@@ -5,9 +5,15 @@ interface AccountState {
   user: User | null;
   /** The user's records and reminders stay usable, but sync needs a sign-in. */
   isTokenExpired: boolean;
+  /** The signed-out state follows the deletion of the previous account. */
+  wasDeleted: boolean;
 }
 
-const initialState: AccountState = { user: null, isTokenExpired: false };
+const initialState: AccountState = {
+  user: null,
+  isTokenExpired: false,
+  wasDeleted: false,
+};
 
 export const accountSlice = createSlice({
   name: 'account',
@@ -16,6 +22,9 @@ export const accountSlice = createSlice({
     accountOpened(state, action: PayloadAction<User | null>) {
       state.user = action.payload;
     },
+    accountDeleted(state) {
+      state.wasDeleted = true;
+    },
     tokenRejected(state) {
       state.isTokenExpired = true;
     },
@@ -23,10 +32,16 @@ export const accountSlice = createSlice({
   selectors: {
     selectUser: state => state.user,
     selectIsTokenExpired: state => state.isTokenExpired,
+    selectWasAccountDeleted: state => state.wasDeleted,
     selectIsSignedIn: state => state.user !== null && !state.isTokenExpired,
   },
 });
 
-export const { accountOpened, tokenRejected } = accountSlice.actions;
-export const { selectUser, selectIsTokenExpired, selectIsSignedIn } =
-  accountSlice.selectors;
+export const { accountDeleted, accountOpened, tokenRejected } =
+  accountSlice.actions;
+export const {
+  selectUser,
+  selectIsTokenExpired,
+  selectIsSignedIn,
+  selectWasAccountDeleted,
+} = accountSlice.selectors;

@@ -37,3 +37,10 @@ export function signOut(): AppThunk<Promise<void>> {
     return accountSwitcher.eraseAccount();
   };
 }
+
+export function deleteAccount(password: string): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { api, accountSwitcher }) => {
+    await api.deleteAccount(password);
+    await accountSwitcher.eraseDeletedAccount();
+  };
+}

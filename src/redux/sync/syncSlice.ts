@@ -1,5 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { CollectionName } from '../../domain/records';
 import { recordsUpdated } from '../records/recordsSlice';
+
+type PendingCounts = Partial<Record<CollectionName, number>>;
 
 interface SyncState {
   isOnline: boolean;
@@ -10,6 +13,7 @@ interface SyncState {
   /** Records that the current run has pulled. */
   receivedCount: number;
   pendingCount: number;
+  pendingCounts: PendingCounts;
   /** `<collection>/<id>` of each record that the server refused. */
   rejectedKeys: string[];
 }
@@ -21,6 +25,7 @@ const initialState: SyncState = {
   lastSyncedAt: null,
   receivedCount: 0,
   pendingCount: 0,
+  pendingCounts: {},
   rejectedKeys: [],
 };
 
@@ -30,6 +35,9 @@ export const syncSlice = createSlice({
   reducers: {
     connectivityChanged(state, action: PayloadAction<boolean>) {
       state.isOnline = action.payload;
+    },
+    pendingEntriesCounted(state, action: PayloadAction<PendingCounts>) {
+      state.pendingCounts = action.payload;
     },
     syncStarted(state) {
       state.isSyncing = true;
@@ -62,6 +70,7 @@ export const syncSlice = createSlice({
 
 export const {
   connectivityChanged,
+  pendingEntriesCounted,
   syncFailed,
   syncPageReceived,
   syncStarted,

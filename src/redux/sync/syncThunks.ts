@@ -1,4 +1,6 @@
+import { shallowEqual } from 'react-redux';
 import { ApiError } from '../../api/apiError';
+import type { CollectionName } from '../../domain/records';
 import type { Unsubscribe } from '../../services/types';
 import { DatabaseClosedError } from '../../storage/Database';
 import { exchangeRecords } from '../../sync/exchangeRecords';
@@ -8,6 +10,7 @@ import { historyLoaded } from '../records/recordsSlice';
 import type { AppThunk } from '../types';
 import {
   connectivityChanged,
+  pendingEntriesCounted,
   selectSyncState,
   syncFailed,
   syncPageReceived,
@@ -22,7 +25,11 @@ export function requestSync(): AppThunk<Promise<void>> {
 
 /** One run for the scheduler. Resolves to false if it should be retried. */
 export function runSync(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { api, recordStore, services }) => {
+  return async (
+    dispatch,
+    getState,
+    { api, feedbackScheduler, recordStore, services },
+  ) => {
     dispatch(syncStarted());
     try {
       await recordStore.loadHistory();
@@ -30,6 +37,8 @@ export function runSync(): AppThunk<Promise<boolean>> {
       await exchangeRecords(recordStore, api, recordCount =>
         dispatch(syncPageReceived(recordCount)),
       );
+      // Not awaited: a slow or failed upload must not affect this run.
+      feedbackScheduler.runNow();
       await dispatch(refreshContent());
       await dispatch(renewTokenDaily());
       dispatch(syncSucceeded(services.clock.getNow().toISOString()));
@@ -44,6 +53,34 @@ export function runSync(): AppThunk<Promise<boolean>> {
       // Only a new sign-in helps after the token was rejected.
       return !selectIsSignedIn(getState());
     }
+  };
+}
+
+export function countPendingEntries(): AppThunk {
+  return (dispatch, getState, { recordStore }) => {
+    const counts: Partial<Record<CollectionName, number>> = {};
+    for (const { collection } of recordStore.listPendingEntries()) {
+      counts[collection] = (counts[collection] ?? 0) + 1;
+    }
+    if (!shallowEqual(counts, selectSyncState(getState()).pendingCounts)) {
+      dispatch(pendingEntriesCounted(counts));
+    }
+  };
+}
+
+/** Marks a rejected record or deletion as pending again, unchanged. */
+export function resendRejectedEntry(
+  collection: CollectionName,
+  id: string,
+): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { recordStore, syncScheduler }) => {
+    await recordStore.writeEntries(readEntry => {
+      const entry = readEntry(collection, id);
+      return entry?.syncStatus === 'rejected'
+        ? [{ ...entry, syncStatus: 'pending' }]
+        : [];
+    });
+    syncScheduler.runAfterEdit();
   };
 }
 

@@ -7,10 +7,13 @@ import { PostureIllustration } from '../../assets/illustrations/PostureIllustrat
 import { ActionButton } from '../../components/ActionButton';
 import { BottomSheet } from '../../components/BottomSheet';
 import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Typography } from '../../components/Typography';
 import type { ScreenProps } from '../../navigation/routeParams';
+import { selectWasAccountDeleted } from '../../redux/account/accountSlice';
+import { useAppSelector } from '../../redux/hooks';
 import { spacing } from '../../theme/metrics';
 import { MonitorListLinks } from './MonitorListLinks';
 
@@ -20,6 +23,7 @@ const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation('account');
   const [isMonitorSheetVisible, setIsMonitorSheetVisible] = useState(false);
+  const wasAccountDeleted = useAppSelector(selectWasAccountDeleted);
   const isTallWindow =
     useWindowDimensions().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
 
@@ -44,8 +48,17 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         <Logo size={36} />
         <Typography variant="title">{displayName}</Typography>
       </View>
+      {wasAccountDeleted && (
+        <Notice
+          kind="success"
+          title={t('deletion.doneTitle')}
+          message={t('deletion.doneMessage')}
+        />
+      )}
       <View style={styles.introduction}>
-        {isTallWindow && <PostureIllustration height={210} />}
+        {isTallWindow && !wasAccountDeleted && (
+          <PostureIllustration height={210} />
+        )}
         <Typography
           role="heading"
           variant={isTallWindow ? 'display' : 'title'}

@@ -79,6 +79,10 @@ export function createSignInSchema(t: Translate) {
   });
 }
 
+export function createDeleteAccountSchema(t: Translate) {
+  return createSignInSchema(t).pick({ password: true });
+}
+
 export function createResetRequestSchema(t: Translate) {
   return z.object({ email: createEmailSchema(t) });
 }

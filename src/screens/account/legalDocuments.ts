@@ -10,4 +10,4 @@ export type LegalDocumentName = keyof typeof LEGAL_DOCUMENTS;
  * Sent with each registration. Change it whenever the `terms` or `privacy`
  * text in the `legal` namespace changes.
  */
-export const CONSENT_VERSION = '2027-01';
+export const CONSENT_VERSION = '2027-01-10';

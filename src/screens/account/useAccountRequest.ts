@@ -14,6 +14,7 @@ const EXPLAINED_ERROR_CODES = [
   'invalid_request',
   'network',
   'rate_limited',
+  'wrong_password',
 ] as const;
 
 export type AccountErrorCode =

@@ -9,19 +9,24 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { displayToast } from '../../components/toast';
 import { Typography } from '../../components/Typography';
 import { useFormatter } from '../../hooks/useFormatter';
+import type { ScreenProps } from '../../navigation/routeParams';
 import { selectUser } from '../../redux/account/accountSlice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectProfile } from '../../redux/records/recordSelectors';
 import { selectSyncState } from '../../redux/sync/syncSlice';
 import { requestSync } from '../../redux/sync/syncThunks';
 import type { RootState } from '../../redux/types';
 import { BackupSection } from './BackupSection';
 
-export function AccountDetailsScreen() {
+export function AccountDetailsScreen({
+  navigation,
+}: ScreenProps<'AccountDetails'>) {
   const { t } = useTranslation('profile');
   const { formatDate } = useFormatter();
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const user = useAppSelector(selectUser);
+  const patientName = useAppSelector(selectProfile)?.patientName;
   const { isSyncing } = useAppSelector(selectSyncState);
   if (!user) {
     return null;
@@ -48,6 +53,13 @@ export function AccountDetailsScreen() {
     >
       <SectionHeading title={t('account.personalData')} />
       <RowGroup>
+        <ListRow
+          icon="account-outline"
+          tone="accent"
+          title={patientName ?? t('patientName.notSet')}
+          subtitle={t('patientName.title')}
+          onPress={() => navigation.navigate('PatientName')}
+        />
         <ListRow
           icon="email-outline"
           tone="indigo"

@@ -8,6 +8,8 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { selectTimeZone, selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { selectSyncState } from '../../redux/sync/syncSlice';
+import { PendingEntries } from './PendingEntries';
+import { RejectedEntries } from './RejectedEntries';
 import { useBackupStatus } from './useBackupStatus';
 
 export function BackupSection() {
@@ -15,7 +17,7 @@ export function BackupSection() {
   const { formatRelativeDate } = useFormatter();
   const today = useAppSelector(selectToday);
   const timeZone = useAppSelector(selectTimeZone);
-  const { hasLastSyncFailed, isOnline, lastSyncedAt, rejectedKeys } =
+  const { hasLastSyncFailed, isOnline, lastSyncedAt } =
     useAppSelector(selectSyncState);
   const { label, icon, tone } = useBackupStatus();
 
@@ -47,9 +49,8 @@ export function BackupSection() {
       {isOnline && hasLastSyncFailed && (
         <Notice kind="warning" message={t('account.syncFailed')} />
       )}
-      {rejectedKeys.length > 0 && (
-        <Notice kind="warning" message={t('account.rejected')} />
-      )}
+      <RejectedEntries />
+      <PendingEntries />
     </>
   );
 }

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { version } from '../../../package.json';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { Typography } from '../../components/Typography';
 import { AccountRows } from './AccountRows';
 import { GeneralRows } from './GeneralRows';
 import { HealthRows } from './HealthRows';
@@ -14,6 +16,9 @@ export function ProfileScreen() {
       <HealthRows />
       <GeneralRows />
       <SignOutRows />
+      <Typography variant="caption" color="textMuted" align="center">
+        {t('version', { version })}
+      </Typography>
     </Screen>
   );
 }

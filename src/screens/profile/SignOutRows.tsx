@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
@@ -5,7 +6,8 @@ import { RowGroup } from '../../components/RowGroup';
 import { SignOutSheet } from './SignOutSheet';
 
 export function SignOutRows() {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation(['profile', 'account']);
+  const navigation = useNavigation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
@@ -16,6 +18,13 @@ export function SignOutRows() {
           trailingIcon={null}
           title={t('signOut.row')}
           onPress={() => setIsSheetVisible(true)}
+        />
+        <ListRow
+          destructive
+          icon="trash-can-outline"
+          trailingIcon={null}
+          title={t('account:deletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
         />
       </RowGroup>
       <SignOutSheet

@@ -3,6 +3,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Notice } from '../../components/Notice';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { signOut } from '../../redux/account/accountThunks';
+import { selectFeedbackQueue } from '../../redux/feedback/feedbackSlice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectSyncState } from '../../redux/sync/syncSlice';
 
@@ -20,6 +21,8 @@ export function SignOutSheet({ visible, onClose }: SignOutSheetProps) {
   );
   const unsyncedCount = pendingCount + rejectedKeys.length;
   const hasUnsyncedRecords = unsyncedCount > 0;
+  const unsentFeedbackCount = useAppSelector(selectFeedbackQueue).length;
+  const hasUnsentData = hasUnsyncedRecords || unsentFeedbackCount > 0;
 
   return (
     <ConfirmSheet
@@ -27,10 +30,10 @@ export function SignOutSheet({ visible, onClose }: SignOutSheetProps) {
       title={t('signOut.title')}
       message={hasUnsyncedRecords ? undefined : t('signOut.synced')}
       confirmLabel={t(
-        hasUnsyncedRecords ? 'signOut.confirmUnsynced' : 'signOut.confirm',
+        hasUnsentData ? 'signOut.confirmUnsynced' : 'signOut.confirm',
       )}
       cancelLabel={t('signOut.cancel')}
-      destructive={hasUnsyncedRecords}
+      destructive={hasUnsentData}
       loading={isSigningOut}
       onConfirm={() => confirmSignOut()}
       onCancel={onClose}
@@ -39,6 +42,12 @@ export function SignOutSheet({ visible, onClose }: SignOutSheetProps) {
         <Notice
           kind="warning"
           message={t('signOut.unsynced', { count: unsyncedCount })}
+        />
+      )}
+      {unsentFeedbackCount > 0 && (
+        <Notice
+          kind="warning"
+          message={t('signOut.unsentFeedback', { count: unsentFeedbackCount })}
         />
       )}
     </ConfirmSheet>
