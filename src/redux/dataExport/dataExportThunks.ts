@@ -1,6 +1,7 @@
 import { addDays } from '../../domain/localTime';
 import { buildCsvFile, TABLE_NAMES } from '../../report/csv/buildCsvFile';
 import type { ExportSource } from '../../report/csv/csvTable';
+import { yieldToEventLoop } from '../../report/yieldToEventLoop';
 import type { SharedFile } from '../../services/files';
 import { selectTimeZone, selectToday } from '../clock/clockSlice';
 import { selectContent } from '../content/contentSlice';
@@ -40,8 +41,7 @@ export function shareDataExport(
     const files: SharedFile[] = [];
     for (const [index, tableName] of TABLE_NAMES.entries()) {
       onProgress(index / TABLE_NAMES.length);
-      // Yields to the event loop so that the progress renders.
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       const file = buildCsvFile(tableName, source, selectToday(state));
       if (file) {
         files.push(file);

@@ -50,16 +50,24 @@ export function ReportPreview({
   );
   const getY = (value: number) => getValueOffset(value, scale, PLOT.height);
 
-  function buildPath(name: 'sys' | 'dia'): string {
+  function renderSeries(name: 'sys' | 'dia', color: string) {
     const points = days.map(
       (day, index) =>
         day.average &&
         `${getColumnCenter(index, days.length, PLOT.width)} ${getY(day.average[name])}`,
     );
-    // The trailing segment draws an isolated day as a dot.
-    return splitAtGaps(points)
-      .map(segment => `M${segment.join('L')}h0.1`)
-      .join('');
+    return splitAtGaps(points).map(segment => (
+      <Path
+        key={segment[0]}
+        // The trailing segment draws an isolated day as a dot.
+        d={`M${segment.join('L')}h0.1`}
+        fill="none"
+        stroke={color}
+        strokeWidth={segment.length === 1 ? 3.5 : 1.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    ));
   }
 
   return (
@@ -116,16 +124,7 @@ export function ReportPreview({
               >
                 {LIMIT[name]}
               </SvgText>
-              {average && (
-                <Path
-                  d={buildPath(name)}
-                  fill="none"
-                  stroke={color}
-                  strokeWidth={1.5}
-                  strokeLinecap="round"
-                  strokeLinejoin="round"
-                />
-              )}
+              {renderSeries(name, color)}
             </G>
           ))}
           {TABLE_ROW_OFFSETS.map(y => (
