@@ -24,7 +24,8 @@ function readPackage(name) {
   const fileName = readdirSync(path.join(ROOT_DIRECTORY, directory))
     .sort()
     .find(candidate => /^licen[cs]e/i.test(candidate));
-  const text = fileName ? readText(path.join(directory, fileName)) : '';
+  const markdown = fileName ? readText(path.join(directory, fileName)) : '';
+  const text = markdown.replace(/^#+ /gm, '');
   return { name, license, text };
 }
 

@@ -15,7 +15,7 @@ async function pressButton(app: RenderedApp, name: string | RegExp) {
   await app.advanceTime(50);
 }
 
-async function openProfileRow(name: string | RegExp) {
+async function openProfileRow(name: RegExp) {
   const app = await renderApp();
   await app.user.press(screen.getByRole('tab', { name: 'Profile' }));
   await pressButton(app, name);
@@ -25,7 +25,7 @@ async function openProfileRow(name: string | RegExp) {
 describe('feedback', () => {
   async function sendMessage(app: RenderedApp, text = 'Larger digits') {
     await fireEvent.changeText(screen.getByLabelText('Your message'), text);
-    await pressButton(app, 'Send message');
+    await pressButton(app, /Send message/);
   }
 
   it.each([
@@ -36,7 +36,7 @@ describe('feedback', () => {
       'Please shorten your message to 5000 characters.',
     ],
   ])('refuses %s text', async (_name, text, expectedError) => {
-    const app = await openProfileRow('Send feedback');
+    const app = await openProfileRow(/Send feedback/);
 
     await sendMessage(app, text);
 
@@ -44,7 +44,7 @@ describe('feedback', () => {
   });
 
   it('refuses and deletes an oversized picture at once', async () => {
-    const app = await openProfileRow('Send feedback');
+    const app = await openProfileRow(/Send feedback/);
     app.services.files.pictureToPick = buildPicture({ byteCount: 6_000_000 });
 
     await pressButton(app, /Add a picture/);
@@ -54,7 +54,7 @@ describe('feedback', () => {
   });
 
   it('keeps a refused message for correction', async () => {
-    const app = await openProfileRow('Send feedback');
+    const app = await openProfileRow(/Send feedback/);
     app.services.files.pictureToPick = buildPicture();
     app.server.feedbackFailure = { status: 415, code: 'unsupported_picture' };
     await pressButton(app, /Add a picture/);
@@ -65,7 +65,7 @@ describe('feedback', () => {
 
     app.server.feedbackFailure = null;
     await pressButton(app, 'Remove picture');
-    await pressButton(app, 'Send message');
+    await pressButton(app, /Send message/);
 
     expect(screen.getByText(/Your feedback was sent/)).toBeOnTheScreen();
     const { feedback } = app.server.getAccount(TEST_LOGIN.email);
@@ -74,12 +74,12 @@ describe('feedback', () => {
   });
 
   it('warns about queued feedback at sign-out', async () => {
-    const app = await openProfileRow('Send feedback');
+    const app = await openProfileRow(/Send feedback/);
     await act(() => app.services.network.setOnline(false));
     await sendMessage(app);
     expect(screen.getByText(/Your feedback is saved/)).toBeOnTheScreen();
 
-    await pressButton(app, 'Sign out');
+    await pressButton(app, /Sign out/);
 
     expect(screen.getByText(/^1 feedback message has not/)).toBeOnTheScreen();
   });
@@ -93,7 +93,7 @@ describe('account deletion', () => {
   }
 
   it('erases the phone once the server confirms', async () => {
-    const app = await openProfileRow('Delete account');
+    const app = await openProfileRow(/Delete account/);
     const { id } = app.server.getAccount(TEST_LOGIN.email).user;
 
     await confirmDeletion(app, TEST_LOGIN.password);
@@ -106,7 +106,7 @@ describe('account deletion', () => {
   });
 
   it('stays signed in after a wrong password', async () => {
-    const app = await openProfileRow('Delete account');
+    const app = await openProfileRow(/Delete account/);
 
     await confirmDeletion(app, 'wrong');
 
@@ -115,7 +115,7 @@ describe('account deletion', () => {
   });
 
   it('requires a connection', async () => {
-    const app = await openProfileRow('Delete account');
+    const app = await openProfileRow(/Delete account/);
 
     await act(() => app.services.network.setOnline(false));
 
@@ -172,7 +172,7 @@ describe('account details', () => {
 });
 
 it('displays the licence of Inter', async () => {
-  const app = await openProfileRow('Licences');
+  const app = await openProfileRow(/Licences/);
 
   await pressButton(app, /^Inter/);
 
