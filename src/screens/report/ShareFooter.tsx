@@ -4,6 +4,7 @@ import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Typography } from '../../components/Typography';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { ShareState } from './useShareAction';
 
 interface ShareFooterProps extends ShareState {
@@ -20,6 +21,7 @@ export function ShareFooter({
   onPress,
 }: ShareFooterProps) {
   const { t } = useTranslation(namespace);
+  const isNarrow = useIsNarrowLayout();
   const isRunning = progress !== null;
   useAnnouncement(isRunning ? t('progress') : undefined);
 
@@ -35,7 +37,7 @@ export function ShareFooter({
         </>
       )}
       <ActionButton
-        icon="share-variant-outline"
+        icon={isNarrow ? undefined : 'share-variant-outline'}
         label={t('create')}
         loading={isRunning}
         disabled={disabled}
