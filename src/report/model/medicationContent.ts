@@ -102,7 +102,9 @@ function buildRegimenTable(
     return [
       schedule.name,
       formatDosage(context, schedule),
-      [from, to].flatMap(date => (date ? formatRowDate(date) : [])).join(' – '),
+      [from, to]
+        .flatMap(date => (date ? formatRowDate(date) : []))
+        .join(' –\n'),
       percent === null ? '0' : `${takenCount} (${formatPercent(percent)})`,
       String(skippedCount),
       String(missedCount),
@@ -111,10 +113,18 @@ function buildRegimenTable(
   return {
     ...createTable(
       t('medication.title'),
-      { name: 9, dose: 9, since: 9, taken: 8, skipped: 7.5, unanswered: 8.5 },
+      {
+        name: 11,
+        dose: 9.5,
+        since: 9,
+        taken: 7.5,
+        skipped: 7.3,
+        unanswered: 8,
+      },
       rows,
     ),
     retainedEnd: 'first',
+    spaceWeight: 1.5,
   };
 }
 

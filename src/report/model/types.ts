@@ -35,6 +35,8 @@ export interface Table {
 export interface SummaryTable extends Table {
   /** The end of `rows` that stays on page 1 if not all rows fit. */
   retainedEnd: 'first' | 'last';
+  /** The table's share of a full page 1, relative to the others. Default 1. */
+  spaceWeight?: number;
 }
 
 /** `position` is 0 at the start of the range and 1 at its end. */

@@ -50,6 +50,10 @@ function measureTable(layout: TableLayout): number {
   );
 }
 
+function getWeightedHeight(layout: TableLayout): number {
+  return measureTable(layout) / (layout.table.spaceWeight ?? 1);
+}
+
 /** Tightens the rows first, then shortens the tallest table until all fit. */
 function fitTables(
   typesetter: Typesetter,
@@ -67,9 +71,13 @@ function fitTables(
   }
   const layouts = layOutTables(ROW_PADDINGS.compact);
   while (isOverflowing(layouts)) {
+    // A table loses its last row only after all others are down to one.
+    const minRowCount = layouts.some(({ rows }) => rows.length > 1) ? 1 : 0;
     const [tallest] = layouts
-      .filter(({ rows }) => rows.length > 0)
-      .sort((first, second) => measureTable(second) - measureTable(first));
+      .filter(({ rows }) => rows.length > minRowCount)
+      .sort(
+        (first, second) => getWeightedHeight(second) - getWeightedHeight(first),
+      );
     if (!tallest) {
       break;
     }

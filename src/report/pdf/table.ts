@@ -12,7 +12,7 @@ import {
 import type { Typesetter } from './Typesetter';
 
 /** The space above and below a row's text. */
-export const ROW_PADDINGS = { regular: 6, compact: 2.5 };
+export const ROW_PADDINGS = { regular: 6, compact: 1.5 };
 
 const CELL_INSET = 6;
 const MIN_CELL_GAP = 2;
