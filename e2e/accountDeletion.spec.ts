@@ -13,6 +13,8 @@ test('a member sends feedback, deletes the account and registers again', async (
   browser,
   page,
 }) => {
+  // The journey runs onboarding twice.
+  test.slow();
   const login = await registerMember(page, MEMBER_INDEX);
   await finishOnboarding(page);
   await recordReadings(page, '1428872', '1388470');
