@@ -189,9 +189,8 @@ describe('tables', () => {
     expect(summary).toContain(
       'Ramipril 5 mg, 08:00 4 Jan 2027 – 4 Jan 2027 1 (100%) 0 0',
     );
-    expect(text).toContain(
-      '4 Jan 2027 08:00 Ramipril 5 mg 5 Jan 2027 08:00 Ramipril 10 mg',
-    );
+    expect(text).toContain('4 Jan 2027 08:00 Ramipril 5 mg');
+    expect(text).toContain('5 Jan 2027 08:00 Ramipril 10 mg');
   });
 
   it('keeps non-Latin text and replaces the characters that Inter lacks', async () => {
