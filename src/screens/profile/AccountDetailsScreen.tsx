@@ -56,7 +56,7 @@ export function AccountDetailsScreen({
         <ListRow
           icon="account-outline"
           tone="accent"
-          title={patientName ?? t('patientName.notSet')}
+          title={patientName || t('patientName.notSet')}
           subtitle={t('patientName.title')}
           onPress={() => navigation.navigate('PatientName')}
         />
