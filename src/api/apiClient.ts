@@ -1,7 +1,8 @@
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { Schemas } from '../domain/records';
-import type { ApiConnection } from '../services/types';
+import type { ApiConnection, Socket, SocketListener } from '../services/types';
 import { ApiError, convertToApiError } from './apiError';
+import { openWebSocket } from './webSocket';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 180_000;
@@ -15,7 +16,7 @@ export interface ApiAuthorization {
 export type ApiClient = ReturnType<typeof createApiClient>;
 
 export function createApiClient(
-  { baseUrl, adapter }: ApiConnection,
+  { baseUrl, adapter, openSocket = openWebSocket }: ApiConnection,
   authorization: ApiAuthorization,
 ) {
   const http = axios.create({
@@ -84,6 +85,20 @@ export function createApiClient(
         headers: { 'Content-Type': 'multipart/form-data' },
         timeout: UPLOAD_TIMEOUT_MS,
       }),
+
+    /** The token is the first message, since a URL would appear in access logs. */
+    openEventSocket(listener: Omit<SocketListener, 'onOpen'>): Socket {
+      const url = http.getUri({ url: '/sync/events' }).replace(/^http/, 'ws');
+      const socket = openSocket(url, {
+        ...listener,
+        onOpen: () =>
+          authorization
+            .readToken()
+            .then(token => socket.send(JSON.stringify({ token })))
+            .catch(() => listener.onClose()),
+      });
+      return socket;
+    },
 
     /** Resolves to null if the content still has the tag `knownEtag`. */
     async fetchContent(knownEtag: string | null) {

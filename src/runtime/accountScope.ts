@@ -18,7 +18,7 @@ import type { ReminderEvent } from '../services/reminderScheduler';
 import type { Services } from '../services/types';
 import { Database, DatabaseClosedError } from '../storage/Database';
 import { RecordStore } from '../storage/RecordStore';
-import type { User } from '../storage/storedAccount';
+import { readDatabaseId, type User } from '../storage/storedAccount';
 import { SyncScheduler } from '../sync/SyncScheduler';
 import { startReminderEngine } from './reminderEngine';
 import { ScopedToken } from './ScopedToken';
@@ -49,9 +49,10 @@ export async function openAccountScope({
   accountSwitcher,
 }: AccountScopeOptions): Promise<AccountScope> {
   const { reportError } = services.crashReporter;
-  const database = new Database(
-    services.openStorage(`ebbwell-${user?.id ?? 'signed-out'}`),
-  );
+  const databaseId = user
+    ? await readDatabaseId(deviceDatabase, user)
+    : 'signed-out';
+  const database = new Database(services.openStorage(`ebbwell-${databaseId}`));
   const token = new ScopedToken(services.tokenStore);
   const readErrors: unknown[] = [];
   let lastWriteError: Error | null = null;

@@ -7,7 +7,12 @@ import type { ReminderEvent } from '../services/reminderScheduler';
 import type { Services, Unsubscribe } from '../services/types';
 import { Database } from '../storage/Database';
 import { createSerialQueue } from '../storage/serialQueue';
-import { readStoredUser, writeStoredUser } from '../storage/storedAccount';
+import {
+  assignDatabaseId,
+  deleteDatabaseId,
+  readStoredUser,
+  writeStoredUser,
+} from '../storage/storedAccount';
 import { openAccountScope, type AccountScope } from './accountScope';
 
 export type RuntimeState =
@@ -92,6 +97,7 @@ export function createRuntime(services: Services): Runtime {
   const accountSwitcher: AccountSwitcher = {
     openAccount: ({ user, token }) =>
       switchAccount(user.id, async () => {
+        await assignDatabaseId(deviceDatabase, user);
         await writeStoredUser(deviceDatabase, user);
         await services.tokenStore.writeToken(token);
       }),
@@ -100,7 +106,11 @@ export function createRuntime(services: Services): Runtime {
         await services.files
           .deleteAllFiles()
           .catch(services.crashReporter.reportError);
+        const user = await readStoredUser(deviceDatabase);
         await writeStoredUser(deviceDatabase, null);
+        if (user) {
+          await deleteDatabaseId(deviceDatabase, user);
+        }
       }),
     async eraseDeletedAccount() {
       await accountSwitcher.eraseAccount();

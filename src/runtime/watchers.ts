@@ -7,7 +7,7 @@ import {
   selectLanguage,
 } from '../redux/preferences/preferencesSlice';
 import { watchSteps } from '../redux/steps/stepsThunks';
-import { watchSyncTriggers } from '../redux/sync/syncThunks';
+import { watchLiveUpdates, watchSyncTriggers } from '../redux/sync/syncThunks';
 import type { AppStore } from '../redux/types';
 import type { Services, Unsubscribe } from '../services/types';
 
@@ -23,6 +23,7 @@ export function startWatchers(
   if (selectUser(store.getState())) {
     unsubscribers.push(
       store.dispatch(watchSyncTriggers()),
+      store.dispatch(watchLiveUpdates(store.subscribe)),
       store.dispatch(watchSteps(store.subscribe)),
     );
   }

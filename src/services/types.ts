@@ -43,10 +43,26 @@ export interface CrashReporter {
   reportError: (error: unknown) => void;
 }
 
+export interface Socket {
+  send(text: string): void;
+  close(): void;
+}
+
+export interface SocketListener {
+  onOpen(): void;
+  onMessage(text: string): void;
+  onClose(code?: number): void;
+}
+
+/** Never calls `listener` synchronously. */
+export type OpenSocket = (url: string, listener: SocketListener) => Socket;
+
 export interface ApiConnection {
   baseUrl: string;
   /** Transport for axios; its default when omitted. */
   adapter?: AxiosAdapter;
+  /** Transport for live updates; the platform's WebSocket when omitted. */
+  openSocket?: OpenSocket;
 }
 
 /** Values are `YYYY-MM-DD` in `date` mode and `HH:mm` in `time` mode. */

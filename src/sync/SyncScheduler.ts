@@ -1,6 +1,6 @@
+import { getRetryDelayMs } from './retryDelay';
+
 const EDIT_DEBOUNCE_MS = 500;
-const FIRST_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 /** Runs one sync at a time, and retries a failed one with exponential backoff. */
 export class SyncScheduler {
@@ -36,21 +36,12 @@ export class SyncScheduler {
       if (await this.runSync()) {
         this.failureCount = 0;
       } else {
-        this.setTimer(this.getRetryDelayMs());
+        this.setTimer(getRetryDelayMs(this.failureCount));
         this.failureCount += 1;
       }
     }
     // Cleared synchronously, or a request could join a loop that has ended.
     this.currentRun = null;
-  }
-
-  /** The jitter keeps phones from returning to a recovered server all at once. */
-  private getRetryDelayMs(): number {
-    const delayMs = Math.min(
-      FIRST_RETRY_DELAY_MS * 2 ** this.failureCount,
-      MAX_RETRY_DELAY_MS,
-    );
-    return delayMs * (0.5 + Math.random() / 2);
   }
 
   private setTimer(delayMs: number): void {

@@ -1,3 +1,4 @@
+import { HttpStatusCode } from 'axios';
 import type { ApiClient } from '../api/apiClient';
 import { ApiError } from '../api/apiError';
 import type { EntryReader, RecordStore } from '../storage/RecordStore';
@@ -6,7 +7,8 @@ import {
   type RecordEntry,
   type SyncStatus,
 } from '../storage/storedFormat';
-import { readCursor, writeCursor } from './syncCursor';
+import { markAllPending } from './markAllPending';
+import { deleteCursor, readCursor, writeCursor } from './syncCursor';
 import { buildSyncRequest, readSyncResponse } from './syncMessages';
 
 const MAX_BATCH_SIZE = 500;
@@ -15,14 +17,21 @@ const MAX_BATCH_SIZE = 500;
 export async function exchangeRecords(
   store: RecordStore,
   api: Pick<ApiClient, 'exchangeChanges'>,
+  userId: string,
   onPageReceived?: (recordCount: number) => void,
 ): Promise<void> {
   await store.loadHistory();
-  let cursor = await readCursor(store);
+  let cursor = await readCursor(store, userId);
+  if (cursor === null) {
+    // Without a cursor the server cannot report a restored backup, so it may
+    // lack any record. Repeated after a crash, until a cursor is stored.
+    await markAllPending(store);
+  }
+  let batchSize = MAX_BATCH_SIZE;
   let hasMore = true;
 
   while (hasMore || store.listPendingEntries().length > 0) {
-    const sent = store.listPendingEntries().slice(0, MAX_BATCH_SIZE);
+    const sent = store.listPendingEntries().slice(0, batchSize);
     try {
       const response = await api.exchangeChanges(
         buildSyncRequest(cursor, sent),
@@ -30,11 +39,22 @@ export async function exchangeRecords(
       const received = readSyncResponse(response);
       await store.writeEntries(read => mergeResponse(sent, received, read));
       if (response.cursor !== cursor) {
-        await writeCursor(store, response.cursor);
+        await writeCursor(store, userId, response.cursor);
       }
       ({ cursor, hasMore } = response);
       onPageReceived?.(received.length);
     } catch (error) {
+      if (!(error instanceof ApiError)) {
+        throw error;
+      }
+      if (error.code === 'cursor_expired' && cursor !== null) {
+        await deleteCursor(store);
+        return exchangeRecords(store, api, userId, onPageReceived);
+      }
+      if (error.status === HttpStatusCode.PayloadTooLarge && sent.length > 1) {
+        batchSize = Math.ceil(sent.length / 2);
+        continue;
+      }
       const rejected = findRejectedEntries(error, sent);
       if (rejected.length === 0) {
         throw error;
@@ -46,10 +66,11 @@ export async function exchangeRecords(
   }
 }
 
-function findRejectedEntries(error: unknown, sent: RecordEntry[]) {
-  const invalidKeys = new Set(
-    error instanceof ApiError ? error.invalidRecords.map(getEntryKey) : [],
-  );
+function findRejectedEntries(error: ApiError, sent: RecordEntry[]) {
+  if (error.status === HttpStatusCode.PayloadTooLarge) {
+    return sent;
+  }
+  const invalidKeys = new Set(error.invalidRecords.map(getEntryKey));
   return sent.filter(entry => invalidKeys.has(getEntryKey(entry)));
 }
 

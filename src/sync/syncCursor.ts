@@ -8,12 +8,16 @@ const RECORD_FIELDS_VERSION = 1;
 const CURSOR_KEY = 'syncCursor';
 
 /**
- * A cursor is valid only for the data it was earned with. A new collection or
- * field, or a newly unreadable partition, changes the prefix and so restarts
- * the pull.
+ * A cursor is valid only for the user and the data it was issued for. A new
+ * user id, collection or field, or a newly unreadable partition, changes the
+ * prefix and so restarts the exchange.
  */
-function getCursorPrefix({ unreadableKeys }: RecordStore): string {
+function getCursorPrefix(
+  { unreadableKeys }: RecordStore,
+  userId: string,
+): string {
   const parts = [
+    userId,
     FORMAT_VERSION,
     RECORD_FIELDS_VERSION,
     [...COLLECTION_NAMES].sort(),
@@ -22,16 +26,27 @@ function getCursorPrefix({ unreadableKeys }: RecordStore): string {
   return `${parts.join(';')}|`;
 }
 
-export async function readCursor(store: RecordStore): Promise<string | null> {
-  const prefix = getCursorPrefix(store);
+export async function readCursor(
+  store: RecordStore,
+  userId: string,
+): Promise<string | null> {
+  const prefix = getCursorPrefix(store, userId);
   const text = await store.database.enqueueTask(storage =>
     storage.getItem(CURSOR_KEY),
   );
   return text?.startsWith(prefix) ? text.slice(prefix.length) : null;
 }
 
-export function writeCursor(store: RecordStore, cursor: string): Promise<void> {
+export function writeCursor(
+  store: RecordStore,
+  userId: string,
+  cursor: string,
+): Promise<void> {
   return store.database.enqueueTask(storage =>
-    storage.setItem(CURSOR_KEY, getCursorPrefix(store) + cursor),
+    storage.setItem(CURSOR_KEY, getCursorPrefix(store, userId) + cursor),
   );
+}
+
+export function deleteCursor(store: RecordStore): Promise<void> {
+  return store.database.enqueueTask(storage => storage.removeItem(CURSOR_KEY));
 }

@@ -41,7 +41,8 @@ function buildErrorReply(status: number, code: string, details = {}): Reply {
 
 /** The API's routes in memory, reached through an axios adapter. */
 export class FakeApiServer {
-  content = readShippedContent();
+  /** A longer JSON body is refused with 413. */
+  maxBodyLength = Infinity;
   /** Every request gets this error while it is set. */
   failure: { status: number; code: string } | null = null;
   /** `POST /feedback` gets this error while it is set. */
@@ -54,6 +55,8 @@ export class FakeApiServer {
   private readonly members: Member[] = [];
   private readonly accounts = new Map<string, Account>();
   private readonly accountsByToken = new Map<string, Account>();
+
+  constructor(public content = readShippedContent()) {}
 
   readonly adapter: AxiosAdapter = async config => {
     if (config.url === '/feedback' && this.feedbackDelayMs > 0) {
@@ -112,6 +115,12 @@ export class FakeApiServer {
     this.accounts.delete(email);
   }
 
+  /** Like restoring a backup from before the registration. */
+  dropAccount(email: string): void {
+    this.accounts.delete(email);
+    this.revokeAllTokens();
+  }
+
   revokeAllTokens(): void {
     this.accountsByToken.clear();
   }
@@ -137,6 +146,9 @@ export class FakeApiServer {
     this.requestedUrls.push(config.url ?? '');
     if (this.failure) {
       return buildErrorReply(this.failure.status, this.failure.code);
+    }
+    if (config.data?.length > this.maxBodyLength) {
+      return buildErrorReply(413, 'body_too_large');
     }
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : {};
     const account = this.accounts.get(body.email);
@@ -251,6 +263,9 @@ export class FakeApiServer {
     account: Account,
     request: Schemas['SyncRequest'],
   ): Reply {
+    if (account.log.isCursorExpired(request.cursor)) {
+      return buildErrorReply(409, 'cursor_expired');
+    }
     const records = listRequestChanges(request)
       .filter(({ id }) => this.invalidRecordIds.has(id))
       .map(({ collection, id }) => ({ collection, id }));

@@ -49,6 +49,7 @@ export class FakeReminderScheduler implements ReminderScheduler {
   private handler?: (event: ReminderEvent) => Promise<void>;
   private readonly queuedEvents: ReminderEvent[] = [];
   private timeoutId?: ReturnType<typeof setTimeout>;
+  private lastDeliveryMs?: number;
 
   constructor(private readonly options: FakeReminderSchedulerOptions) {
     this.platform = options.platform ?? 'android';
@@ -78,13 +79,17 @@ export class FakeReminderScheduler implements ReminderScheduler {
         `triggerAt ${triggerAt.toISOString()} of reminder '${id}' has passed`,
       );
     }
-    const triggers = [
-      ...excludeId(this.getState().triggers, id),
-      { id, payload, triggerAt: triggerAt.toISOString(), isDropped: false },
-    ].sort(
-      (a, b) =>
-        Number(a.triggerAt > b.triggerAt) - Number(a.triggerAt < b.triggerAt),
+    const trigger = {
+      id,
+      payload,
+      triggerAt: triggerAt.toISOString(),
+      isDropped: false,
+    };
+    const triggers = excludeId(this.getState().triggers, id);
+    const index = triggers.findIndex(
+      other => other.triggerAt > trigger.triggerAt,
     );
+    triggers.splice(index < 0 ? triggers.length : index, 0, trigger);
     // iOS keeps the earliest triggers and discards the others without an error.
     const limit = this.platform === 'ios' ? IOS_TRIGGER_LIMIT : Infinity;
     this.updateState({ triggers: triggers.slice(0, limit) });
@@ -141,8 +146,11 @@ export class FakeReminderScheduler implements ReminderScheduler {
 
   /** The state at the clock's current time. */
   getState(): FakeReminderState {
-    // Not awaited: the handler may be queued behind this method's caller.
-    this.deliverDueReminders();
+    // `scheduleReminder` accepts only future triggers, so nothing falls due while the clock stands still.
+    if (this.options.clock.getNow().getTime() !== this.lastDeliveryMs) {
+      // Not awaited: the handler may be queued behind this method's caller.
+      this.deliverDueReminders();
+    }
     return this.state;
   }
 
@@ -198,6 +206,7 @@ export class FakeReminderScheduler implements ReminderScheduler {
   /** Applies the clock's time at once, and awaits the `delivered` handlers. */
   async deliverDueReminders(): Promise<void> {
     const nowMs = this.options.clock.getNow().getTime();
+    this.lastDeliveryMs = nowMs;
     const { triggers, displayed, permission, obstacles } = this.state;
     const dueTriggers = triggers.filter(
       ({ isDropped, triggerAt }) =>
@@ -207,8 +216,8 @@ export class FakeReminderScheduler implements ReminderScheduler {
       this.platform === 'android' &&
       expiresAt !== null &&
       Date.parse(expiresAt) <= nowMs;
+    this.resetTimer();
     if (dueTriggers.length === 0 && !displayed.some(hasExpired)) {
-      this.resetTimer();
       return;
     }
 
@@ -242,17 +251,24 @@ export class FakeReminderScheduler implements ReminderScheduler {
   }
 
   private updateState(changes: Partial<FakeReminderState>): void {
+    const previousTriggerAt = this.getNextTriggerAt();
     this.state = { ...this.state, ...changes };
     this.options.onStateChange?.(this.state);
-    this.resetTimer();
+    if (this.getNextTriggerAt() !== previousTriggerAt) {
+      this.resetTimer();
+    }
+  }
+
+  private getNextTriggerAt(): string | undefined {
+    return this.state.triggers.find(({ isDropped }) => !isDropped)?.triggerAt;
   }
 
   private resetTimer(): void {
     clearTimeout(this.timeoutId);
-    const next = this.state.triggers.find(({ isDropped }) => !isDropped);
-    if (next) {
+    const triggerAt = this.getNextTriggerAt();
+    if (triggerAt) {
       const delayMs =
-        Date.parse(next.triggerAt) - this.options.clock.getNow().getTime();
+        Date.parse(triggerAt) - this.options.clock.getNow().getTime();
       // The upper bound keeps the delay inside setTimeout's 32 bits.
       this.timeoutId = setTimeout(
         () => this.deliverDueReminders(),

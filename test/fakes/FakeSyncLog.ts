@@ -14,11 +14,9 @@ export interface LoggedChange {
 /** One account's records on the fake server, in the order they were accepted. */
 export class FakeSyncLog {
   pageSize = 500;
+  private epoch = 0;
   private latestStamp = 0;
-  private readonly changes = new Map<
-    string,
-    LoggedChange & { stamp: number }
-  >();
+  private changes = new Map<string, LoggedChange & { stamp: number }>();
 
   findChange(collection: CollectionName, id: string): LoggedChange | undefined {
     return this.changes.get(`${collection}/${id}`);
@@ -36,6 +34,21 @@ export class FakeSyncLog {
     this.changes.set(key, { ...change, stamp: ++this.latestStamp });
   }
 
+  /** Returns the function that restores the backup, under a new epoch. */
+  createBackup(): () => void {
+    const { latestStamp } = this;
+    const changes = [...this.changes];
+    return () => {
+      this.epoch += 1;
+      this.latestStamp = latestStamp;
+      this.changes = new Map(changes);
+    };
+  }
+
+  isCursorExpired(cursor: string | null): boolean {
+    return cursor !== null && !cursor.startsWith(`${this.epoch}:`);
+  }
+
   exchangeChanges(request: Schemas['SyncRequest']): Schemas['SyncResponse'] {
     const stampBefore = this.latestStamp;
     const winners: LoggedChange[] = [];
@@ -48,14 +61,13 @@ export class FakeSyncLog {
       }
     }
 
+    const cursorStamp = Number(request.cursor?.split(':')[1] ?? 0);
     const unseen = [...this.changes.values()].filter(
-      ({ stamp }) => Number(request.cursor) < stamp && stamp <= stampBefore,
+      ({ stamp }) => cursorStamp < stamp && stamp <= stampBefore,
     );
     const nextPageStart = unseen[this.pageSize];
     const response: Schemas['SyncResponse'] = {
-      cursor: String(
-        nextPageStart ? nextPageStart.stamp - 1 : this.latestStamp,
-      ),
+      cursor: `${this.epoch}:${nextPageStart ? nextPageStart.stamp - 1 : this.latestStamp}`,
       hasMore: nextPageStart !== undefined,
       changes: {},
       deletions: [],

@@ -10,6 +10,7 @@ import {
   FakeReminderScheduler,
   type FakePlatform,
 } from './FakeReminderScheduler';
+import { FakeSockets } from './FakeSockets';
 import { FakeStepsSource, type FakeStepsState } from './FakeStepsSource';
 import { FakeStorage } from './FakeStorage';
 import { FakeTokenStore } from './FakeTokenStore';
@@ -44,11 +45,13 @@ export function createFakeServices({
   const appLifecycle = new FakeAppLifecycle();
   const clock = new FakeClock(now, timeZone);
   const network = new FakeNetwork();
+  const sockets = new FakeSockets();
   const storage = new FakeStorage();
   const services = {
     apiConnection: {
       baseUrl: 'https://api.ebbwell.test',
       adapter: network.wrapAdapter(adapter),
+      openSocket: sockets.openSocket,
     },
     appLifecycle,
     clock,
@@ -68,5 +71,5 @@ export function createFakeServices({
     openStorage: (databaseName: string) => storage.openDatabase(databaseName),
     setKeepAwake: jest.fn<void, [boolean]>(),
   } satisfies Services;
-  return { ...services, storage };
+  return { ...services, sockets, storage };
 }

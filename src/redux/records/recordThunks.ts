@@ -9,7 +9,7 @@ import type { RecordEntry } from '../../storage/storedFormat';
 import { refreshClock } from '../clock/clockThunks';
 import type { AppThunk } from '../types';
 
-function writeEdits(
+export function writeEdits(
   buildEntries: (readEntry: EntryReader, now: Date) => RecordEntry[],
 ): AppThunk<Promise<RecordEntry[]>> {
   return async (dispatch, _getState, context) => {

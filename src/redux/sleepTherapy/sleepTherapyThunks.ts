@@ -1,3 +1,4 @@
+import { HOUR_MS, MINUTE_MS } from '../../domain/localTime';
 import { createRandomId } from '../../domain/recordIds';
 import type { SleepTherapy } from '../../domain/records';
 import {
@@ -8,9 +9,10 @@ import {
   hasPositiveAnswer,
   type SafetyAnswers,
 } from '../../domain/sleepTherapySafety';
+import { buildSavedEntry } from '../../storage/recordEdits';
 import { selectToday } from '../clock/clockSlice';
 import { refreshClock } from '../clock/clockThunks';
-import { saveRecord, updateRecord } from '../records/recordThunks';
+import { saveRecord, writeEdits } from '../records/recordThunks';
 import type { AppThunk } from '../types';
 import { selectBaselineEntries } from './sleepTherapySelectors';
 
@@ -20,6 +22,37 @@ export type TherapyReminders = Pick<
 >;
 
 type TherapyThunk = AppThunk<Promise<SleepTherapy>>;
+
+/**
+ * The later `updatedAt` wins a conflict. A therapy's edit adds its increment to
+ * the previous stamp and ignores the clock, so no concurrent edit outranks a
+ * stop, and no other stop outranks a safety stop.
+ */
+const STAMP_INCREMENTS_MS = { edit: 1, stop: MINUTE_MS, safetyStop: HOUR_MS };
+
+/** Rejects if the therapy does not exist. */
+function updateTherapy(
+  therapyId: string,
+  kind: keyof typeof STAMP_INCREMENTS_MS,
+  buildDraft: (current: SleepTherapy) => SleepTherapy,
+): TherapyThunk {
+  return async dispatch => {
+    const [entry] = await dispatch(
+      writeEdits(readEntry => {
+        const previous = readEntry('sleepTherapies', therapyId);
+        if (!previous?.record) {
+          throw new Error(`No sleep therapy has the id ${therapyId}.`);
+        }
+        const draft = buildDraft(previous.record as SleepTherapy);
+        const stamp = new Date(
+          Date.parse(previous.updatedAt) + STAMP_INCREMENTS_MS[kind],
+        );
+        return [buildSavedEntry('sleepTherapies', draft, previous, stamp)];
+      }),
+    );
+    return entry?.record as SleepTherapy;
+  };
+}
 
 /** Starts this evening. Rejects with fewer than `BASELINE_ENTRY_COUNT` entries. */
 export function startTherapy(
@@ -55,8 +88,9 @@ export function stopTherapy(
 ): TherapyThunk {
   return (dispatch, getState) => {
     dispatch(refreshClock());
+    const kind = stopReason === 'safety' ? 'safetyStop' : 'stop';
     return dispatch(
-      updateRecord('sleepTherapies', therapyId, therapy => ({
+      updateTherapy(therapyId, kind, therapy => ({
         ...therapy,
         stoppedOn: therapy.stoppedOn ?? selectToday(getState()),
         stopReason: therapy.stopReason === 'safety' ? 'safety' : stopReason,
@@ -73,7 +107,7 @@ export function reviewTherapyWeeks(
 ): TherapyThunk {
   return hasPositiveAnswer(answers)
     ? stopTherapy(therapyId, 'safety')
-    : updateRecord('sleepTherapies', therapyId, therapy => ({
+    : updateTherapy(therapyId, 'edit', therapy => ({
         ...therapy,
         reviewedWeekCount: Math.max(therapy.reviewedWeekCount, weekNumber),
       }));
@@ -83,7 +117,7 @@ export function updateTherapyReminders(
   therapyId: string,
   changes: Partial<TherapyReminders>,
 ): TherapyThunk {
-  return updateRecord('sleepTherapies', therapyId, therapy => ({
+  return updateTherapy(therapyId, 'edit', therapy => ({
     ...therapy,
     ...changes,
   }));

@@ -8,6 +8,8 @@ interface SyncState {
   isOnline: boolean;
   isSyncing: boolean;
   hasLastSyncFailed: boolean;
+  /** The next run also fetches the content. */
+  isContentStale: boolean;
   /** Null until the content is cached and the first pull has ended. */
   lastSyncedAt: string | null;
   /** Records that the current run has pulled. */
@@ -22,6 +24,7 @@ const initialState: SyncState = {
   isOnline: true,
   isSyncing: false,
   hasLastSyncFailed: false,
+  isContentStale: true,
   lastSyncedAt: null,
   receivedCount: 0,
   pendingCount: 0,
@@ -35,6 +38,12 @@ export const syncSlice = createSlice({
   reducers: {
     connectivityChanged(state, action: PayloadAction<boolean>) {
       state.isOnline = action.payload;
+    },
+    contentInvalidated(state) {
+      state.isContentStale = true;
+    },
+    contentFetchStarted(state) {
+      state.isContentStale = false;
     },
     pendingEntriesCounted(state, action: PayloadAction<PendingCounts>) {
       state.pendingCounts = action.payload;
@@ -70,6 +79,8 @@ export const syncSlice = createSlice({
 
 export const {
   connectivityChanged,
+  contentFetchStarted,
+  contentInvalidated,
   pendingEntriesCounted,
   syncFailed,
   syncPageReceived,

@@ -4,12 +4,15 @@ import type { CollectionName } from '../../domain/records';
 import type { Unsubscribe } from '../../services/types';
 import { DatabaseClosedError } from '../../storage/Database';
 import { exchangeRecords } from '../../sync/exchangeRecords';
-import { selectIsSignedIn } from '../account/accountSlice';
+import { LiveUpdates } from '../../sync/LiveUpdates';
+import { selectIsSignedIn, selectUser } from '../account/accountSlice';
 import { contentFetched, selectContentEtag } from '../content/contentSlice';
 import { historyLoaded } from '../records/recordsSlice';
 import type { AppThunk } from '../types';
 import {
   connectivityChanged,
+  contentFetchStarted,
+  contentInvalidated,
   pendingEntriesCounted,
   selectSyncState,
   syncFailed,
@@ -18,9 +21,12 @@ import {
   syncSucceeded,
 } from './syncSlice';
 
-/** Resolves when a sync has ended; the sync slice holds its outcome. */
+/** Syncs records and content. The sync slice holds the outcome once this resolves. */
 export function requestSync(): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { syncScheduler }) => syncScheduler.runNow();
+  return (dispatch, _getState, { syncScheduler }) => {
+    dispatch(contentInvalidated());
+    return syncScheduler.runNow();
+  };
 }
 
 /** One run for the scheduler. Resolves to false if it should be retried. */
@@ -30,11 +36,15 @@ export function runSync(): AppThunk<Promise<boolean>> {
     getState,
     { api, feedbackScheduler, recordStore, services },
   ) => {
+    const user = selectUser(getState());
+    if (!user) {
+      return true;
+    }
     dispatch(syncStarted());
     try {
       await recordStore.loadHistory();
       dispatch(historyLoaded());
-      await exchangeRecords(recordStore, api, recordCount =>
+      await exchangeRecords(recordStore, api, user.id, recordCount =>
         dispatch(syncPageReceived(recordCount)),
       );
       // Not awaited: a slow or failed upload must not affect this run.
@@ -86,9 +96,19 @@ export function resendRejectedEntry(
 
 function refreshContent(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api }) => {
-    const result = await api.fetchContent(selectContentEtag(getState()));
-    if (result) {
-      dispatch(contentFetched(result));
+    if (!selectSyncState(getState()).isContentStale) {
+      return;
+    }
+    // Before the request, so that an invalidation during it is not lost.
+    dispatch(contentFetchStarted());
+    try {
+      const result = await api.fetchContent(selectContentEtag(getState()));
+      if (result) {
+        dispatch(contentFetched(result));
+      }
+    } catch (error) {
+      dispatch(contentInvalidated());
+      throw error;
     }
   };
 }
@@ -100,6 +120,36 @@ function renewTokenDaily(): AppThunk<Promise<void>> {
     if (lastSyncedAt !== null && !lastSyncedAt.startsWith(utcDate)) {
       await replaceToken((await api.renewToken()).token);
     }
+  };
+}
+
+/** Syncs on the server's events while signed in, online and in the foreground. */
+export function watchLiveUpdates(
+  subscribeToStore: (listener: () => void) => Unsubscribe,
+): AppThunk<Unsubscribe> {
+  return (dispatch, getState, { api, services, syncScheduler }) => {
+    // After `unauthorized`, the sync's reply decides: the socket's token may
+    // only have been renewed. `ready` follows a period without events.
+    const liveUpdates = new LiveUpdates(api, event =>
+      event === 'ready' || event === 'content'
+        ? dispatch(requestSync())
+        : syncScheduler.runNow(),
+    );
+    const updateConnection = () =>
+      liveUpdates.setEnabled(
+        selectIsSignedIn(getState()) &&
+          selectSyncState(getState()).isOnline &&
+          services.appLifecycle.isForeground(),
+      );
+    const unsubscribeStore = subscribeToStore(updateConnection);
+    const unsubscribeLifecycle =
+      services.appLifecycle.subscribe(updateConnection);
+    updateConnection();
+    return () => {
+      unsubscribeStore();
+      unsubscribeLifecycle();
+      liveUpdates.setEnabled(false);
+    };
   };
 }
 
@@ -116,7 +166,7 @@ export function watchSyncTriggers(): AppThunk<Unsubscribe> {
     const unsubscribeLifecycle = services.appLifecycle.subscribe(
       isForeground => {
         if (isForeground) {
-          syncScheduler.runNow();
+          dispatch(requestSync());
         }
       },
     );
