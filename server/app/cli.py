@@ -14,6 +14,7 @@ from sqlmodel import Session
 from app.content.check import find_content_faults
 from app.content.service import load_shipped_content
 from app.database import create_database_engine
+from app.epoch.service import rotate_epoch
 from app.main import create_api
 from app.members.member_file import MemberFileError, read_member_file
 from app.members.service import save_members
@@ -54,6 +55,12 @@ def check_content() -> None:
         sys.exit(1)
 
 
+def finish_restore() -> None:
+    with open_transaction(DatabaseSettings().database_url) as session:
+        epoch = rotate_epoch(session)
+    print(f"New database epoch: {epoch}")
+
+
 def export_openapi() -> None:
     print(json.dumps(create_api().openapi(), indent=2))
 
@@ -65,6 +72,7 @@ def create_parser() -> argparse.ArgumentParser:
     import_parser.add_argument("file", type=Path, help="CSV with insurance_number, date_of_birth")
     commands.add_parser("load-content", help="load the shipped content, keeping edited rows")
     commands.add_parser("check-content", help="list the faults in all content rows and drafts")
+    commands.add_parser("finish-restore", help="make phones send what a restored backup lacks")
     commands.add_parser("export-openapi", help="print the OpenAPI document")
     return parser
 
@@ -79,6 +87,8 @@ def main(argv: Sequence[str] | None = None) -> None:
                 load_content()
             case "check-content":
                 check_content()
+            case "finish-restore":
+                finish_restore()
             case "export-openapi":
                 export_openapi()
     except MemberFileError as error:

@@ -9,12 +9,17 @@ from fastapi import FastAPI
 from app.account.router import router as account_router
 from app.auth.router import router as auth_router
 from app.body_limit import BodyLimitMiddleware
+from app.content.cache import ContentCache
 from app.content.router import router as content_router
 from app.database import create_database_engine
 from app.errors import ErrorResponse, add_error_handlers
+from app.events.hub import EventHub
+from app.events.listener import run_listener
+from app.events.router import router as events_router
 from app.feedback.router import router as feedback_router
 from app.health.router import router as health_router
 from app.jobs import create_scheduler
+from app.log_redaction import install_log_redaction
 from app.mail.mailer import Mailer, SmtpMailer
 from app.settings import Settings
 from app.sync.router import router as sync_router
@@ -26,7 +31,8 @@ async def run_background_jobs(app: FastAPI) -> AsyncIterator[None]:
         app.state.engine, app.state.mailer, app.state.settings.attachment_directory
     )
     scheduler.start()
-    yield
+    async with run_listener(app.state.settings.database_url, app.state.event_hub):
+        yield
     scheduler.shutdown()
     app.state.engine.dispose()
 
@@ -48,6 +54,7 @@ def create_api() -> FastAPI:
         auth_router,
         account_router,
         sync_router,
+        events_router,
         content_router,
         feedback_router,
         health_router,
@@ -57,10 +64,13 @@ def create_api() -> FastAPI:
 
 
 def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -> FastAPI:
+    install_log_redaction()
     settings = settings or Settings()
     app = create_api()
     app.state.settings = settings
     app.state.mailer = mailer or SmtpMailer(settings)
     app.state.engine = create_database_engine(settings.database_url, settings.database_pool_size)
     app.state.connection_semaphore = anyio.Semaphore(settings.database_pool_size)
+    app.state.event_hub = EventHub()
+    app.state.content_cache = ContentCache()
     return app

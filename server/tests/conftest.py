@@ -13,7 +13,13 @@ from app.main import create_app
 from app.members.service import save_members
 from app.settings import Settings
 from dev.database import create_temporary_database
+from dev.stand_in.application import create_stand_in_app
+from dev.stand_in.state import StandInState
 from tests.support import RecordingMailer, authorize_client, create_settings, post_registration
+
+MEMBER_BIRTH_DATES = {"A123456780": date(1958, 3, 14), "T012345678": date(1958, 3, 14)}
+
+SINGLE_ROW_TABLES = {"content_revision", "database_epoch"}
 
 
 @pytest.fixture(scope="session")
@@ -36,11 +42,11 @@ def settings(database_url: str, tmp_path: Path) -> Settings:
 def engine(app: FastAPI, settings: Settings) -> Engine:
     """The application's engine. Its database holds two members and nothing else."""
     engine: Engine = app.state.engine
-    birth_dates = {"A123456780": date(1958, 3, 14), "T012345678": date(1958, 3, 14)}
     with Session(engine) as session, session.begin():
         for table in reversed(SQLModel.metadata.sorted_tables):
-            session.exec(table.delete())
-        save_members(session, settings.insurance_number_key, birth_dates)
+            if table.name not in SINGLE_ROW_TABLES:
+                session.exec(table.delete())
+        save_members(session, settings.insurance_number_key, MEMBER_BIRTH_DATES)
     return engine
 
 
@@ -59,11 +65,37 @@ def app(database_url: str, tmp_path_factory: pytest.TempPathFactory) -> Iterator
 
 
 @pytest.fixture
-def client(app: FastAPI, engine: Engine, mailer: RecordingMailer, settings: Settings) -> TestClient:
+def real_client(
+    app: FastAPI, engine: Engine, mailer: RecordingMailer, settings: Settings
+) -> TestClient:
     """A client without a token. Background jobs run only inside `with client`."""
     app.state.mailer = mailer
     app.state.settings = settings
     return TestClient(app)
+
+
+@pytest.fixture(scope="session")
+def stand_in_app() -> FastAPI:
+    return create_stand_in_app()
+
+
+@pytest.fixture
+def stand_in_client(stand_in_app: FastAPI) -> TestClient:
+    """A client without a token. The stand-in holds two members and nothing else."""
+    stand_in_app.state.stand_in = StandInState(dict(MEMBER_BIRTH_DATES))
+    return TestClient(stand_in_app)
+
+
+@pytest.fixture
+def server_kind() -> str:
+    """The server behind `client`. Contract tests parametrize it with `on_both_servers`."""
+    return "real"
+
+
+@pytest.fixture
+def client(request: pytest.FixtureRequest, server_kind: str) -> TestClient:
+    client: TestClient = request.getfixturevalue(f"{server_kind}_client")
+    return client
 
 
 @pytest.fixture

@@ -1,15 +1,18 @@
 """Fakes and request helpers that the test modules share."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
 from pathlib import Path
 from threading import Event
 from typing import Any
 from uuid import uuid4
 
+import httpx
 import time_machine
 from fastapi.testclient import TestClient
 from pydantic import SecretStr
-from sqlalchemy import Engine, text
+from sqlalchemy import Engine, event, text
 
 from app.mail.mailer import Mail
 from app.settings import Settings
@@ -50,7 +53,7 @@ def create_settings(database_url: str, attachment_directory: Path) -> Settings:
     )
 
 
-def post_registration(client: TestClient, **overrides: object) -> Response:
+def post_registration(client: TestClient | httpx.Client, **overrides: object) -> Response:
     body = {
         "insuranceNumber": "A123456780",
         "dateOfBirth": "1958-03-14",
@@ -99,6 +102,20 @@ def count_rows(engine: Engine, table_name: str) -> int:
 def execute_sql(engine: Engine, statement: str) -> None:
     with engine.begin() as connection:
         connection.exec_driver_sql(statement)
+
+
+@contextmanager
+def record_statements() -> Iterator[list[str]]:
+    statements: list[str] = []
+
+    def record_statement(statement: str, **_: object) -> None:
+        statements.append(statement)
+
+    event.listen(Engine, "before_cursor_execute", record_statement, named=True)
+    try:
+        yield statements
+    finally:
+        event.remove(Engine, "before_cursor_execute", record_statement)
 
 
 def advance_clock(**duration: float) -> time_machine.travel:

@@ -29,6 +29,8 @@ TABLES_WITHOUT_ACCOUNT_DATA = {
     "attempt_counters",
     "coach_scripts",
     "content_items",
+    "content_revision",
+    "database_epoch",
     "members",
     "recommendation_rules",
 }

@@ -5,7 +5,7 @@ from sqlalchemy import Engine
 from app.cli import main
 from app.content.kinds import ITEMS
 from app.settings import Settings
-from tests.support import Json, execute_sql, get_error
+from tests.support import Json, execute_sql, get_error, record_statements
 
 EDIT_VERSION = """UPDATE coach_scripts SET body = body || '{"version": 99}'"""
 
@@ -37,6 +37,14 @@ def test_omits_unpublished_rows(user_client: TestClient, engine: Engine) -> None
 def test_unchanged_content_is_not_modified(user_client: TestClient, prefix: str) -> None:
     headers = {"If-None-Match": prefix + user_client.get("/content").headers["ETag"]}
     assert user_client.get("/content", headers=headers).status_code == 304
+
+
+def test_matching_etag_reads_no_content_table(user_client: TestClient) -> None:
+    headers = {"If-None-Match": user_client.get("/content").headers["ETag"]}
+    with record_statements() as statements:
+        assert user_client.get("/content", headers=headers).status_code == 304
+    assert len(statements) == 3
+    assert "FROM content_revision" in statements[2]
 
 
 def test_edit_changes_the_etag(user_client: TestClient, engine: Engine) -> None:

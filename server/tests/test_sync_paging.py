@@ -2,9 +2,8 @@ from concurrent.futures import ThreadPoolExecutor
 from typing import Any
 
 from fastapi.testclient import TestClient
-from sqlalchemy import Engine, event
 
-from tests.support import Json, advance_clock
+from tests.support import Json, advance_clock, record_statements
 from tests.sync_support import (
     LATER,
     build_deletion,
@@ -20,16 +19,8 @@ def get_ids(response: Json) -> list[str]:
 
 
 def count_statements(client: TestClient, **arguments: Any) -> int:
-    statements = []
-
-    def record_statement(**event_arguments: object) -> None:
-        statements.append(event_arguments["statement"])
-
-    event.listen(Engine, "before_cursor_execute", record_statement, named=True)
-    try:
+    with record_statements() as statements:
         run_sync(client, **arguments)
-    finally:
-        event.remove(Engine, "before_cursor_execute", record_statement)
     return len(statements)
 
 
@@ -98,11 +89,11 @@ def test_reader_misses_nothing_during_concurrent_pushes(user_client: TestClient)
     assert sorted(received_ids) == sorted(week["id"] for batch in batches for week in batch)
 
 
-def test_idle_sync_runs_one_statement(user_client: TestClient) -> None:
+def test_idle_sync_runs_two_statements(user_client: TestClient) -> None:
     cursor = run_sync(user_client, {"profiles": [build_record("profiles")]})["cursor"]
-    assert count_statements(user_client, cursor=cursor) == 1
+    assert count_statements(user_client, cursor=cursor) == 2
 
 
-def test_full_batch_runs_five_statements(user_client: TestClient) -> None:
+def test_full_batch_runs_six_statements(user_client: TestClient) -> None:
     changes = {"measurementSessions": build_records("measurementSessions", 500)}
-    assert count_statements(user_client, changes=changes) == 5
+    assert count_statements(user_client, changes=changes) == 6

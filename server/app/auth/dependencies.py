@@ -12,6 +12,7 @@ from app.auth.errors import AccountDeletedError, InvalidTokenError
 from app.auth.models import SignIn, User
 from app.auth.tokens import decode_token
 from app.dependencies import EngineDependency, SessionDependency, SettingsDependency
+from app.epoch.models import DatabaseEpoch
 
 AUTHENTICATION_ERRORS = (InvalidTokenError, AccountDeletedError)
 
@@ -24,6 +25,8 @@ CredentialsDependency = Annotated[
 class Principal:
     user: User
     sign_in_id: UUID
+    # The database's current epoch, which may be newer than the token's.
+    epoch: UUID
 
 
 def authenticate_token(session: Session, secret: SecretStr, token: str) -> Principal:
@@ -31,14 +34,18 @@ def authenticate_token(session: Session, secret: SecretStr, token: str) -> Princ
     sign_in_exists = exists().where(
         col(SignIn.user_id) == claims.user_id, col(SignIn.id) == claims.sign_in_id
     )
-    row = session.exec(select(User, sign_in_exists).where(User.id == claims.user_id)).first()
+    epoch, user, is_signed_in = session.exec(
+        select(DatabaseEpoch.value, User, sign_in_exists)
+        .select_from(DatabaseEpoch)
+        .outerjoin(User, col(User.id) == claims.user_id)
+    ).one()
     # Checked before the expiry, so that a phone that was unused for months still wipes its data.
-    if row is None:
-        raise AccountDeletedError
-    user, is_signed_in = row
+    if user is None:
+        # After a restore, the user may be newer than the backup and the phone the only copy.
+        raise AccountDeletedError if claims.epoch == epoch else InvalidTokenError
     if not is_signed_in or claims.expires_at <= datetime.now(UTC):
         raise InvalidTokenError
-    return Principal(user, claims.sign_in_id)
+    return Principal(user, claims.sign_in_id, epoch)
 
 
 def authenticate_request(

@@ -22,6 +22,7 @@ from app.dependencies import EngineDependency, SessionDependency, SettingsDepend
 from app.errors import document_errors
 from app.members.insurance_number import normalize_insurance_number
 from app.rate_limits.service import RateLimit, RateLimitedError, RateLimiterDependency
+from app.rate_limits.user_limits import REFRESH_RATE_LIMIT
 
 REGISTER_LIMIT = RateLimit(
     "register", timedelta(hours=1), max_attempts_per_subject=5, max_attempts_per_address=30
@@ -70,7 +71,9 @@ def log_in(
     return service.create_sign_in(session, settings, user)
 
 
-@router.post("/refresh", responses=document_errors(*AUTHENTICATION_ERRORS))
+@router.post(
+    "/refresh", dependencies=[REFRESH_RATE_LIMIT], responses=document_errors(*AUTHENTICATION_ERRORS)
+)
 def refresh_token(
     principal: PrincipalDependency, session: SessionDependency, settings: SettingsDependency
 ) -> AuthResponse:

@@ -19,6 +19,7 @@ from app.auth.models import SignIn, User
 from app.auth.passwords import hash_password, verify_password
 from app.auth.schemas import AuthResponse, LoginRequest, RegisterRequest, UserResponse
 from app.auth.tokens import TOKEN_LIFETIME, TokenClaims, encode_token
+from app.epoch.service import read_epoch
 from app.members.insurance_number import hash_insurance_number
 from app.members.models import Member
 from app.settings import Settings
@@ -67,7 +68,8 @@ def lock_user(session: Session, user_id: UUID) -> User:
 def create_sign_in(session: Session, settings: Settings, user: User) -> AuthResponse:
     sign_in = SignIn(user_id=user.id, expires_at=datetime.now(UTC) + TOKEN_LIFETIME)
     session.add(sign_in)
-    return build_auth_response(settings, user, sign_in.id, sign_in.expires_at)
+    claims = TokenClaims(user.id, sign_in.id, sign_in.expires_at, read_epoch(session))
+    return build_auth_response(settings, user, claims)
 
 
 def extend_sign_in(session: Session, settings: Settings, principal: Principal) -> AuthResponse:
@@ -78,17 +80,16 @@ def extend_sign_in(session: Session, settings: Settings, principal: Principal) -
         .filter_by(user_id=principal.user.id, id=principal.sign_in_id)
         .values(expires_at=expires_at)
     )
-    return build_auth_response(settings, principal.user, principal.sign_in_id, expires_at)
+    claims = TokenClaims(principal.user.id, principal.sign_in_id, expires_at, principal.epoch)
+    return build_auth_response(settings, principal.user, claims)
 
 
 def revoke_sign_in(session: Session, principal: Principal) -> None:
     session.exec(delete(SignIn).filter_by(user_id=principal.user.id, id=principal.sign_in_id))
 
 
-def build_auth_response(
-    settings: Settings, user: User, sign_in_id: UUID, expires_at: datetime
-) -> AuthResponse:
+def build_auth_response(settings: Settings, user: User, claims: TokenClaims) -> AuthResponse:
     return AuthResponse(
-        token=encode_token(settings.jwt_secret, TokenClaims(user.id, sign_in_id, expires_at)),
+        token=encode_token(settings.jwt_secret, claims),
         user=UserResponse(id=user.id, email=user.email, date_of_birth=user.date_of_birth),
     )

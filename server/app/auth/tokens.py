@@ -16,10 +16,16 @@ class TokenClaims:
     user_id: UUID
     sign_in_id: UUID
     expires_at: datetime
+    epoch: UUID
 
 
 def encode_token(secret: SecretStr, claims: TokenClaims) -> str:
-    payload = {"sub": str(claims.user_id), "sid": str(claims.sign_in_id), "exp": claims.expires_at}
+    payload = {
+        "sub": str(claims.user_id),
+        "sid": str(claims.sign_in_id),
+        "exp": claims.expires_at,
+        "epoch": str(claims.epoch),
+    }
     return jwt.encode(payload, secret.get_secret_value(), ALGORITHM)
 
 
@@ -30,7 +36,7 @@ def decode_token(secret: SecretStr, token: str) -> TokenClaims:
             token,
             secret.get_secret_value(),
             algorithms=[ALGORITHM],
-            options={"verify_exp": False, "require": ["sub", "sid", "exp"]},
+            options={"verify_exp": False, "require": ["sub", "sid", "exp", "epoch"]},
         )
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
@@ -38,4 +44,5 @@ def decode_token(secret: SecretStr, token: str) -> TokenClaims:
         user_id=UUID(payload["sub"]),
         sign_in_id=UUID(payload["sid"]),
         expires_at=datetime.fromtimestamp(payload["exp"], UTC),
+        epoch=UUID(payload["epoch"]),
     )

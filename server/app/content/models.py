@@ -1,5 +1,6 @@
 from datetime import datetime
 from typing import Any
+from uuid import UUID
 
 from sqlmodel import Field, SQLModel
 
@@ -26,3 +27,11 @@ class ContentItemRow(ContentRow, table=True):
 
 class RecommendationRuleRow(ContentRow, table=True):
     __tablename__ = "recommendation_rules"
+
+
+class ContentRevision(SQLModel, table=True):
+    """The single row whose value a trigger replaces on every write to a content table."""
+
+    __tablename__ = "content_revision"
+
+    value: UUID = Field(primary_key=True)

@@ -1,15 +1,17 @@
-import hashlib
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Header, Response
+from fastapi import APIRouter, Depends, Header, Request, Response
 
 from app.auth.dependencies import AUTHENTICATION_ERRORS, authenticate_request
+from app.content.cache import ContentCache
 from app.content.schemas import ContentResponse
-from app.content.service import read_published_content
 from app.dependencies import SessionDependency
 from app.errors import document_errors
+from app.rate_limits.user_limits import CONTENT_RATE_LIMIT
 
-router = APIRouter(tags=["content"], dependencies=[Depends(authenticate_request)])
+router = APIRouter(
+    tags=["content"], dependencies=[CONTENT_RATE_LIMIT, Depends(authenticate_request)]
+)
 
 
 @router.get(
@@ -21,12 +23,12 @@ router = APIRouter(tags=["content"], dependencies=[Depends(authenticate_request)
     },
 )
 def get_content(
-    session: SessionDependency, if_none_match: Annotated[str, Header()] = ""
+    request: Request, session: SessionDependency, if_none_match: Annotated[str, Header()] = ""
 ) -> Response:
-    body = read_published_content(session).model_dump_json().encode()
-    etag = f'"{hashlib.sha256(body).hexdigest()}"'
-    headers = {"ETag": etag, "Cache-Control": "private, no-cache"}
+    cache: ContentCache = request.app.state.content_cache
+    snapshot = cache.read_snapshot(session)
+    headers = {"ETag": snapshot.etag, "Cache-Control": "private, no-cache"}
     # A substring test also matches a list of tags and the weak form that proxies produce.
-    if etag in if_none_match:
+    if snapshot.etag in if_none_match:
         return Response(status_code=304, headers=headers)
-    return Response(body, media_type="application/json", headers=headers)
+    return Response(snapshot.body, media_type="application/json", headers=headers)

@@ -1,8 +1,11 @@
-"""The cursor is the last stamp that a client has received. Clients treat it as opaque."""
+"""The cursor is the database epoch and the last stamp received. Clients treat it as opaque."""
 
 import re
+from uuid import UUID
 
 from app.errors import ApiError
+
+CURSOR_PATTERN = re.compile(r"(?P<epoch>[0-9a-f]{32})-(?P<stamp>[0-9a-f]{15})")
 
 
 class InvalidCursorError(ApiError):
@@ -11,13 +14,23 @@ class InvalidCursorError(ApiError):
     message = "cursor must be null or a value from an earlier response."
 
 
-def encode_cursor(stamp: int) -> str:
-    return f"{stamp:015x}"
+class CursorExpiredError(ApiError):
+    status_code = 409
+    code = "cursor_expired"
+    message = "cursor is from another database epoch. Send all records again with cursor null."
 
 
-def decode_cursor(cursor: str | None) -> int:
+def encode_cursor(epoch: UUID, stamp: int) -> str:
+    return f"{epoch.hex}-{stamp:015x}"
+
+
+def decode_cursor(epoch: UUID, cursor: str | None) -> int:
+    """Return the stamp in `cursor`, which must belong to `epoch`."""
     if cursor is None:
         return 0
-    if not re.fullmatch(r"[0-9a-f]{15}", cursor):
+    match = CURSOR_PATTERN.fullmatch(cursor)
+    if match is None:
         raise InvalidCursorError
-    return int(cursor, 16)
+    if match["epoch"] != epoch.hex:
+        raise CursorExpiredError
+    return int(match["stamp"], 16)

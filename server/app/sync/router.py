@@ -3,6 +3,8 @@ from fastapi import APIRouter
 from app.auth.dependencies import AUTHENTICATION_ERRORS, PrincipalDependency
 from app.dependencies import SessionDependency
 from app.errors import ErrorResponse, document_errors
+from app.rate_limits.user_limits import SYNC_RATE_LIMIT
+from app.sync.cursor import CursorExpiredError
 from app.sync.invalid_records import SyncRoute
 from app.sync.schemas import InvalidRecordsError, SyncRequest, SyncResponse
 from app.sync.service import exchange_changes
@@ -12,9 +14,10 @@ router = APIRouter(tags=["sync"], route_class=SyncRoute)
 
 @router.post(
     "/sync",
+    dependencies=[SYNC_RATE_LIMIT],
     response_model_exclude_unset=True,
     responses={
-        **document_errors(*AUTHENTICATION_ERRORS),
+        **document_errors(*AUTHENTICATION_ERRORS, CursorExpiredError),
         422: {
             "model": InvalidRecordsError | ErrorResponse,
             "description": "invalid_records, invalid_request",
@@ -24,4 +27,4 @@ router = APIRouter(tags=["sync"], route_class=SyncRoute)
 def sync_records(
     body: SyncRequest, principal: PrincipalDependency, session: SessionDependency
 ) -> SyncResponse:
-    return exchange_changes(session.connection(), principal.user, body)
+    return exchange_changes(session.connection(), principal.user, principal.epoch, body)

@@ -31,8 +31,10 @@ class PushResult:
     winners: list[StoredChange]
 
 
-def exchange_changes(connection: Connection, user: User, request: SyncRequest) -> SyncResponse:
-    cursor_stamp = decode_cursor(request.cursor)
+def exchange_changes(
+    connection: Connection, user: User, epoch: UUID, request: SyncRequest
+) -> SyncResponse:
+    cursor_stamp = decode_cursor(epoch, request.cursor)
     if changes := group_changes(request):
         push = push_changes(connection, user.id, changes)
     else:
@@ -47,7 +49,7 @@ def exchange_changes(connection: Connection, user: User, request: SyncRequest) -
     next_stamp = page.pop().stamp - 1 if has_more else push.stamp_after
 
     unique_changes = {change.stamp: change for change in (*page, *push.winners)}
-    return build_response(unique_changes.values(), next_stamp, has_more)
+    return build_response(unique_changes.values(), encode_cursor(epoch, next_stamp), has_more)
 
 
 def group_changes(request: SyncRequest) -> dict[CollectionName, list[Change]]:
@@ -93,14 +95,14 @@ def lock_latest_stamp(connection: Connection, user_id: UUID) -> int:
     return stamp
 
 
-def build_response(changes: Iterable[StoredChange], stamp: int, has_more: bool) -> SyncResponse:
+def build_response(changes: Iterable[StoredChange], cursor: str, has_more: bool) -> SyncResponse:
     records: dict[str, list[dict[str, Any]]] = defaultdict(list)
     deletions: list[dict[str, Any]] = []
     for change in changes:
         (deletions if change.is_deletion else records[change.collection]).append(change.document)
     return SyncResponse.model_validate(
         {
-            "cursor": encode_cursor(stamp),
+            "cursor": cursor,
             "has_more": has_more,
             "changes": dict(records),
             "deletions": deletions,

@@ -33,6 +33,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
+        "content_revision",
+        sa.Column("value", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("value"),
+    )
+    op.create_table(
+        "database_epoch",
+        sa.Column("value", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("value"),
+    )
+    op.create_table(
         "members",
         sa.Column("insurance_number_hash", sa.LargeBinary(), nullable=False),
         sa.Column("date_of_birth", sa.Date(), nullable=False),
@@ -416,6 +426,8 @@ def downgrade() -> None:
     op.drop_table("queued_mail")
     op.drop_table("pending_deletions")
     op.drop_table("members")
+    op.drop_table("database_epoch")
+    op.drop_table("content_revision")
     op.drop_table("content_items")
     op.drop_table("coach_scripts")
     op.drop_table("attempt_counters")
