@@ -1,4 +1,4 @@
-"""The behaviour that every synced collection has."""
+"""The behaviour that every synced collection has, on the real server and on the stand-in."""
 
 import pytest
 from fastapi.testclient import TestClient
@@ -6,6 +6,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import Engine
 
 from app.sync.registry import COLLECTIONS, CollectionName
+from tests.contract_support import on_both_servers
 from tests.support import Json, count_rows, execute_sql
 from tests.sync_support import (
     EARLIER,
@@ -37,18 +38,21 @@ def cursor(user_client: TestClient, record: Json) -> str:
     return str(run_sync(user_client)["cursor"])
 
 
+@on_both_servers
 def test_returns_a_record_exactly_as_sent(
     user_client: TestClient, collection: str, record: Json
 ) -> None:
     assert run_sync(user_client)["changes"] == {collection: [record]}
 
 
+@on_both_servers
 def test_does_not_echo_an_accepted_record(user_client: TestClient, collection: str) -> None:
     response = run_sync(user_client, {collection: [build_record(collection)]})
     assert response["changes"] == {}
     assert run_sync(user_client, cursor=response["cursor"])["changes"] == {}
 
 
+@on_both_servers
 def test_later_edit_wins(
     user_client: TestClient, collection: str, record: Json, cursor: str
 ) -> None:
@@ -57,6 +61,7 @@ def test_later_edit_wins(
     assert run_sync(user_client, cursor=cursor)["changes"] == {collection: [edit]}
 
 
+@on_both_servers
 def test_does_not_return_the_version_that_the_request_replaced(
     user_client: TestClient, collection: str, record: Json
 ) -> None:
@@ -64,6 +69,7 @@ def test_does_not_return_the_version_that_the_request_replaced(
 
 
 @pytest.mark.parametrize("updated_at", [EARLIER, LATER])
+@on_both_servers
 def test_earlier_or_tied_edit_receives_the_stored_record(
     user_client: TestClient, collection: str, record: Json, cursor: str, updated_at: str
 ) -> None:
@@ -72,6 +78,7 @@ def test_earlier_or_tied_edit_receives_the_stored_record(
     assert response["changes"] == {collection: [record]}
 
 
+@on_both_servers
 def test_replay_changes_nothing(
     user_client: TestClient, collection: str, record: Json, cursor: str
 ) -> None:
@@ -83,6 +90,7 @@ def test_replay_changes_nothing(
     }
 
 
+@on_both_servers
 def test_deletion_reaches_other_devices(
     user_client: TestClient, collection: str, record: Json, cursor: str
 ) -> None:
@@ -98,6 +106,7 @@ def test_deletion_removes_the_values(
     assert count_rows(engine, COLLECTIONS[CollectionName(collection)].table.name) == 0
 
 
+@on_both_servers
 def test_earlier_deletion_receives_the_stored_record(
     user_client: TestClient, collection: str, record: Json, cursor: str
 ) -> None:
@@ -106,6 +115,7 @@ def test_earlier_deletion_receives_the_stored_record(
     assert (response["changes"], response["deletions"]) == ({collection: [record]}, [])
 
 
+@on_both_servers
 def test_earlier_edit_receives_the_tombstone(user_client: TestClient, collection: str) -> None:
     record = build_record(collection)
     deletion = build_deletion(collection, record, LATER)
@@ -114,6 +124,7 @@ def test_earlier_edit_receives_the_tombstone(user_client: TestClient, collection
     assert (response["changes"], response["deletions"]) == ({}, [deletion])
 
 
+@on_both_servers
 def test_later_edit_replaces_the_tombstone(user_client: TestClient, collection: str) -> None:
     record = build_record(collection, updatedAt=LATEST)
     run_sync(user_client, deletions=[build_deletion(collection, record, LATER)])
@@ -122,6 +133,7 @@ def test_later_edit_replaces_the_tombstone(user_client: TestClient, collection: 
     assert (response["changes"], response["deletions"]) == ({collection: [record]}, [])
 
 
+@on_both_servers
 def test_keeps_the_latest_duplicate_in_a_request(user_client: TestClient, collection: str) -> None:
     record = build_record(collection, updatedAt=LATEST)
     versions = [record | {"updatedAt": EARLIER}, record, record | {"updatedAt": LATER}]
@@ -129,6 +141,7 @@ def test_keeps_the_latest_duplicate_in_a_request(user_client: TestClient, collec
     assert run_sync(user_client)["changes"] == {collection: [record]}
 
 
+@on_both_servers
 def test_hides_records_from_other_users(
     other_user_client: TestClient, collection: str, record: Json
 ) -> None:
@@ -137,6 +150,7 @@ def test_hides_records_from_other_users(
     assert run_sync(other_user_client)["changes"] == {collection: [own_record]}
 
 
+@on_both_servers
 def test_another_user_cannot_delete_a_record(
     user_client: TestClient, other_user_client: TestClient, collection: str, record: Json
 ) -> None:
@@ -145,6 +159,7 @@ def test_another_user_cannot_delete_a_record(
     assert (response["changes"], response["deletions"]) == ({collection: [record]}, [])
 
 
+@on_both_servers
 def test_requires_every_field_without_a_default(user_client: TestClient, collection: str) -> None:
     fields = COLLECTIONS[CollectionName(collection)].record_type.model_fields
     required_keys = [to_camel(name) for name, field in fields.items() if field.is_required()]
@@ -158,6 +173,7 @@ def test_requires_every_field_without_a_default(user_client: TestClient, collect
     ]
 
 
+@on_both_servers
 def test_invalid_record_prevents_the_whole_request(
     user_client: TestClient, collection: str
 ) -> None:
