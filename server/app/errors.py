@@ -1,5 +1,6 @@
 """API errors and the handlers that render them. No message contains an input value."""
 
+import logging
 from collections.abc import Mapping
 from http import HTTPStatus
 from typing import Any, ClassVar
@@ -7,12 +8,15 @@ from typing import Any, ClassVar
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
 from app.schemas import ApiModel
 
 MAX_DESCRIBED_ERROR_COUNT = 5
 HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "request_too_large"}
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorResponse(ApiModel):
@@ -25,6 +29,12 @@ class ApiError(Exception):
     code: ClassVar[str]
     message: ClassVar[str]
     headers: Mapping[str, str] | None = None
+
+
+class DatabaseUnavailableError(ApiError):
+    status_code = 503
+    code = "database_unavailable"
+    message = "The database is unreachable."
 
 
 def document_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, Any]]:
@@ -55,8 +65,11 @@ def describe_validation_error(error: RequestValidationError) -> str:
         # The location of an unknown key ends with that key, which is input.
         location = detail["loc"][:-1] if detail["type"] == "extra_forbidden" else detail["loc"]
         # Pydantic's own messages can quote input; those of this package's validators do not.
-        cause = detail.get("ctx", {}).get("error")
+        context = detail.get("ctx", {})
+        cause = context.get("error")
         reason = str(cause) if isinstance(cause, ValueError) else detail["type"]
+        if "max_length" in context:
+            reason += f" (at most {context['max_length']})"
         descriptions.append(f"{'.'.join(map(str, location))}: {reason}")
     return "; ".join(descriptions)
 
@@ -73,8 +86,13 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(HTTPException)
     async def render_http_error(_: Request, error: HTTPException) -> JSONResponse:
         code = HTTP_ERROR_CODES.get(error.status_code, "invalid_request")
-        message = HTTPStatus(error.status_code).phrase
+        message = error.detail if error.status_code == 413 else HTTPStatus(error.status_code).phrase
         return build_error_response(error.status_code, code, message, error.headers)
+
+    @app.exception_handler(OperationalError)
+    async def render_database_error(request: Request, error: OperationalError) -> JSONResponse:
+        logger.error("Database operation failed", exc_info=error)
+        return await render_api_error(request, DatabaseUnavailableError())
 
     @app.exception_handler(Exception)
     async def render_unexpected_error(_: Request, error: Exception) -> JSONResponse:

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 from sqlalchemy.exc import OperationalError
 
 from app.dependencies import EngineDependency
-from app.errors import ApiError, document_errors
+from app.errors import DatabaseUnavailableError, document_errors
 from app.schemas import ApiModel
 
 router = APIRouter(tags=["health"])
@@ -12,12 +12,6 @@ router = APIRouter(tags=["health"])
 
 class HealthResponse(ApiModel):
     status: Literal["ok"]
-
-
-class DatabaseUnavailableError(ApiError):
-    status_code = 503
-    code = "database_unavailable"
-    message = "The database is unreachable."
 
 
 # NetInfo's reachability check sends HEAD by default.

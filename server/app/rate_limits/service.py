@@ -6,7 +6,7 @@ from datetime import UTC, datetime, timedelta
 from typing import Annotated
 
 from fastapi import Depends, Request
-from sqlalchemy import case, delete
+from sqlalchemy import ColumnElement, case, delete, literal, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col
 
@@ -14,6 +14,8 @@ from app.dependencies import EngineDependency, SettingsDependency
 from app.errors import ApiError
 from app.hashing import compute_hmac
 from app.rate_limits.models import AttemptCounter
+
+UNCONDITIONAL = true()
 
 
 class RateLimitedError(ApiError):
@@ -48,24 +50,35 @@ class RateLimiter:
         Call this before the request's session runs a statement, so that the request never holds
         two connections.
         """
-        self._increment(limit, f"address:{self.client_address}", limit.max_attempts_per_address)
-        self._increment(limit, f"subject:{subject}", limit.max_attempts_per_subject)
+        for key, max_attempts in (
+            (f"address:{self.client_address}", limit.max_attempts_per_address),
+            (f"subject:{subject}", limit.max_attempts_per_subject),
+        ):
+            self.increment_counter(f"{limit.name}:{key}", limit.window, max_attempts)
 
     def clear_attempts(self, session: Session, limit: RateLimit, subject: str) -> None:
-        key_hash = self._hash_key(limit, f"subject:{subject}")
+        key_hash = self._hash_key(f"{limit.name}:subject:{subject}")
         session.exec(delete(AttemptCounter).where(col(AttemptCounter.key_hash) == key_hash))
 
-    def _hash_key(self, limit: RateLimit, key: str) -> bytes:
-        return compute_hmac(self.settings.insurance_number_key, f"{limit.name}:{key}")
+    def _hash_key(self, key: str) -> bytes:
+        return compute_hmac(self.settings.insurance_number_key, key)
 
-    def _increment(self, limit: RateLimit, key: str, max_attempts: int) -> None:
+    def increment_counter(
+        self,
+        key: str,
+        window: timedelta,
+        max_attempts: int,
+        condition: ColumnElement[bool] = UNCONDITIONAL,
+    ) -> None:
+        """Count an attempt for `key` if `condition` holds, or raise RateLimitedError."""
         now = datetime.now(UTC)
-        window_end = now + limit.window
+        window_end = now + window
+        first_row = select(literal(self._hash_key(key)), literal(1), literal(window_end))
         count_column = col(AttemptCounter.attempt_count)
         expiry_column = col(AttemptCounter.expires_at)
         statement = (
             insert(AttemptCounter)
-            .values(key_hash=self._hash_key(limit, key), attempt_count=1, expires_at=window_end)
+            .from_select(["key_hash", "attempt_count", "expires_at"], first_row.where(condition))
             .on_conflict_do_update(
                 index_elements=["key_hash"],
                 set_={
@@ -77,9 +90,9 @@ class RateLimiter:
         )
         # A separate transaction, because a failed attempt rolls back the request's own.
         with self.engine.begin() as connection:
-            attempt_count, expires_at = connection.execute(statement).one()
-        if attempt_count > max_attempts * self.settings.rate_limit_factor:
-            raise RateLimitedError(expires_at - now)
+            counter = connection.execute(statement).first()
+        if counter and counter.attempt_count > max_attempts * self.settings.rate_limit_factor:
+            raise RateLimitedError(counter.expires_at - now)
 
 
 RateLimiterDependency = Annotated[RateLimiter, Depends(scope="function")]

@@ -1,12 +1,13 @@
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal
 from uuid import UUID
 
 from annotated_types import MaxLen
 from pydantic import model_validator
 
+from app.batch_limit import create_batch_size_check
 from app.schemas import ApiModel
 from app.sync.fields import Instant
-from app.sync.registry import COLLECTIONS, CollectionName, SyncChanges
+from app.sync.registry import CollectionName, SyncChanges
 
 MAX_BATCH_SIZE = 500
 
@@ -22,12 +23,7 @@ class SyncRequest(ApiModel):
     changes: SyncChanges
     deletions: list[Deletion]
 
-    @model_validator(mode="after")
-    def check_batch_size(self) -> Self:
-        record_count = sum(len(item.get_records(self.changes)) for item in COLLECTIONS.values())
-        if record_count + len(self.deletions) > MAX_BATCH_SIZE:
-            raise ValueError(f"changes and deletions must total at most {MAX_BATCH_SIZE}")
-        return self
+    _check_batch_size = model_validator(mode="before")(create_batch_size_check(MAX_BATCH_SIZE))
 
 
 class SyncResponse(ApiModel):

@@ -3,7 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from annotated_types import Ge, Gt, Interval, Len, MaxLen
-from pydantic import FiniteFloat
+from pydantic import FailFast, FiniteFloat
 from sqlmodel import Field
 
 from app.columns import DOCUMENT
@@ -39,8 +39,8 @@ class MedicationStock(ApiModel):
 
 class Medication(SyncRecord):
     # The order is not validated: travel can give a later edit an earlier wall-clock time.
-    schedules: list[MedicationSchedule] = Field(
-        min_length=1, description="Oldest first.", sa_type=DOCUMENT
+    schedules: Annotated[list[MedicationSchedule], FailFast()] = Field(
+        min_length=1, max_length=1000, description="Oldest first.", sa_type=DOCUMENT
     )
     stock: MedicationStock | None = Field(sa_type=DOCUMENT)
 

@@ -1,0 +1,48 @@
+"""Per-user rate limits of the routes that a signed-in phone calls without user action."""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+
+from fastapi import Depends
+from sqlmodel import col, exists
+
+from app.auth.dependencies import CredentialsDependency
+from app.auth.models import SignIn
+from app.auth.tokens import decode_token
+from app.dependencies import SettingsDependency
+from app.rate_limits.service import RateLimiterDependency
+
+
+@dataclass(frozen=True)
+class UserRateLimit:
+    """A route dependency that runs one statement.
+
+    It must precede authentication, so that the request never holds two connections.
+    """
+
+    name: str
+    window: timedelta
+    max_request_count: int
+
+    def __call__(
+        self,
+        credentials: CredentialsDependency,
+        limiter: RateLimiterDependency,
+        settings: SettingsDependency,
+    ) -> None:
+        if credentials is None:
+            return
+        claims = decode_token(settings.jwt_secret, credentials.credentials)
+        # An expired or revoked token is not counted, or its holder could block the user's sync.
+        if claims.expires_at <= datetime.now(UTC):
+            return
+        is_signed_in = exists().where(
+            col(SignIn.user_id) == claims.user_id, col(SignIn.id) == claims.sign_in_id
+        )
+        key = f"{self.name}:subject:{claims.user_id}"
+        limiter.increment_counter(key, self.window, self.max_request_count, is_signed_in)
+
+
+SYNC_RATE_LIMIT = Depends(UserRateLimit("sync", timedelta(minutes=1), 600))
+CONTENT_RATE_LIMIT = Depends(UserRateLimit("content", timedelta(minutes=1), 30))
+REFRESH_RATE_LIMIT = Depends(UserRateLimit("refresh", timedelta(minutes=1), 30))
