@@ -3,6 +3,7 @@
 import json
 from uuid import uuid4
 
+import httpx
 from fastapi.testclient import TestClient
 
 from tests.support import Json, Response
@@ -147,7 +148,7 @@ def build_deletion(collection: str, record: Json, updated_at: str) -> Json:
 
 
 def post_sync(
-    client: TestClient,
+    client: TestClient | httpx.Client,
     changes: Json | None = None,
     deletions: list[Json] | None = None,
     cursor: str | None = None,
