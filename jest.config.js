@@ -25,6 +25,8 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
   // Jest's default of 5 s includes Babel's first pass over lazily loaded modules.
   testTimeout: 60_000,
+  // Screen tests load the whole app; a worker is replaced before it grows further.
+  workerIdleMemoryLimit: '1GB',
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
   ],

@@ -9,8 +9,8 @@ export const REPORT_SECTIONS = [
 
 export type ReportSection = (typeof REPORT_SECTIONS)[number];
 
-/** The longest range, counting both ends. It admits a leap year. */
-export const MAX_REPORT_DAY_COUNT = 366;
+/** The longest range, counting both ends. It admits any three years. */
+export const MAX_REPORT_DAY_COUNT = 1096;
 
 export interface ReportOptions {
   range: DateRange;

@@ -239,10 +239,10 @@ describe('options', () => {
   });
 
   it('rejects a range beyond the limit', async () => {
-    const range = { from: '2026-01-10', to: '2027-01-11' };
+    const range = { from: '2024-01-11', to: '2027-01-11' };
 
     await expect(createReport({}, { range })).rejects.toThrow(
-      'options.range has 367 days, expected 1 to 366.',
+      'options.range has 1097 days, expected 1 to 1096.',
     );
   });
 });

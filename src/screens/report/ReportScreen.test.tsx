@@ -84,9 +84,9 @@ it('refuses a custom period over the limit', async () => {
   const { user, pressButton } = await openReport();
   await user.press(screen.getByRole('radio', { name: 'Custom' }));
   await pressButton(/First day/);
-  await answerDateTimePicker('2025-01-01');
+  await answerDateTimePicker('2023-01-01');
 
-  expect(screen.getByText(/covers up to 366 days/)).toBeOnTheScreen();
+  expect(screen.getByText(/covers up to 1096 days/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: CREATE_LABEL })).toBeDisabled();
 });
 
