@@ -67,7 +67,9 @@ export class HttpDevice {
     });
   }
 
-  stop(): Promise<void> {
-    return this.runtime.stop();
+  async stop(): Promise<void> {
+    await this.runtime.stop();
+    // The fake's timer for the next reminder would keep Jest from exiting.
+    await this.services.reminderScheduler.cancelAllReminders();
   }
 }
