@@ -11,7 +11,10 @@ import { getCollection } from '../../storage/collections';
 import type { RootState } from '../types';
 import type { MonthIndex } from './monthIndex';
 
+type MonthRecords = readonly AnyRecord[];
+
 const EMPTY_INDEX: MonthIndex = {};
+const NO_RECORDS: MonthRecords = [];
 
 function selectMonthIndex(state: RootState, collection: CollectionName) {
   return state.records.collections[collection] ?? EMPTY_INDEX;
@@ -21,15 +24,43 @@ const listMonths = weakMapMemoize((index: MonthIndex) =>
   Object.keys(index).sort(),
 );
 
+// These two are memoized on the months that they read, so a change to any other
+// month, as while the history loads, keeps the result and re-renders nothing.
+const joinLatest = weakMapMemoize(
+  (count: number, ...months: MonthRecords[]) => {
+    const records = months.flat();
+    return records.slice(Math.max(0, records.length - count));
+  },
+);
+
+const joinInRange = weakMapMemoize(
+  (
+    collection: CollectionName,
+    from: LocalDate,
+    to: LocalDate,
+    ...months: MonthRecords[]
+  ) => {
+    const { getSortKey } = getCollection(collection);
+    return months
+      .flat()
+      .filter(record =>
+        isDateInRange(getSortKey(record).slice(0, 10), { from, to }),
+      );
+  },
+);
+
 const listLatest = weakMapMemoize((index: MonthIndex, count: number) => {
-  let records: AnyRecord[] = [];
+  const months: MonthRecords[] = [];
+  let recordCount = 0;
   for (const month of [...listMonths(index)].reverse()) {
-    if (records.length >= count) {
+    if (recordCount >= count) {
       break;
     }
-    records = [...(index[month] ?? []), ...records];
+    const records = index[month] ?? NO_RECORDS;
+    months.unshift(records);
+    recordCount += records.length;
   }
-  return records.slice(Math.max(0, records.length - count));
+  return joinLatest(count, ...months);
 });
 
 const listInRange = weakMapMemoize(
@@ -39,13 +70,10 @@ const listInRange = weakMapMemoize(
     from: LocalDate,
     to: LocalDate,
   ) => {
-    const { getSortKey } = getCollection(collection);
-    return listMonths(index)
+    const months = listMonths(index)
       .filter(month => from.slice(0, 7) <= month && month <= to.slice(0, 7))
-      .flatMap(month => index[month] ?? [])
-      .filter(record =>
-        isDateInRange(getSortKey(record).slice(0, 10), { from, to }),
-      );
+      .map(month => index[month] ?? NO_RECORDS);
+    return joinInRange(collection, from, to, ...months);
   },
 );
 
