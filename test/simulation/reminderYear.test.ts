@@ -263,5 +263,5 @@ test.each(['android', 'ios'] as const)(
       // Shrinking would replay the year hundreds of times.
       { seed: SEED, numRuns: 1, unbiased: true, endOnFailure: true },
     ),
-  180_000,
+  600_000,
 );

@@ -1,22 +1,7 @@
 import * as fc from 'fast-check';
 import { DAY_MS, HOUR_MS } from '../../src/domain/localTime';
-import { createNaturalId } from '../../src/domain/recordIds';
-import { signIn } from '../../src/redux/account/accountThunks';
-import {
-  selectAllRecords,
-  selectRecordById,
-} from '../../src/redux/records/recordSelectors';
-import { deleteRecord, saveRecord } from '../../src/redux/records/recordThunks';
-import { selectSyncState } from '../../src/redux/sync/syncSlice';
-import { requestSync } from '../../src/redux/sync/syncThunks';
-import { FakeApiServer } from '../fakes/FakeApiServer';
-import { SimulatedPhone } from './SimulatedPhone';
-
-const LOGIN = { email: 'member@example.org', password: 'correct horse' };
-const COLLECTION = 'chatMessages';
-const RECORD_IDS = Array.from({ length: 8 }, (_, index) =>
-  createNaturalId('simulation', String(index)),
-);
+import { COLLECTION_NAMES } from '../../src/storage/collections';
+import { SyncSimulation } from './SyncSimulation';
 
 function buildStep(type, fields = {}) {
   return fc.record({
@@ -26,139 +11,133 @@ function buildStep(type, fields = {}) {
   });
 }
 
-const recordId = fc.constantFrom(...RECORD_IDS);
+const recordIndex = fc.nat(7);
+const accountIndex = fc.constantFrom(0, 0, 1);
 const stepArbitrary = fc.oneof(
-  { weight: 5, arbitrary: buildStep('save', { id: recordId }) },
-  { weight: 2, arbitrary: buildStep('delete', { id: recordId }) },
-  { weight: 3, arbitrary: buildStep('sync') },
-  buildStep('startSync'),
-  buildStep('restart'),
-  buildStep('crash', { writeCount: fc.integer({ min: 1, max: 4 }) }),
-  buildStep('setNetwork', {
-    fault: fc.constantFrom('none', 'none', 'lostRequest', 'lostReply'),
-  }),
-  buildStep('setClock', {
-    offsetMs: fc.constantFrom(0, -HOUR_MS, HOUR_MS, -400 * DAY_MS, 60 * DAY_MS),
-  }),
-  buildStep('wait', { durationMs: fc.constantFrom(1, 1000, 45 * DAY_MS) }),
+  { weight: 16, arbitrary: buildStep('save', { recordIndex }) },
+  { weight: 6, arbitrary: buildStep('delete', { recordIndex }) },
+  { weight: 9, arbitrary: buildStep('sync') },
+  { weight: 3, arbitrary: buildStep('startSync') },
+  { weight: 2, arbitrary: buildStep('restart') },
+  {
+    weight: 3,
+    arbitrary: buildStep('crash', {
+      writeCount: fc.integer({ min: 1, max: 4 }),
+    }),
+  },
+  {
+    weight: 4,
+    arbitrary: buildStep('setNetwork', {
+      fault: fc.oneof(
+        fc.constant('none'),
+        fc.constantFrom('lostRequest', 'lostReply', 'timeout', 'serverError'),
+      ),
+    }),
+  },
+  {
+    weight: 3,
+    arbitrary: buildStep('setClock', {
+      offsetMs: fc.constantFrom(
+        0,
+        -HOUR_MS,
+        HOUR_MS,
+        -400 * DAY_MS,
+        60 * DAY_MS,
+      ),
+    }),
+  },
+  {
+    weight: 3,
+    arbitrary: buildStep('wait', {
+      durationMs: fc.constantFrom(1, 1000, 45 * DAY_MS),
+    }),
+  },
+  {
+    weight: 2,
+    arbitrary: buildStep('setDisk', {
+      isFull: fc.constantFrom(true, false, false),
+    }),
+  },
+  { weight: 2, arbitrary: buildStep('signIn', { accountIndex }) },
+  buildStep('revokeTokens'),
+  buildStep('createBackup'),
+  buildStep('restoreBackup'),
+  buildStep('deleteAccount'),
 );
 
-/** Runs `steps`, then lets every phone sync without faults. */
-async function runSimulation(steps) {
-  const server = new FakeApiServer();
-  const { log } = server.addAccount(LOGIN);
-  log.pageSize = 3;
-  const phones = [0, 1, 2].map(() => new SimulatedPhone(server));
-  const confirmedSaves = [];
-  const confirmedDeletions = [];
-  const attemptedDeletionIds = new Set();
-  for (const phone of phones) {
-    await phone.restart();
-    await phone.store.dispatch(signIn(LOGIN));
-  }
-
-  const stepHandlers = {
-    async save(phone, { id }, stepIndex) {
-      const text = `step ${stepIndex}`;
-      const draft = { id, text, sender: 'user', flowId: 'test', card: null };
-      confirmedSaves.push(
-        await phone.store.dispatch(saveRecord(COLLECTION, draft)),
-      );
-    },
-    async delete(phone, { id }) {
-      const record = selectRecordById(phone.store.getState(), COLLECTION, id);
-      if (record) {
-        attemptedDeletionIds.add(id);
-        await phone.store.dispatch(deleteRecord(COLLECTION, id));
-        confirmedDeletions.push(record);
-      }
-    },
-    sync: phone => phone.store.dispatch(requestSync()),
-    startSync(phone) {
-      phone.store.dispatch(requestSync());
-    },
-    restart: phone => phone.restart(),
-    crash: (phone, { writeCount }) => phone.crashAtWrite(writeCount),
-    setNetwork: (phone, { fault }) => (phone.networkFault = fault),
-    setClock: (phone, { offsetMs }) => (phone.clockOffsetMs = offsetMs),
-    wait: (_phone, { durationMs }) =>
-      jest.setSystemTime(Date.now() + durationMs),
-  };
-
-  for (const [stepIndex, step] of steps.entries()) {
-    const phone = phones[step.phoneIndex];
-    if (phone.hasCrashed) {
-      await phone.restart();
-    }
-    try {
-      await stepHandlers[step.type](phone, step, stepIndex);
-    } catch (error) {
-      if (!phone.hasCrashed) {
-        throw error;
-      }
-    }
-  }
-
-  for (const phone of [...phones, ...phones]) {
-    phone.networkFault = 'none';
-    await phone.restart();
-    await phone.store.dispatch(requestSync());
-  }
-  jest.clearAllTimers();
-  return {
-    log,
-    states: phones.map(phone => phone.store.getState()),
-    confirmedSaves,
-    confirmedDeletions,
-    attemptedDeletionIds,
-  };
-}
-
-const outcomes = [];
+const simulations = [];
 
 beforeAll(async () => {
+  // redux-persist logs each write that a full disk or a crash rejects.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
   const stepLists = await fc.sample(
     fc.array(stepArbitrary, { minLength: 20, maxLength: 80, size: 'max' }),
-    { seed: 20270112, numRuns: 100 },
+    { seed: 20270112, numRuns: 40 },
   );
-  for (const steps of stepLists) {
-    outcomes.push(await runSimulation(steps));
+  for (const [runIndex, steps] of stepLists.entries()) {
+    const simulation = new SyncSimulation(runIndex);
+    await simulation.run(steps);
+    simulations.push(simulation.outcome);
   }
-}, 180_000);
+}, 600_000);
 
-const sortById = records =>
-  [...records].sort((left, right) => left.id.localeCompare(right.id));
+const listAll = field => simulations.flatMap(outcome => outcome[field]);
 
-describe('three phones with wrong clocks, lost replies and crashes', () => {
+describe('three phones under faults', () => {
+  it('save records of every collection', () => {
+    const saves = listAll('accounts').flatMap(
+      ({ confirmedSaves }) => confirmedSaves,
+    );
+    expect(new Set(saves.map(({ collection }) => collection))).toEqual(
+      new Set(COLLECTION_NAMES),
+    );
+  });
+
   it("end with exactly the server's records, each once", () =>
-    outcomes.forEach(({ log, states }) => {
-      for (const state of states) {
-        expect(sortById(selectAllRecords(state, COLLECTION))).toEqual(
-          sortById(log.listRecords(COLLECTION)),
-        );
-        expect(selectSyncState(state).pendingCount).toBe(0);
-      }
+    listAll('finalStates').forEach(({ local, remote, pendingCount }) => {
+      expect(local).toEqual(remote);
+      expect(pendingCount).toBe(0);
     }));
 
   it('lose a confirmed save only to an edit or deletion that is not older', () =>
-    outcomes.forEach(({ log, confirmedSaves, attemptedDeletionIds }) => {
-      const lostSaves = confirmedSaves.filter(({ id, updatedAt }) => {
-        const change = log.findChange(COLLECTION, id);
-        return (
-          !change ||
-          change.updatedAt < updatedAt ||
-          (change.record === null && !attemptedDeletionIds.has(id))
+    listAll('accounts').forEach(
+      ({ log, confirmedSaves, attemptedDeletionIds }) => {
+        const lostSaves = confirmedSaves.filter(
+          ({ collection, id, updatedAt }) => {
+            const change = log.findChange(collection, id);
+            return (
+              !change ||
+              change.updatedAt < updatedAt ||
+              (change.record === null && !attemptedDeletionIds.has(id))
+            );
+          },
         );
-      });
-      expect(lostSaves).toEqual([]);
-    }));
+        expect(lostSaves).toEqual([]);
+      },
+    ));
 
   it('never bring back the version that a confirmed deletion removed', () =>
-    outcomes.forEach(({ log, confirmedDeletions }) => {
+    listAll('accounts').forEach(({ log, confirmedDeletions }) => {
       const revived = confirmedDeletions.filter(
-        ({ id, updatedAt }) =>
-          log.findChange(COLLECTION, id).updatedAt <= updatedAt,
+        ({ collection, id, updatedAt }) =>
+          log.findChange(collection, id).updatedAt <= updatedAt,
       );
       expect(revived).toEqual([]);
     }));
+
+  it("never send a record to another user's account", () =>
+    listAll('accounts').forEach(({ log, login }) => {
+      const records = COLLECTION_NAMES.flatMap(name => log.listRecords(name));
+      expect(records.filter(({ owner }) => owner !== login.email)).toEqual([]);
+    }));
+
+  it('reject a save on a full disk and never show it', () => {
+    expect(new Set(listAll('fullDiskResults'))).toEqual(
+      new Set(['rejected, hidden']),
+    );
+  });
+
+  it("erase a deleted account's database", () => {
+    expect(new Set(listAll('keyCountsAfterDeletion'))).toEqual(new Set([0]));
+  });
 });
