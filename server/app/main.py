@@ -1,5 +1,6 @@
 """The application factory: `uvicorn app.main:create_app --factory`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -31,6 +32,8 @@ async def run_background_jobs(app: FastAPI) -> AsyncIterator[None]:
         app.state.engine, app.state.mailer, app.state.settings.attachment_directory
     )
     scheduler.start()
+    # Without this, a large request triggers collections that walk every imported object.
+    gc.freeze()
     async with run_listener(app.state.settings.database_url, app.state.event_hub):
         yield
     scheduler.shutdown()
