@@ -1,4 +1,5 @@
 import { shallowEqual } from 'react-redux';
+import { selectFirstStockDate } from '../redux/medication/stockSelectors';
 import { selectLanguage } from '../redux/preferences/preferencesSlice';
 import { applyReminderEvent } from '../redux/reminders/eventThunks';
 import { reconcileReminders } from '../redux/reminders/reconcileThunks';
@@ -26,8 +27,10 @@ export function startReminderEngine(
 ): ReminderEngine {
   const { reportError } = services.crashReporter;
   const reconciler = new CoalescingRunner(async () => {
-    // Refill dates depend on old dose events. Sync reports a failed read.
-    await recordStore.loadHistory().catch(() => undefined);
+    // Refill dates depend on the dose events since each stock count. Sync reports a failed read.
+    await recordStore
+      .loadHistory(selectFirstStockDate(store.getState()).slice(0, 7))
+      .catch(() => undefined);
     await store.dispatch(reconcileReminders()).catch(reportError);
   });
 

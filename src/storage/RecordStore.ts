@@ -54,22 +54,17 @@ export class RecordStore {
     return this.database.enqueueTask(async storage => {
       const keys = (await storage.getAllKeys()).filter(isPartitionKey);
       keys.forEach(key => this.unloadedKeys.add(key));
-      await this.loadPartitions(
-        storage,
-        keys.filter(
-          key => (getPartitionMonth(key) ?? firstMonth) >= firstMonth,
-        ),
-      );
+      await this.loadPartitions(storage, this.listUnloadedKeys(firstMonth));
     });
   }
 
-  /** Loads every remaining partition. Resolves at once if none remains. */
-  async loadHistory(): Promise<void> {
-    while (this.unloadedKeys.size > 0) {
+  /** Loads the remaining partitions from `firstMonth` on, by default all of them. */
+  async loadHistory(firstMonth = ''): Promise<void> {
+    while (this.listUnloadedKeys(firstMonth).length > 0) {
       await this.database.enqueueTask(storage =>
         this.loadPartitions(
           storage,
-          [...this.unloadedKeys].slice(-HISTORY_BATCH_SIZE),
+          this.listUnloadedKeys(firstMonth).slice(-HISTORY_BATCH_SIZE),
         ),
       );
     }
@@ -109,6 +104,12 @@ export class RecordStore {
       }
       return entries;
     });
+  }
+
+  private listUnloadedKeys(firstMonth: string): string[] {
+    return [...this.unloadedKeys].filter(
+      key => (getPartitionMonth(key) ?? firstMonth) >= firstMonth,
+    );
   }
 
   private findEntry(entryKey: string): RecordEntry | undefined {

@@ -13,18 +13,18 @@ import { buildSyncRequest, readSyncResponse } from './syncMessages';
 
 const MAX_BATCH_SIZE = 500;
 
-/** Pushes every pending record and pulls every change, page by page. */
+/** Pushes every loaded pending record and pulls every change, page by page. */
 export async function exchangeRecords(
   store: RecordStore,
   api: Pick<ApiClient, 'exchangeChanges'>,
   userId: string,
   onPageReceived?: (recordCount: number) => void,
 ): Promise<void> {
-  await store.loadHistory();
   let cursor = await readCursor(store, userId);
   if (cursor === null) {
     // Without a cursor the server cannot report a restored backup, so it may
     // lack any record. Repeated after a crash, until a cursor is stored.
+    await store.loadHistory();
     await markAllPending(store);
   }
   let batchSize = MAX_BATCH_SIZE;

@@ -6,10 +6,11 @@ import {
   REFILL_LEAD_DAYS,
   sumDoseQuantities,
 } from '../../domain/medicationStock';
-import type { DoseEvent } from '../../domain/records';
+import type { DoseEvent, MedicationStock } from '../../domain/records';
 import { selectToday } from '../clock/clockSlice';
 import { selectDoses } from '../doses/doseSelectors';
 import {
+  selectAllRecords,
   selectRecordById,
   selectRecordsInRange,
 } from '../records/recordSelectors';
@@ -31,6 +32,18 @@ const sumTakenQuantity = weakMapMemoize(
     ),
 );
 
+function getFirstEventDate({ countedAt }: MedicationStock): LocalDate {
+  return addDays(countedAt.slice(0, 10), -DATE_MARGIN_DAYS);
+}
+
+/** Returns the date of the earliest dose event that any stock depends on; today without stock. */
+export function selectFirstStockDate(state: RootState): LocalDate {
+  const dates = selectAllRecords(state, 'medications').flatMap(({ stock }) =>
+    stock ? [getFirstEventDate(stock)] : [],
+  );
+  return dates.sort()[0] ?? selectToday(state);
+}
+
 /** Returns the count minus the doses taken since, at least 0; `null` without stock. */
 export function selectStockQuantity(
   state: RootState,
@@ -42,7 +55,7 @@ export function selectStockQuantity(
   }
   const countedAtMs = Date.parse(stock.countedAt);
   const lastDate = addDays(selectToday(state), DATE_MARGIN_DAYS);
-  let from = addDays(stock.countedAt.slice(0, 10), -DATE_MARGIN_DAYS);
+  let from = getFirstEventDate(stock);
   let { quantity } = stock;
   // Batches end the scan at depletion, however old the count is.
   while (quantity > 0 && from <= lastDate) {

@@ -42,8 +42,11 @@ export function runSync(): AppThunk<Promise<boolean>> {
     }
     dispatch(syncStarted());
     try {
-      await recordStore.loadHistory();
-      dispatch(historyLoaded());
+      // A background task is short; the next foreground run sends what older months hold.
+      if (services.appLifecycle.isForeground()) {
+        await recordStore.loadHistory();
+        dispatch(historyLoaded());
+      }
       await exchangeRecords(recordStore, api, user.id, recordCount =>
         dispatch(syncPageReceived(recordCount)),
       );
