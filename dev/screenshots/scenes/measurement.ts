@@ -1,0 +1,48 @@
+import { advanceClock } from '../../../e2e/support/preview';
+import { buildActiveWeekRecords, saveReading } from '../measurementSteps';
+import { scene } from '../scene';
+
+scene('a measurement in a week', async ({ app }) => {
+  await app.start({ records: buildActiveWeekRecords() });
+  await app.pressButtons('home:hero.start.morning');
+  await app.capture('preparation');
+  await app.pressButtons('measurement:preparation.ready');
+  await app.pressDigits('1428');
+  await app.capture('entry');
+  await saveReading(app, '872');
+  await app.getText('measurement:pause.title').waitFor();
+  await app.capture('pause');
+  await advanceClock(app.page, 60_000);
+  await saveReading(app, '1388470');
+  await app.getText('measurement:result.title').waitFor();
+  await app.capture('result');
+  await app.pressButtons('measurement:result.unwell');
+  await app.capture('unwell');
+});
+
+scene('a first measurement with a typing error', async ({ app }) => {
+  await app.start();
+  await app.pressButtons('home:hero.measure');
+  await app.capture('first-preparation');
+  await app.pressButtons('measurement:preparation.rest');
+  await app.capture('rest');
+  await advanceClock(app.page, 300_000);
+  await app.pressDigits('809072');
+  await app.capture('entry-invalid');
+  await app.pressButtons('common:close');
+  await app.capture('exit');
+});
+
+scene('a very high measurement', async ({ app }) => {
+  await app.start();
+  await app.pressButtons('home:hero.measure', 'measurement:preparation.ready');
+  await saveReading(app, '18511272');
+  await app.getText('measurement:repeatPause.title').waitFor();
+  await app.capture('repeat-pause');
+  await advanceClock(app.page, 300_000);
+  await saveReading(app, '18411274');
+  await app.getText('measurement:urgent.heading').waitFor();
+  await app.capture('urgent');
+  await app.pressButtons('common:close');
+  await app.capture('urgent-on-home');
+});

@@ -1,0 +1,21 @@
+import { scene } from '../scene';
+
+scene('reminders with each permission', async ({ app }) => {
+  await app.start({ account: 'demo' });
+  await app.openTab('Profile');
+  await app.pressButtons('reminders:title');
+  await app.capture('granted');
+  await app.page.evaluate(() =>
+    window.preview.setObstacles(['exactAlarmDenied', 'batteryRestricted']),
+  );
+  await app.capture('obstacles');
+  for (const permission of ['denied', 'undetermined'] as const) {
+    await app.page.evaluate(
+      value => window.preview.setNotificationPermission(value),
+      permission,
+    );
+    await app.capture(permission);
+  }
+  await app.pressButtons('reminders:frequency.title');
+  await app.capture('frequency-sheet');
+});
