@@ -6,16 +6,28 @@ from datetime import UTC, datetime, timedelta
 from typing import Annotated
 
 from fastapi import Depends, Request
-from sqlalchemy import ColumnElement, case, delete, literal, select, true
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import delete, text
 from sqlmodel import Session, col
 
+from app.auth.tokens import TokenClaims
 from app.dependencies import EngineDependency, SettingsDependency
 from app.errors import ApiError
 from app.hashing import compute_hmac
 from app.rate_limits.models import AttemptCounter
 
-UNCONDITIONAL = true()
+# SQLAlchemy cannot cache an ON CONFLICT construct, and would compile it for every request.
+INCREMENT_STATEMENT = text("""
+    INSERT INTO attempt_counters AS counter (key_hash, attempt_count, expires_at)
+    SELECT :key_hash, 1, :window_end
+    WHERE CAST(:sign_in_id AS uuid) IS NULL
+        OR EXISTS (SELECT FROM sign_ins WHERE user_id = :user_id AND id = :sign_in_id)
+    ON CONFLICT (key_hash) DO UPDATE SET
+        attempt_count =
+            CASE WHEN counter.expires_at <= :now THEN 1 ELSE counter.attempt_count + 1 END,
+        expires_at =
+            CASE WHEN counter.expires_at <= :now THEN :window_end ELSE counter.expires_at END
+    RETURNING attempt_count, expires_at
+""")
 
 
 class RateLimitedError(ApiError):
@@ -68,29 +80,20 @@ class RateLimiter:
         key: str,
         window: timedelta,
         max_attempts: int,
-        condition: ColumnElement[bool] = UNCONDITIONAL,
+        claims: TokenClaims | None = None,
     ) -> None:
-        """Count an attempt for `key` if `condition` holds, or raise RateLimitedError."""
+        """Count an attempt for `key`, unless `claims` are revoked, or raise RateLimitedError."""
         now = datetime.now(UTC)
-        window_end = now + window
-        first_row = select(literal(self._hash_key(key)), literal(1), literal(window_end))
-        count_column = col(AttemptCounter.attempt_count)
-        expiry_column = col(AttemptCounter.expires_at)
-        statement = (
-            insert(AttemptCounter)
-            .from_select(["key_hash", "attempt_count", "expires_at"], first_row.where(condition))
-            .on_conflict_do_update(
-                index_elements=["key_hash"],
-                set_={
-                    "attempt_count": case((expiry_column <= now, 1), else_=count_column + 1),
-                    "expires_at": case((expiry_column <= now, window_end), else_=expiry_column),
-                },
-            )
-            .returning(count_column, expiry_column)
-        )
+        parameters = {
+            "key_hash": self._hash_key(key),
+            "now": now,
+            "window_end": now + window,
+            "user_id": claims and claims.user_id,
+            "sign_in_id": claims and claims.sign_in_id,
+        }
         # A separate transaction, because a failed attempt rolls back the request's own.
         with self.engine.begin() as connection:
-            counter = connection.execute(statement).first()
+            counter = connection.execute(INCREMENT_STATEMENT, parameters).first()
         if counter and counter.attempt_count > max_attempts * self.settings.rate_limit_factor:
             raise RateLimitedError(counter.expires_at - now)
 

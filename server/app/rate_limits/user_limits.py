@@ -4,10 +4,8 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
 from fastapi import Depends
-from sqlmodel import col, exists
 
 from app.auth.dependencies import CredentialsDependency
-from app.auth.models import SignIn
 from app.auth.tokens import decode_token
 from app.dependencies import SettingsDependency
 from app.rate_limits.service import RateLimiterDependency
@@ -36,11 +34,8 @@ class UserRateLimit:
         # An expired or revoked token is not counted, or its holder could block the user's sync.
         if claims.expires_at <= datetime.now(UTC):
             return
-        is_signed_in = exists().where(
-            col(SignIn.user_id) == claims.user_id, col(SignIn.id) == claims.sign_in_id
-        )
         key = f"{self.name}:subject:{claims.user_id}"
-        limiter.increment_counter(key, self.window, self.max_request_count, is_signed_in)
+        limiter.increment_counter(key, self.window, self.max_request_count, claims)
 
 
 SYNC_RATE_LIMIT = Depends(UserRateLimit("sync", timedelta(minutes=1), 600))

@@ -3,6 +3,7 @@
 from datetime import UTC, datetime
 from typing import Annotated
 
+from annotated_types import Interval
 from pydantic import (
     AfterValidator,
     AwareDatetime,
@@ -17,8 +18,6 @@ MAX_INSTANT = datetime(9999, 1, 1, tzinfo=UTC)
 
 def normalize_instant(value: datetime) -> datetime:
     """Convert `value` to UTC at the millisecond precision of the wire format."""
-    if not MIN_INSTANT <= value < MAX_INSTANT:
-        raise ValueError("instant must be in the years 1900 to 9998")
     if excess_microseconds := value.microsecond % 1000:
         value = value.replace(microsecond=value.microsecond - excess_microseconds)
     return value.astimezone(UTC)
@@ -31,6 +30,7 @@ def format_instant(value: datetime) -> str:
 
 Instant = Annotated[
     AwareDatetime,
+    Interval(ge=MIN_INSTANT, lt=MAX_INSTANT),
     AfterValidator(normalize_instant),
     PlainSerializer(format_instant, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
