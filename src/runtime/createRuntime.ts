@@ -118,7 +118,7 @@ export function createRuntime(services: Services): Runtime {
     },
   };
 
-  async function start(): Promise<RuntimeState> {
+  async function startRuntime(): Promise<RuntimeState> {
     await enqueueTransition(async () => {
       if (scope === null) {
         await openStoredAccount();
@@ -128,7 +128,7 @@ export function createRuntime(services: Services): Runtime {
   }
 
   async function handleReminderEvent(event: ReminderEvent): Promise<void> {
-    await start();
+    await startRuntime();
     if (scope) {
       await scope.handleReminderEvent(event);
     } else if (event.type !== 'delivered' && event.type !== 'pressed') {
@@ -144,7 +144,7 @@ export function createRuntime(services: Services): Runtime {
 
   return {
     services,
-    start,
+    start: startRuntime,
     stop: () => enqueueTransition(() => closeScope(false)),
     getState: () => state,
     subscribe(listener) {
