@@ -66,3 +66,7 @@ export function buildChangeContext(date: string, time: string): ChangeContext {
     createId: createRandomId,
   };
 }
+
+export function buildDoseTimes(...times: string[]) {
+  return times.map(time => buildDoseTime(time));
+}

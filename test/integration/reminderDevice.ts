@@ -77,3 +77,7 @@ export async function openApp(device: TestDevice): Promise<void> {
   device.services.appLifecycle.setForeground(true);
   await device.advanceTime(0);
 }
+
+export function getFirstPayload(device: TestDevice) {
+  return device.services.reminderScheduler.getTriggers()[0]?.payload;
+}
