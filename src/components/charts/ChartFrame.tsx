@@ -13,7 +13,7 @@ import {
   VALUE_AXIS_WIDTH,
   type PlotSize,
 } from './chartMetrics';
-import { getValueOffset } from '../../domain/chartScale';
+import { findNearestIndex, getValueOffset } from '../../domain/chartScale';
 import { TimeAxis } from './TimeAxis';
 
 interface ChartFrameProps {
@@ -38,14 +38,17 @@ interface ChartFrameProps {
   formatValue(value: number): string;
   /** The text of each column when selected. Columns share the width equally. */
   columnLabels: readonly string[];
-  selectedIndex: number | null;
-  onSelect(index: number | null): void;
-  renderPlot(plotSize: PlotSize): ReactNode;
+  /**
+   * One element per column. A column can be 3 points wide, so if this is set,
+   * a tap selects the nearest column whose element is not null.
+   */
+  snapTargets?: readonly unknown[];
+  renderPlot(plotSize: PlotSize, selectedIndex: number | null): ReactNode;
 }
 
 const LABEL_HEIGHT = 20;
 
-/** Draws the axes, limit lines and selection around any plot. */
+/** Draws the axes, limit lines and selection around any plot. A new `key` clears the selection. */
 export function ChartFrame({
   description,
   hint,
@@ -62,12 +65,12 @@ export function ChartFrame({
   valueAxisWidth = VALUE_AXIS_WIDTH,
   formatValue,
   columnLabels,
-  selectedIndex,
-  onSelect,
+  snapTargets,
   renderPlot,
 }: ChartFrameProps) {
   const { colors, tones } = useTheme();
   const [width, setWidth] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const selectedLabel =
     selectedIndex === null ? undefined : columnLabels[selectedIndex];
   const getOffset = (value: number) =>
@@ -75,6 +78,13 @@ export function ChartFrame({
   const limitColors = limitTone
     ? tones[limitTone]
     : { color: colors.text, fill: colors.text };
+
+  function toggleSelection(tappedIndex: number) {
+    const index = snapTargets
+      ? findNearestIndex(snapTargets, tappedIndex)
+      : tappedIndex;
+    setSelectedIndex(index === selectedIndex ? null : index);
+  }
 
   return (
     <>
@@ -95,7 +105,7 @@ export function ChartFrame({
                 testID={`chart-column-${index}`}
                 accessible={false}
                 tabIndex={-1}
-                onPress={() => onSelect(index === selectedIndex ? null : index)}
+                onPress={() => toggleSelection(index)}
                 style={[
                   styles.column,
                   index === selectedIndex && {
@@ -123,7 +133,7 @@ export function ChartFrame({
           >
             {width > 0 &&
               !emptyMessage &&
-              renderPlot({ width, height: PLOT_HEIGHT })}
+              renderPlot({ width, height: PLOT_HEIGHT }, selectedIndex)}
           </View>
           <View style={styles.overlay}>
             <Svg width={width} height={PLOT_HEIGHT}>

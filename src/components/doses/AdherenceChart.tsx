@@ -26,7 +26,6 @@ export function AdherenceChart() {
   const { formatDateRange, formatNumber } = useFormatter();
   const { formatPercent, formatSummary } = useAdherenceText();
   const [dayCount, setDayCount] = useState<RangeDayCount>(7);
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const range = getTrailingRange(useAppSelector(selectToday), dayCount);
   const doses = useAppSelector(state =>
     selectDoses(state, range.from, range.to),
@@ -46,12 +45,10 @@ export function AdherenceChart() {
       title={t('adherence.title')}
       value={formatPercent(total.percent)}
       dayCount={dayCount}
-      onDayCountChange={nextDayCount => {
-        setDayCount(nextDayCount);
-        setSelectedIndex(null);
-      }}
+      onDayCountChange={setDayCount}
     >
       <ChartFrame
+        key={dayCount}
         description={t('adherence.description', {
           dayCount,
           summary: formatSummary(total),
@@ -65,8 +62,6 @@ export function AdherenceChart() {
         limits={[ADHERENCE_TARGET_PERCENT]}
         formatValue={formatPercent}
         columnLabels={columnLabels}
-        selectedIndex={selectedIndex}
-        onSelect={setSelectedIndex}
         renderPlot={plotSize => (
           <BarPlot
             {...plotSize}

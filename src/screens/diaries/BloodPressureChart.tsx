@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChartFrame } from '../../components/charts/ChartFrame';
-import { calculateValueScale, findNearestIndex } from '../../domain/chartScale';
+import { calculateValueScale } from '../../domain/chartScale';
 import { LinePairPlot } from '../../components/charts/LinePairPlot';
 import {
   CATEGORY_THRESHOLDS,
@@ -28,7 +27,6 @@ export function BloodPressureChart({
 }: BloodPressureChartProps) {
   const { t } = useTranslation('diaries');
   const { formatDate, formatNumber } = useFormatter();
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const { days, average, belowLimitPercent } = statistics;
   const pairs = days.map(
     day => day.average && { upper: day.average.sys, lower: day.average.dia },
@@ -51,12 +49,6 @@ export function BloodPressureChart({
         })
       : t('bloodPressure.chart.emptyDay', { date });
   });
-
-  // A day's column can be 3 points wide, so a tap snaps to the nearest values.
-  function selectNearestDay(index: number | null) {
-    const nearestIndex = index === null ? null : findNearestIndex(pairs, index);
-    setSelectedIndex(nearestIndex === selectedIndex ? null : nearestIndex);
-  }
 
   return (
     <ChartFrame
@@ -86,9 +78,8 @@ export function BloodPressureChart({
       valueAxisWidth={VALUE_AXIS_WIDTH}
       formatValue={formatNumber}
       columnLabels={columnLabels}
-      selectedIndex={selectedIndex}
-      onSelect={selectNearestDay}
-      renderPlot={plotSize => (
+      snapTargets={pairs}
+      renderPlot={(plotSize, selectedIndex) => (
         <LinePairPlot
           {...plotSize}
           pairs={pairs}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { ChartFrame } from '../../components/charts/ChartFrame';
@@ -61,7 +60,6 @@ export function SleepChart({ range, statistics }: SleepChartProps) {
   const { t } = useTranslation('sleep');
   const { formatDate, formatDuration } = useFormatter();
   const getEntryValues = useSleepEntryValues();
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const { nights, entryCount, averageEfficiency, averageSleepMinutes } =
     statistics;
   const sleepWindows = useAppSelector(
@@ -95,11 +93,6 @@ export function SleepChart({ range, statistics }: SleepChartProps) {
       : t('chart.emptyNight', { date });
   });
 
-  function selectNearestNight(index: number | null) {
-    const nearestIndex = index === null ? null : findNearestIndex(bars, index);
-    setSelectedIndex(nearestIndex === selectedIndex ? null : nearestIndex);
-  }
-
   return (
     <ChartFrame
       {...scale}
@@ -110,9 +103,8 @@ export function SleepChart({ range, statistics }: SleepChartProps) {
       limits={[]}
       formatValue={value => addMinutesToTime('00:00', -value)}
       columnLabels={columnLabels}
-      selectedIndex={selectedIndex}
-      onSelect={selectNearestNight}
-      renderPlot={plotSize => (
+      snapTargets={bars}
+      renderPlot={(plotSize, selectedIndex) => (
         <FloatingBarPlot
           {...plotSize}
           bars={bars}

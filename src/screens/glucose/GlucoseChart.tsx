@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChartFrame } from '../../components/charts/ChartFrame';
-import { calculateValueScale, findNearestIndex } from '../../domain/chartScale';
+import { calculateValueScale } from '../../domain/chartScale';
 import { DotPlot } from '../../components/charts/DotPlot';
 import {
   convertToDisplayValue,
@@ -34,7 +33,6 @@ export function GlucoseChart({ range, statistics }: GlucoseChartProps) {
   const { t } = useTranslation('glucose');
   const { formatDate, formatNumber } = useFormatter();
   const { unit, formatQuantity } = useGlucoseText();
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const { days, overall, contexts, belowBandCount, aboveBandCount } =
     statistics;
   const band = {
@@ -71,14 +69,6 @@ export function GlucoseChart({ range, statistics }: GlucoseChartProps) {
     ].join('\n'),
   );
 
-  // A day's column can be 3 points wide, so a tap snaps to the nearest values.
-  function selectNearestDay(index: number | null) {
-    const firstEntries = days.map(day => day.entries[0] ?? null);
-    const nearestIndex =
-      index === null ? null : findNearestIndex(firstEntries, index);
-    setSelectedIndex(nearestIndex === selectedIndex ? null : nearestIndex);
-  }
-
   return (
     <ChartFrame
       {...scale}
@@ -106,9 +96,8 @@ export function GlucoseChart({ range, statistics }: GlucoseChartProps) {
       valueAxisWidth={VALUE_AXIS_WIDTH}
       formatValue={value => formatNumber(value, GLUCOSE_FRACTION_DIGITS[unit])}
       columnLabels={columnLabels}
-      selectedIndex={selectedIndex}
-      onSelect={selectNearestDay}
-      renderPlot={plotSize => (
+      snapTargets={days.map(day => day.entries[0] ?? null)}
+      renderPlot={(plotSize, selectedIndex) => (
         <DotPlot
           {...plotSize}
           dots={dots}

@@ -21,7 +21,6 @@ export function GoalHistoryChart({ goal }: { goal: KnownGoal }) {
   const { formatDateRange, formatNumber, formatRelativeDate } = useFormatter();
   const { formatAmount, formatTitle } = useGoalText();
   const [dayCount, setDayCount] = useState<RangeDayCount>(7);
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const { days, range, today } = useGoalDays(goal, dayCount);
   const { tone } = getGoalAppearance(goal.kind);
   const isDaily = goal.period === 'daily';
@@ -44,12 +43,10 @@ export function GoalHistoryChart({ goal }: { goal: KnownGoal }) {
       title={t(isDaily ? 'chart.average' : 'chart.total')}
       value={figure === null ? '–' : formatNumber(figure)}
       dayCount={dayCount}
-      onDayCountChange={nextDayCount => {
-        setDayCount(nextDayCount);
-        setSelectedIndex(null);
-      }}
+      onDayCountChange={setDayCount}
     >
       <ChartFrame
+        key={dayCount}
         description={t('chart.description', {
           title: formatTitle(goal),
           range: formatDateRange(range),
@@ -68,8 +65,6 @@ export function GoalHistoryChart({ goal }: { goal: KnownGoal }) {
           day =>
             `${formatRelativeDate(day.date, today)}: ${day.source ? formatAmount(goal.unit, day.value) : t('details.noEntry')}`,
         )}
-        selectedIndex={selectedIndex}
-        onSelect={setSelectedIndex}
         renderPlot={plotSize => (
           <BarPlot
             {...plotSize}
