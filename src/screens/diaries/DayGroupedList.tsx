@@ -10,7 +10,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectIsHistoryLoaded } from '../../redux/records/recordsSlice';
 import { radius, spacing } from '../../theme/metrics';
 import { diaryStyles } from './diaryStyles';
-import { groupByDay } from './groupByDay';
+import { groupByDay, type DayGroup } from './groupByDay';
 
 const SKELETON_HEIGHT = 136;
 
@@ -21,6 +21,9 @@ interface DayGroupedListProps<Entry> {
   onEndReached(): void;
   emptyState: ReactElement;
   header?: ReactElement;
+  /** Replaces the relative date above a group; null omits the heading. */
+  formatHeading?(date: LocalDate): string | null;
+  initialGroupCount?: number;
 }
 
 export function DayGroupedList<Entry extends { id: string; date: LocalDate }>({
@@ -29,28 +32,44 @@ export function DayGroupedList<Entry extends { id: string; date: LocalDate }>({
   onEndReached,
   emptyState,
   header,
+  formatHeading,
+  initialGroupCount,
 }: DayGroupedListProps<Entry>) {
   const { formatRelativeDate } = useFormatter();
   const today = useAppSelector(selectToday);
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
   const days = useMemo(() => groupByDay(entries), [entries]);
 
+  function renderGroup(group: DayGroup<Entry>) {
+    const heading = formatHeading
+      ? formatHeading(group.date)
+      : formatRelativeDate(group.date, today);
+    return (
+      <View style={styles.group}>
+        {heading !== null && (
+          <Typography
+            role="heading"
+            variant="captionStrong"
+            color="textMuted"
+            style={styles.heading}
+          >
+            {heading}
+          </Typography>
+        )}
+        <RowGroup>
+          {group.entries.map(entry => (
+            <Fragment key={entry.id}>{renderEntry(entry)}</Fragment>
+          ))}
+        </RowGroup>
+      </View>
+    );
+  }
+
   return (
     <FlatList
       data={days}
       keyExtractor={day => day.date}
-      renderItem={({ item: day }) => (
-        <View style={styles.day}>
-          <Typography role="heading" variant="captionStrong" color="textMuted">
-            {formatRelativeDate(day.date, today)}
-          </Typography>
-          <RowGroup>
-            {day.entries.map(entry => (
-              <Fragment key={entry.id}>{renderEntry(entry)}</Fragment>
-            ))}
-          </RowGroup>
-        </View>
-      )}
+      renderItem={({ item }) => renderGroup(item)}
       ListHeaderComponent={header}
       ListEmptyComponent={isHistoryLoaded ? emptyState : undefined}
       ListFooterComponent={
@@ -59,6 +78,7 @@ export function DayGroupedList<Entry extends { id: string; date: LocalDate }>({
         )
       }
       onEndReached={onEndReached}
+      initialNumToRender={initialGroupCount}
       windowSize={7}
       contentContainerStyle={diaryStyles.content}
     />
@@ -66,5 +86,6 @@ export function DayGroupedList<Entry extends { id: string; date: LocalDate }>({
 }
 
 const styles = StyleSheet.create({
-  day: { gap: spacing.sm, paddingTop: spacing.xs },
+  group: { gap: spacing.sm },
+  heading: { paddingTop: spacing.xs },
 });

@@ -1,96 +1,57 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyDiaryIllustration } from '../../assets/illustrations/EmptyDiaryIllustration';
 import { EmptyState } from '../../components/EmptyState';
-import { RowGroup } from '../../components/RowGroup';
-import { Skeleton } from '../../components/Skeleton';
-import { Typography } from '../../components/Typography';
 import { getCalendarWeek } from '../../domain/localTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
-import { selectIsHistoryLoaded } from '../../redux/records/recordsSlice';
-import { radius, spacing } from '../../theme/metrics';
-import { diaryStyles } from './diaryStyles';
-import { groupByDay } from './groupByDay';
+import { DayGroupedList } from './DayGroupedList';
 import { SleepOverview } from './SleepOverview';
 import { SleepRow } from './SleepRow';
 import { usePagedRecords } from './usePagedRecords';
-
-const SKELETON_HEIGHT = 136;
 
 export function SleepDiary() {
   const { t } = useTranslation(['diaries', 'sleep']);
   const navigation = useNavigation();
   const { formatDateRange } = useFormatter();
   const currentWeek = getCalendarWeek(useAppSelector(selectToday));
-  const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
   const { records, loadNextPage } = usePagedRecords('sleepEntries');
-  // A date has one entry at most, so a card holds a week, keyed by its Monday.
-  const weeks = useMemo(
+  // A date has one entry at most, so a group holds a week, keyed by its Monday.
+  const entries = useMemo(
     () =>
-      groupByDay(
-        records.map(entry => ({
-          date: getCalendarWeek(entry.date).from,
-          entry,
-        })),
-      ),
+      records.map(record => ({
+        id: record.id,
+        date: getCalendarWeek(record.date).from,
+        record,
+      })),
     [records],
   );
 
   return (
-    <FlatList
-      data={weeks}
-      keyExtractor={week => week.date}
-      renderItem={({ item: week }) => (
-        <View style={styles.week}>
-          {week.date !== currentWeek.from && (
-            <Typography
-              role="heading"
-              variant="captionStrong"
-              color="textMuted"
-              style={styles.heading}
-            >
-              {formatDateRange(getCalendarWeek(week.date))}
-            </Typography>
-          )}
-          <RowGroup>
-            {week.entries.map(({ entry }) => (
-              <SleepRow key={entry.id} entry={entry} />
-            ))}
-          </RowGroup>
-        </View>
-      )}
-      ListHeaderComponent={records.length > 0 ? <SleepOverview /> : undefined}
-      ListEmptyComponent={
-        isHistoryLoaded ? (
-          <EmptyState
-            illustration={<EmptyDiaryIllustration emblem="moon" />}
-            title={t('sleep.empty')}
-            message={t('sleep.emptyHint')}
-            action={{
-              label: t('sleep:addLastNight'),
-              onPress: () => navigation.navigate('SleepEntry'),
-            }}
-          />
-        ) : undefined
+    <DayGroupedList
+      header={entries.length > 0 ? <SleepOverview /> : undefined}
+      entries={entries}
+      renderEntry={({ record }) => <SleepRow entry={record} />}
+      formatHeading={monday =>
+        monday === currentWeek.from
+          ? null
+          : formatDateRange(getCalendarWeek(monday))
       }
-      ListFooterComponent={
-        isHistoryLoaded ? undefined : (
-          <Skeleton height={SKELETON_HEIGHT} borderRadius={radius.card} />
-        )
-      }
+      initialGroupCount={2}
       onEndReached={loadNextPage}
-      initialNumToRender={2}
-      windowSize={7}
-      contentContainerStyle={diaryStyles.content}
+      emptyState={
+        <EmptyState
+          illustration={<EmptyDiaryIllustration emblem="moon" />}
+          title={t('sleep.empty')}
+          message={t('sleep.emptyHint')}
+          action={{
+            label: t('sleep:addLastNight'),
+            onPress: () => navigation.navigate('SleepEntry'),
+          }}
+        />
+      }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  week: { gap: spacing.sm },
-  heading: { paddingTop: spacing.xs },
-});
