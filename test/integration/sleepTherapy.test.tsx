@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildNights, buildSleepTherapy } from '../factories/sleepTherapy';
+import { answerDateTimePicker } from '../fakes/FakeDateTimePicker';
 import { renderApp } from '../renderApp';
 
 type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
@@ -25,16 +26,36 @@ const SECOND_WEEK_RECORDS = {
   sleepEntries: buildNights('2027-01-05', 7, 92),
 };
 
-test('a positive answer delays the start until the doctor agrees', async () => {
-  const { user, pressButton, answerAllWithNo } = await openSleepDiary({
+async function openSafetyCheck() {
+  const actions = await openSleepDiary({
     sleepEntries: buildNights('2027-01-06', 7, 78),
   });
+  const { pressButton } = actions;
   await pressButton(/Sleep therapy/);
   await pressButton('Read the introduction');
   while (screen.queryByRole('button', { name: 'Next' })) {
     await pressButton('Next');
   }
   await pressButton('To the safety check');
+  return actions;
+}
+
+test('the last setup step keeps its choices after going back', async () => {
+  const { user, pressButton, answerAllWithNo } = await openSafetyCheck();
+  await answerAllWithNo();
+  await pressButton('Continue');
+  await pressButton('Continue');
+  await pressButton(/^Rise time/);
+  await answerDateTimePicker('05:45');
+  await user.press(screen.getByRole('switch', { name: /Morning entry/ }));
+  await pressButton('Back');
+  await pressButton('Continue');
+  expect(screen.getByLabelText('Rise time, 05:45')).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: /Morning entry/ })).toBeChecked();
+});
+
+test('a positive answer delays the start until the doctor agrees', async () => {
+  const { user, pressButton, answerAllWithNo } = await openSafetyCheck();
   await answerAllWithNo();
   await user.press(screen.getByRole('radio', { name: /^Yes,.*shifts/ }));
   await pressButton('Continue');

@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { PickerField } from '../../components/PickerField';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Typography } from '../../components/Typography';
+import type { LocalTime } from '../../domain/localTime';
 import { getSleepClockTimes } from '../../domain/sleep';
 import {
   BASELINE_ENTRY_COUNT,
@@ -27,13 +27,28 @@ import { WindowHero } from './WindowHero';
 
 const DEFAULT_RISE_TIME = '07:00';
 
+export interface StartChoices extends TherapyReminders {
+  /** Null until chosen; the latest entry's rise time applies then. */
+  riseTime: LocalTime | null;
+}
+
+export const DEFAULT_START_CHOICES: StartChoices = {
+  riseTime: null,
+  hasBedtimeReminder: false,
+  hasMorningReminder: false,
+};
+
 interface StartStepProps {
+  choices: StartChoices;
+  onChoicesChange(choices: StartChoices): void;
   hasDoctorApproval: boolean;
   onBack(): void;
   onStarted(): void;
 }
 
 export function StartStep({
+  choices,
+  onChoicesChange,
   hasDoctorApproval,
   onBack,
   onStarted,
@@ -43,15 +58,13 @@ export function StartStep({
   const { formatDuration } = useFormatter();
   const entries = useAppSelector(selectBaselineEntries);
   const latestEntry = entries.at(-1);
-  const [riseTime, setRiseTime] = useState(
-    latestEntry ? getSleepClockTimes(latestEntry).riseTime : DEFAULT_RISE_TIME,
-  );
-  const [reminders, setReminders] = useState<TherapyReminders>({
-    hasBedtimeReminder: false,
-    hasMorningReminder: false,
-  });
+  const riseTime =
+    choices.riseTime ??
+    (latestEntry
+      ? getSleepClockTimes(latestEntry).riseTime
+      : DEFAULT_RISE_TIME);
   const { save, isSaving } = useSaveAction(async () => {
-    await dispatch(startTherapy({ riseTime, hasDoctorApproval, ...reminders }));
+    await dispatch(startTherapy({ ...choices, riseTime, hasDoctorApproval }));
     onStarted();
   });
   const windowMinutes = calculateInitialWindow(entries);
@@ -74,7 +87,7 @@ export function StartStep({
         label={t('start.riseTime')}
         hint={t('start.riseTimeHint')}
         value={riseTime}
-        onChange={setRiseTime}
+        onChange={time => onChoicesChange({ ...choices, riseTime: time })}
       />
       {windowMinutes === null || sleepMinutes === null ? (
         <BaselineCard entryCount={entries.length} />
@@ -98,8 +111,8 @@ export function StartStep({
         </>
       )}
       <ReminderToggles
-        reminders={reminders}
-        onChange={changes => setReminders({ ...reminders, ...changes })}
+        reminders={choices}
+        onChange={changes => onChoicesChange({ ...choices, ...changes })}
       />
     </Screen>
   );

@@ -14,7 +14,7 @@ import { selectBaselineEntries } from '../../redux/sleepTherapy/sleepTherapySele
 import { LessonReader } from '../learn/LessonReader';
 import { CautionStep } from './CautionStep';
 import { SafetyQuestions, SubmitAnswersButton } from './SafetyQuestions';
-import { StartStep } from './StartStep';
+import { DEFAULT_START_CHOICES, StartStep } from './StartStep';
 import { TherapyHeading } from './TherapyHeading';
 import { useIntroLesson } from './useIntroLesson';
 
@@ -30,6 +30,7 @@ export function TherapySetupScreen({
   );
   const [answers, setAnswers] = useState<SafetyAnswers>({});
   const [hasDoctorApproval, setHasDoctorApproval] = useState(false);
+  const [startChoices, setStartChoices] = useState(DEFAULT_START_CHOICES);
   const entryCount = useAppSelector(selectBaselineEntries).length;
   const { discardSheet, allowRemoval } = useDiscardGuard(
     entryCount >= BASELINE_ENTRY_COUNT && Object.keys(answers).length > 0,
@@ -60,6 +61,8 @@ export function TherapySetupScreen({
     if (step === 'start') {
       return (
         <StartStep
+          choices={startChoices}
+          onChoicesChange={setStartChoices}
           hasDoctorApproval={hasDoctorApproval}
           onBack={() => setStep('caution')}
           onStarted={() => {
