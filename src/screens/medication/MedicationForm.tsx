@@ -32,6 +32,7 @@ import { DeleteMedicationButton } from './DeleteMedicationButton';
 import { DoseTimesField } from './DoseTimesField';
 import { NextReminderNotice } from './NextReminderNotice';
 import { ResumeNotice } from './ResumeNotice';
+import { ShortIntervalNotice } from './ShortIntervalNotice';
 import { StockField } from './StockField';
 import { StopMedicationButton } from './StopMedicationButton';
 import { useErrorScroll } from './useErrorScroll';
@@ -171,6 +172,9 @@ export function MedicationForm({
       <View onLayout={trackOffset('times')}>
         <DoseTimesField control={control} />
       </View>
+      {medication && (
+        <ShortIntervalNotice control={control} medication={medication} />
+      )}
       <View onLayout={trackOffset('weekdays')}>
         <WeekdaysField control={control} />
       </View>

@@ -193,6 +193,15 @@ describe('editing a medication', () => {
     ).toBeOnTheScreen();
   });
 
+  it('warns when a move brings two doses close together', async () => {
+    await renderMedicationScreen(options);
+    await pressButton('Remove 16:00');
+    await addTime('00:30');
+    expect(
+      screen.getByText('Two doses only 8 h 30 min apart'),
+    ).toBeOnTheScreen();
+  });
+
   it('deletes after confirmation', async () => {
     const { getMedications } = await renderMedicationScreen(options);
     await pressButton('Delete medication');

@@ -1,21 +1,17 @@
 import { useMemo } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { findNextDose } from '../../domain/doseSchedule';
 import { addDays, type LocalDate } from '../../domain/localTime';
-import { createMedication, editMedication } from '../../domain/medication';
+import { getCurrentSchedule } from '../../domain/medication';
 import type { MedicationInput } from '../../domain/medicationInput';
-import { createRandomId } from '../../domain/recordIds';
 import type { Medication } from '../../domain/records';
 import { useFormatter } from '../../hooks/useFormatter';
-import {
-  selectNowMs,
-  selectTimeZone,
-  selectToday,
-} from '../../redux/clock/clockSlice';
+import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { selectReminderState } from '../../redux/reminders/remindersSlice';
+import { useMedicationDraft } from './useMedicationDraft';
 
 interface NextReminderNoticeProps {
   control: Control<MedicationInput>;
@@ -29,35 +25,14 @@ export function NextReminderNotice({
 }: NextReminderNoticeProps) {
   const { t } = useTranslation('medication');
   const { formatRelativeDate } = useFormatter();
-  const nowMs = useAppSelector(selectNowMs);
-  const timeZone = useAppSelector(selectTimeZone);
   const today = useAppSelector(selectToday);
   const { isEnabled, access } = useAppSelector(selectReminderState);
-  const [times, weekdays, startDate, endDate] = useWatch({
-    control,
-    name: ['times', 'weekdays', 'startDate', 'endDate'],
-  });
-
-  const nextDose = useMemo(() => {
-    const input = {
-      name: '',
-      doseText: '',
-      stockQuantity: null,
-      times,
-      weekdays,
-      startDate,
-      endDate,
-    };
-    const context = {
-      now: new Date(nowMs),
-      timeZone,
-      createId: createRandomId,
-    };
-    const draft = medication
-      ? editMedication(medication, input, context)
-      : createMedication(input, context);
-    return findNextDose([draft], context.now, timeZone);
-  }, [medication, times, weekdays, startDate, endDate, nowMs, timeZone]);
+  const { draft, now, timeZone } = useMedicationDraft(control, medication);
+  const { times, weekdays } = getCurrentSchedule(draft);
+  const nextDose = useMemo(
+    () => findNextDose([draft], now, timeZone),
+    [draft, now, timeZone],
+  );
 
   function formatDay(date: LocalDate): string {
     if (date === today) {
