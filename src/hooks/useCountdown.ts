@@ -7,14 +7,14 @@ import { useServices } from '../services/ServicesContext';
 const TICK_INTERVAL_MS = 250;
 
 /**
- * Returns the remaining seconds of `countdown`, read from the clock because
- * timers stop in the background. Keeps the screen awake while mounted, and
- * vibrates and calls `onFinish` at zero.
+ * Returns the remainder of `countdown` in seconds, as `m:ss` (`time`) and as a
+ * ratio (`progress`), read from the clock because timers stop in the background.
+ * Keeps the screen awake while mounted, and vibrates and calls `onFinish` at zero.
  */
 export function useCountdown(
   { endsAtMs, durationMs }: Countdown,
   onFinish: () => void,
-): number {
+) {
   const services = useServices();
   const [remainingSeconds, setRemainingSeconds] = useState(() =>
     getRemainingSeconds(
@@ -43,5 +43,11 @@ export function useCountdown(
     return () => clearInterval(intervalId);
   }, [services, endsAtMs, durationMs]);
 
-  return remainingSeconds;
+  const minutes = Math.floor(remainingSeconds / 60);
+  const seconds = String(remainingSeconds % 60).padStart(2, '0');
+  return {
+    remainingSeconds,
+    time: `${minutes}:${seconds}`,
+    progress: (remainingSeconds * 1000) / durationMs,
+  };
 }

@@ -40,13 +40,15 @@ interface BreathingCountdownProps {
 
 function BreathingCountdown({ countdown, onFinish }: BreathingCountdownProps) {
   const { t } = useTranslation('plan');
-  const remainingSeconds = useCountdown(countdown, onFinish);
+  const { remainingSeconds, time, progress } = useCountdown(
+    countdown,
+    onFinish,
+  );
   const durationSeconds = countdown.durationMs / 1000;
-  const seconds = String(remainingSeconds % 60).padStart(2, '0');
   return (
     <CountdownPanel
-      time={`${Math.floor(remainingSeconds / 60)}:${seconds}`}
-      progress={remainingSeconds / durationSeconds}
+      time={time}
+      progress={progress}
       breathingSeconds={durationSeconds - remainingSeconds}
       body={t('breathing.guidance')}
     />
