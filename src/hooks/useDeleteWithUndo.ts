@@ -1,4 +1,4 @@
-import { useUndoToast } from '../components/doses/useUndoToast';
+import { useUndoToast } from './useUndoToast';
 import type { CollectionName, RecordOf } from '../domain/records';
 import { useAppDispatch } from '../redux/hooks';
 import { deleteRecord, writeRecords } from '../redux/records/recordThunks';

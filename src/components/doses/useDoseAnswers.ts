@@ -16,7 +16,7 @@ import { SNOOZE_MS } from '../../reminders/kinds/doseReminders';
 import { useServices } from '../../services/ServicesContext';
 import { displayToast } from '../toast';
 import { useDoseText } from './useDoseText';
-import { useUndoToast } from './useUndoToast';
+import { useUndoToast } from '../../hooks/useUndoToast';
 
 /** Taken, Skip and Later for the pending `doses`, each with undo. */
 export function useDoseAnswers(doses: readonly Dose[]) {

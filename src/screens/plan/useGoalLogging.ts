@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useUndoToast } from '../../components/doses/useUndoToast';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import type { KnownGoal } from '../../domain/goalCatalog';
 import type { LocalDate } from '../../domain/localTime';
 import { useSaveAction } from '../../hooks/useSaveAction';

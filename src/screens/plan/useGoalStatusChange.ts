@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useUndoToast } from '../../components/doses/useUndoToast';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import type { Goal, GoalStatus } from '../../domain/records';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { setGoalStatus } from '../../redux/goals/goalThunks';

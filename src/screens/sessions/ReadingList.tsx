@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useUndoToast } from '../../components/doses/useUndoToast';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';

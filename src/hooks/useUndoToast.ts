@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useSaveAction } from '../../hooks/useSaveAction';
-import { displayToast } from '../toast';
+import { useSaveAction } from './useSaveAction';
+import { displayToast } from '../components/toast';
 
 type UndoWrite = () => Promise<unknown>;
 
