@@ -1,5 +1,5 @@
-// Builds both release bundles into build/, checks their sources, and compiles
-// them to Hermes bytecode.
+// Builds both release bundles into build/, checks them for development code and
+// test logins, and compiles them to Hermes bytecode.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
@@ -7,7 +7,8 @@ import { ROOT_DIRECTORY } from './python.mjs';
 
 const PLATFORMS = ['android', 'ios'];
 const FORBIDDEN_SOURCE_PATTERN =
-  /^(dev|e2e|test|node_modules\/(react-dom|react-native-web))\//;
+  /^(dev|e2e|test|node_modules\/(react-dom|react-native-web))\/|^src\/.*\.test\.tsx?$/;
+const MEMBERS_PATH = path.join(ROOT_DIRECTORY, 'dev/members.json');
 const HERMESC_PATH = path.join(
   ROOT_DIRECTORY,
   'node_modules/hermes-compiler/hermesc',
@@ -36,6 +37,16 @@ function findForbiddenSources(sourceMapPath) {
     .filter(source => FORBIDDEN_SOURCE_PATTERN.test(source));
 }
 
+/** @param {string} bundlePath */
+function findTestCredentials(bundlePath) {
+  /** @type {{login?: {email: string, password: string}}[]} */
+  const members = JSON.parse(readFileSync(MEMBERS_PATH, 'utf8'));
+  const bundle = readFileSync(bundlePath, 'utf8');
+  return members
+    .flatMap(({ login }) => (login ? [login.email, login.password] : []))
+    .filter(credential => bundle.includes(credential));
+}
+
 for (const platform of PLATFORMS) {
   const outputDirectory = path.join(ROOT_DIRECTORY, 'build', platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
@@ -58,6 +69,13 @@ for (const platform of PLATFORMS) {
   if (forbiddenSources.length > 0) {
     throw new Error(
       `The ${platform} bundle contains development code: ${forbiddenSources.join(', ')}`,
+    );
+  }
+
+  const testCredentials = findTestCredentials(bundlePath);
+  if (testCredentials.length > 0) {
+    throw new Error(
+      `The ${platform} bundle contains a login from dev/members.json: ${testCredentials.join(', ')}`,
     );
   }
 
