@@ -27,7 +27,7 @@ import { selectOpenRecommendations } from '../../src/redux/recommendations/recom
 import { selectAllRecords } from '../../src/redux/records/recordSelectors';
 import { saveRecord } from '../../src/redux/records/recordThunks';
 import { createTestStore } from '../createTestStore';
-import { buildGoal } from '../factories/goal';
+import { buildGoal, buildGoalProgress } from '../factories/goal';
 import { buildSleepTherapy } from '../factories/sleepTherapy';
 
 type Device = Awaited<ReturnType<typeof createTestStore>>;
@@ -185,6 +185,21 @@ describe('goal review', () => {
     });
 
     expect(selectDueScriptId(store.getState())).toBeUndefined();
+  });
+
+  it.each([
+    ['2027-01-03', undefined],
+    ['2027-01-04', 'goalReview'],
+  ])('with steps only on %s, the due script is %s', async (date, scriptId) => {
+    const goal = buildGoal('steps');
+    const { store } = await createTestStore({
+      records: {
+        goals: [goal],
+        goalProgress: [buildGoalProgress(goal, date, 3000)],
+      },
+    });
+
+    expect(selectDueScriptId(store.getState())).toBe(scriptId);
   });
 
   it.each([

@@ -20,8 +20,8 @@ import {
   selectHasTranscript,
 } from './conversationSelectors';
 import {
-  selectGoalsActiveSince,
   selectLastWeekStartDate,
+  selectReviewableGoals,
 } from './facts/goalFacts';
 
 interface DueScriptRule {
@@ -60,7 +60,7 @@ function selectUnrecordedNightDate(state: RootState) {
 /** A review is due only if a goal has had the whole of last week. */
 function selectGoalReviewWeekStartDate(state: RootState) {
   const startDate = selectLastWeekStartDate(state);
-  return selectGoalsActiveSince(state, startDate).length > 0
+  return selectReviewableGoals(state, startDate).length > 0
     ? startDate
     : undefined;
 }

@@ -2,6 +2,7 @@ import type { AreaFacts } from '../../../coach/facts';
 import { findGoalDecision, listTargetChanges } from '../../../coach/goalReview';
 import type { RecordedAnswer } from '../../../coach/interpreter';
 import { getNextTarget, type KnownGoal } from '../../../domain/goalCatalog';
+import { STEP_GOAL_ID } from '../../../domain/goalIds';
 import { getGoalWeekResult } from '../../../domain/goalProgress';
 import {
   addDays,
@@ -22,8 +23,11 @@ export function selectLastWeekStartDate(state: RootState): LocalDate {
   return getCalendarWeek(addDays(selectToday(state), -7)).from;
 }
 
-/** Returns the active goals that were added on or before `date`. */
-export function selectGoalsActiveSince(
+/**
+ * Returns the active goals that were added on or before `date`. The app creates
+ * the step goal by itself, so it needs an entry in the week of `date`.
+ */
+export function selectReviewableGoals(
   state: RootState,
   date: LocalDate,
 ): KnownGoal[] {
@@ -33,7 +37,12 @@ export function selectGoalsActiveSince(
     '00:00',
     selectTimeZone(state),
   ).getTime();
-  return goals.filter(({ createdAt }) => Date.parse(createdAt) < endMs);
+  return goals.filter(
+    goal =>
+      Date.parse(goal.createdAt) < endMs &&
+      (goal.id !== STEP_GOAL_ID ||
+        selectGoalWeekResult(state, goal, date).days.some(day => day.source)),
+  );
 }
 
 export function selectGoalWeekResult(
@@ -89,7 +98,7 @@ export function selectGoalFacts(
       answers[0]?.facts.goalWeekStartDate ?? selectLastWeekStartDate(state),
     ),
   );
-  const goals = selectGoalsActiveSince(state, week.to);
+  const goals = selectReviewableGoals(state, week.to);
   const changes = listTargetChanges(goals, answers);
   const goal = goals.find(candidate => !findGoalDecision(candidate, answers));
   const result = goal && selectGoalWeekResult(state, goal, week.from);
