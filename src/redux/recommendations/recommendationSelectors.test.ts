@@ -1,5 +1,13 @@
 import { createTestStore } from '../../../test/createTestStore';
+import {
+  buildAdherenceReview,
+  buildLowAdherenceRecords,
+} from '../../../test/factories/adherenceReview';
 import { buildSession } from '../../../test/factories/buildSession';
+import {
+  buildProtocolWeek,
+  buildWeekSessions,
+} from '../../../test/factories/protocolWeek';
 import { readShippedContent } from '../../../test/fakes/shippedContent';
 import type { TestDevice } from '../../../test/TestDevice';
 import { createRandomId } from '../../domain/recordIds';
@@ -92,6 +100,35 @@ it.each([
   );
   expect(listRuleIds(device)).toEqual(expected);
 });
+
+it.each([
+  [null, ['lowAdherence']],
+  ['pillBox', []],
+] as const)(
+  'after a review with strategy %s opens %j',
+  async (strategy, expected) => {
+    const device = await createTestStore({
+      records: {
+        ...buildLowAdherenceRecords(),
+        adherenceReviews: [buildAdherenceReview({ strategy })],
+      },
+    });
+    expect(listRuleIds(device)).toEqual(expected);
+  },
+);
+
+it.each([140, 150])(
+  'does not repeat the advice of a new week result of %i',
+  async sys => {
+    const device = await createTestStore({
+      records: {
+        protocolWeeks: [buildProtocolWeek('2026-12-31')],
+        measurementSessions: buildWeekSessions('2026-12-31', sys, 70),
+      },
+    });
+    expect(listRuleIds(device)).toEqual(['noGoals']);
+  },
+);
 
 it('starts a week when its recommendation is followed', async () => {
   const dates = ['2027-01-08', '2027-01-09', '2027-01-10', '2027-01-11'];

@@ -8,17 +8,22 @@ import {
   formatRuleTexts,
   type RuleTexts,
 } from '../../coach/recommendations/ruleText';
-import { addDays } from '../../domain/localTime';
-import { selectToday } from '../clock/clockSlice';
+import { addDays, toLocalDateTime } from '../../domain/localTime';
+import { selectTimeZone, selectToday } from '../clock/clockSlice';
 import { selectContent } from '../content/contentSlice';
 import { selectGlucoseUnit } from '../glucose/glucoseSelectors';
 import { selectContentItems } from '../learn/learnSelectors';
 import { selectLanguage } from '../preferences/preferencesSlice';
 import { selectLatestClosedWeek } from '../protocolWeek/protocolWeekSelectors';
-import { selectRecordsInRange } from '../records/recordSelectors';
+import {
+  selectAllRecords,
+  selectRecordsInRange,
+} from '../records/recordSelectors';
 import type { RootState } from '../types';
 import { ACTION_ROUTES, type ActionRoute } from './actionRoutes';
 import { selectRuleFacts } from './factSelectors';
+
+const STRATEGY_RULE_ID = 'lowAdherence';
 
 export interface OpenRecommendation extends RuleTexts {
   ruleId: string;
@@ -48,12 +53,32 @@ function selectRecentResponses(state: RootState) {
   );
 }
 
+/** An agreed strategy is a response to `STRATEGY_RULE_ID`, which suggests one. */
+const selectResponses = createSelector(
+  [
+    selectRecentResponses,
+    (state: RootState) => selectAllRecords(state, 'adherenceReviews'),
+    selectTimeZone,
+  ],
+  (responses, reviews, timeZone) => [
+    ...responses,
+    ...reviews
+      .filter(({ strategy }) => strategy !== null)
+      .slice(-1)
+      .map(({ updatedAt }) => ({
+        ruleId: STRATEGY_RULE_ID,
+        date: toLocalDateTime(new Date(updatedAt), timeZone).date,
+      })),
+  ],
+  { memoize: lruMemoize, argsMemoize: lruMemoize },
+);
+
 /** Returns at most three, highest priority first, with texts in the app's language. */
 export const selectOpenRecommendations = createSelector(
   [
     selectActionableRules,
     selectRuleFacts,
-    selectRecentResponses,
+    selectResponses,
     (state: RootState) => selectLatestClosedWeek(state)?.range.from,
     selectToday,
     selectLanguage,

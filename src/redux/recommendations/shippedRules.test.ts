@@ -44,14 +44,19 @@ function buildSlotSessions(morningSys: number, eveningSys: number) {
   );
 }
 
-function buildWeeks(sys: number, previousSys = sys) {
+function buildWeeks(sys: number, previousSys = sys, startDate = '2027-01-04') {
   return {
-    protocolWeeks: ['2026-12-01', '2027-01-04'].map(buildProtocolWeek),
+    protocolWeeks: ['2026-12-01', startDate].map(buildProtocolWeek),
     measurementSessions: [
       ...buildWeekSessions('2026-12-01', previousSys, 70),
-      ...buildWeekSessions('2027-01-04', sys, 70),
+      ...buildWeekSessions(startDate, sys, 70),
     ],
   };
+}
+
+/** The latest week ended seven days ago. */
+function buildEarlierWeeks(sys: number) {
+  return buildWeeks(sys, sys, '2026-12-30');
 }
 
 /** Of 10 daily doses, those that are neither taken nor skipped are missed. */
@@ -139,20 +144,14 @@ const CASES: Record<string, [matching: Records, nonMatching: Records]> = {
     buildDailySessions(2, { avgSys: 180 }),
     buildDailySessions(1, { avgSys: 180 }),
   ],
-  weekVeryHigh: [
-    {
-      protocolWeeks: [buildProtocolWeek('2026-12-30')],
-      measurementSessions: buildWeekSessions('2026-12-30', 180),
-    },
-    buildWeeks(179),
-  ],
+  weekVeryHigh: [buildEarlierWeeks(180), buildWeeks(179)],
   weekHigh: [buildWeeks(160), buildWeeks(159)],
   repeatedHigh: [
     buildDailySessions(2, { avgSys: 160 }),
     buildDailySessions(1, { avgSys: 160 }),
   ],
-  weekClearlyElevated: [buildWeeks(150), buildWeeks(149)],
-  weekElevated: [buildWeeks(135), buildWeeks(134)],
+  weekClearlyElevated: [buildEarlierWeeks(150), buildEarlierWeeks(149)],
+  weekElevated: [buildEarlierWeeks(135), buildEarlierWeeks(134)],
   weekLow: [buildWeeks(89), buildWeeks(90)],
   repeatedLow: [
     buildDailySessions(3, { avgSys: 89, avgDia: 62 }),
