@@ -13,7 +13,7 @@ export function useSaveAction<Args extends unknown[]>(
   // Two taps can arrive before `isSaving` has rendered.
   const isRunningRef = useRef(false);
 
-  async function save(...args: Args): Promise<boolean> {
+  async function runWrite(...args: Args): Promise<boolean> {
     if (isRunningRef.current) {
       return false;
     }
@@ -32,5 +32,5 @@ export function useSaveAction<Args extends unknown[]>(
     }
   }
 
-  return { save, isSaving };
+  return { save: runWrite, isSaving };
 }

@@ -1,8 +1,7 @@
 import { Circle, Path, Rect } from 'react-native-svg';
-import {
-  IllustrationCanvas,
-  type IllustrationProps,
-} from './IllustrationCanvas';
+import { DiscCanvas } from './DiscCanvas';
+import type { IllustrationProps } from './IllustrationCanvas';
+import { OUTLINED_WHITE, PALETTE } from './palette';
 
 const EMBLEM_PATHS = {
   heart:
@@ -21,38 +20,41 @@ export function EmptyDiaryIllustration({
   emblem = 'heart',
 }: EmptyDiaryIllustrationProps) {
   return (
-    <IllustrationCanvas viewBoxWidth={240} viewBoxHeight={190} height={height}>
-      <Circle cx={120} cy={95} r={86} fill="#63D2C9" opacity={0.2} />
-      <Circle cx={204} cy={34} r={10} fill="#F0B232" opacity={0.5} />
+    <DiscCanvas height={height}>
       <Rect
         x={66}
         y={26}
         width={108}
         height={138}
         rx={14}
-        fill="#fff"
-        stroke="#CBD5DE"
-        strokeWidth={1.5}
+        {...OUTLINED_WHITE}
       />
       <Path
         d="M60 50h13M60 80h13M60 110h13M60 140h13"
-        stroke="#526674"
+        stroke={PALETTE.lightSlate}
         strokeWidth={5}
       />
-      <Rect x={86} y={44} width={72} height={52} rx={8} fill="#DDF2F0" />
+      <Rect
+        x={86}
+        y={44}
+        width={72}
+        height={52}
+        rx={8}
+        fill={PALETTE.paleTeal}
+      />
       <Path
         d="M94 62c9-10 13 14 22 10s10-4 16 3 12 5 18 6"
-        stroke="#0B7470"
+        stroke={PALETTE.darkTeal}
         strokeWidth={3}
         strokeDasharray="1 6"
       />
       <Path
         d="M89 114h62M89 129h44M89 144h30"
-        stroke="#E2E8F0"
+        stroke={PALETTE.lightGrey}
         strokeWidth={7}
       />
-      <Circle cx={174} cy={142} r={25} fill="#2F4B5E" />
-      <Path d={EMBLEM_PATHS[emblem]} fill="#fff" />
-    </IllustrationCanvas>
+      <Circle cx={174} cy={142} r={25} fill={PALETTE.slate} />
+      <Path d={EMBLEM_PATHS[emblem]} fill={PALETTE.white} />
+    </DiscCanvas>
   );
 }

@@ -1,4 +1,5 @@
 import { useLayoutEffect, useState } from 'react';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { Screen } from '../../components/Screen';
 import type { MeasurementStep } from '../../domain/measurementStep';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -8,7 +9,6 @@ import {
   refreshMeasurement,
 } from '../../redux/measurement/measurementThunks';
 import { useServices } from '../../services/ServicesContext';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { EntryStep } from './EntryStep';
 import { ExitGuard } from './ExitGuard';
 import { PauseStep } from './PauseStep';

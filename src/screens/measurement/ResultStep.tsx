@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
+import { ADVICE_VALUES } from '../../components/bloodPressure/adviceValues';
 import { CategoryBadge } from '../../components/bloodPressure/CategoryBadge';
 import { CategoryScale } from '../../components/bloodPressure/CategoryScale';
 import { PressureValue } from '../../components/bloodPressure/PressureValue';
@@ -14,10 +15,8 @@ import { Screen } from '../../components/Screen';
 import { Typography } from '../../components/Typography';
 import {
   calculateSessionAverage,
-  CATEGORY_THRESHOLDS,
   formatBloodPressure,
 } from '../../domain/bloodPressure';
-import { EMERGENCY_NUMBER } from '../../domain/contacts';
 import { listResultAdvice } from '../../domain/measurementAdvice';
 import {
   compareWithAverage,
@@ -36,13 +35,6 @@ import { TechniqueButton } from './TechniqueButton';
 import { useCorrectionProps } from './useCorrectionProps';
 import { WeekOffer } from './WeekOffer';
 import { WeekProgressCard } from './WeekProgressCard';
-
-const ADVICE_VALUES = {
-  limit: formatBloodPressure(CATEGORY_THRESHOLDS.elevated),
-  highLimit: formatBloodPressure(CATEGORY_THRESHOLDS.high),
-  dayCount: RECENT_DAY_COUNT,
-  emergencyNumber: EMERGENCY_NUMBER,
-};
 
 export function ResultStep({ step: { readings } }: { step: StepOf<'result'> }) {
   const { t } = useTranslation(['measurement', 'bloodPressure', 'common']);

@@ -1,11 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { ADVICE_VALUES } from '../../components/bloodPressure/adviceValues';
 import { CoachBubble } from '../../components/CoachBubble';
-import {
-  CATEGORY_THRESHOLDS,
-  formatBloodPressure,
-} from '../../domain/bloodPressure';
-import { EMERGENCY_NUMBER } from '../../domain/contacts';
-import { RECENT_DAY_COUNT } from '../../domain/measurementAdviceHistory';
 import {
   isPastAdvice,
   listSessionAdvice,
@@ -14,13 +9,6 @@ import type { MeasurementSession } from '../../domain/records';
 import { selectNowMs } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { selectRecentSessions } from '../../redux/sessions/sessionSelectors';
-
-const ADVICE_VALUES = {
-  limit: formatBloodPressure(CATEGORY_THRESHOLDS.elevated),
-  highLimit: formatBloodPressure(CATEGORY_THRESHOLDS.high),
-  dayCount: RECENT_DAY_COUNT,
-  emergencyNumber: EMERGENCY_NUMBER,
-};
 
 export function SessionAdvice({ session }: { session: MeasurementSession }) {
   const { t } = useTranslation(['sessions', 'measurement']);
