@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { spacing } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { CoachAvatar } from './CoachAvatar';
@@ -17,9 +18,11 @@ export function CoachBubble({
   children,
 }: CoachBubbleProps) {
   const { colors } = useTheme();
+  // Large text needs the width of the avatar and of the indent.
+  const isNarrow = useIsNarrowLayout();
   return (
-    <View style={[styles.row, !hasAvatar && styles.indented]}>
-      {hasAvatar && <CoachAvatar size={36} />}
+    <View style={[styles.row, !hasAvatar && !isNarrow && styles.indented]}>
+      {hasAvatar && !isNarrow && <CoachAvatar size={36} />}
       <View
         style={[
           styles.bubble,

@@ -55,6 +55,15 @@ export function ListRow({
   // The icon is decoration; large text needs its width.
   const visibleIcon = isNarrow ? undefined : icon;
 
+  // A selection mark is no wider than a chevron, so it never needs its own line.
+  const isTrailingMark = role === 'checkbox' || role === 'radio';
+
+  const mainStyle = [
+    styles.main,
+    isNarrow && styles.narrowMain,
+    isNarrow && endIcon && styles.fullWidthMain,
+  ];
+
   const content = (
     <>
       {leading}
@@ -89,10 +98,11 @@ export function ListRow({
             {value}
           </Typography>
         ) : null}
-        {trailing ? (
+        {trailing && !isTrailingMark ? (
           <View style={isNarrow && styles.stackedTrailing}>{trailing}</View>
         ) : null}
       </View>
+      {isTrailingMark && trailing}
       {endIcon && <Icon name={endIcon} size={22} color="textMuted" />}
     </>
   );
@@ -105,16 +115,12 @@ export function ListRow({
           {...ariaProps}
           disabled={disabled}
           onPress={() => onPress()}
-          style={[styles.main, isNarrow && styles.narrowMain]}
+          style={mainStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View
-          accessible
-          {...ariaProps}
-          style={[styles.main, isNarrow && styles.narrowMain]}
-        >
+        <View accessible {...ariaProps} style={mainStyle}>
           {content}
         </View>
       )}
@@ -141,7 +147,9 @@ const styles = StyleSheet.create({
     minHeight: size.buttonHeight,
     paddingVertical: spacing.md,
   },
-  narrowMain: { flexBasis: '75%' },
+  narrowMain: { flexBasis: '75%', gap: spacing.sm },
+  // An end icon and a `control` together would leave large text too little width.
+  fullWidthMain: { flexBasis: '100%' },
   body: {
     flex: 1,
     flexDirection: 'row',

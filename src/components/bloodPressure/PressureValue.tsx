@@ -7,14 +7,23 @@ import {
 import { spacing } from '../../theme/metrics';
 import { Typography } from '../Typography';
 
+interface PressureValueProps extends BloodPressure {
+  /** Applies when large text wraps the unit to its own line. */
+  align?: 'left' | 'center';
+}
+
 /** The large value of a result card, with its unit. */
-export function PressureValue({ sys, dia }: BloodPressure) {
+export function PressureValue({
+  sys,
+  dia,
+  align = 'center',
+}: PressureValueProps) {
   const { t } = useTranslation('bloodPressure');
   return (
     <View
       accessible
       aria-label={t('spokenValue', { sys, dia })}
-      style={styles.row}
+      style={[styles.row, align === 'center' && styles.centered]}
     >
       <Typography variant="displayLarge">
         {formatBloodPressure({ sys, dia })}
@@ -29,7 +38,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'center',
     columnGap: spacing.xs,
   },
+  centered: { justifyContent: 'center' },
 });

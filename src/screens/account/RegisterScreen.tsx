@@ -105,7 +105,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
         control={control}
         name="insuranceNumber"
         label={t('fields.insuranceNumber')}
-        placeholder={t('fields.insuranceNumberPlaceholder')}
+        hint={t('fields.insuranceNumberHint')}
         autoCapitalize="characters"
         autoComplete="off"
         returnKeyType="done"

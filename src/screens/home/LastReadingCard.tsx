@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { EmptyDiaryIllustration } from '../../assets/illustrations/EmptyDiaryIllustration';
 import { CategoryBadge } from '../../components/bloodPressure/CategoryBadge';
 import { Card } from '../../components/Card';
 import { getSessionTime } from '../../components/sessionDisplay';
@@ -10,6 +11,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { selectLatestRecords } from '../../redux/records/recordSelectors';
+import { spacing } from '../../theme/metrics';
 
 export function LastReadingCard({ style }: { style: StyleProp<ViewStyle> }) {
   const { t } = useTranslation(['home', 'bloodPressure']);
@@ -29,7 +31,8 @@ export function LastReadingCard({ style }: { style: StyleProp<ViewStyle> }) {
     return (
       <Card style={style}>
         {title}
-        <Typography variant="captionMedium">
+        <EmptyDiaryIllustration height={96} />
+        <Typography variant="captionMedium" align="center">
           {t('lastReading.empty')}
         </Typography>
       </Card>
@@ -47,13 +50,13 @@ export function LastReadingCard({ style }: { style: StyleProp<ViewStyle> }) {
       }
     >
       {title}
-      <Typography
-        variant="title"
-        aria-label={t('bloodPressure:spokenValue', pressure)}
-      >
-        {formatBloodPressure(pressure)}
-      </Typography>
-      <View style={styles.badge}>
+      <View style={styles.valueRow}>
+        <Typography
+          variant="title"
+          aria-label={t('bloodPressure:spokenValue', pressure)}
+        >
+          {formatBloodPressure(pressure)}
+        </Typography>
         <CategoryBadge {...pressure} />
       </View>
       <Typography variant="caption" color="textMuted">
@@ -64,5 +67,11 @@ export function LastReadingCard({ style }: { style: StyleProp<ViewStyle> }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { flexDirection: 'row' },
+  valueRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
 });

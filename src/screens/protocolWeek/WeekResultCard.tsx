@@ -74,7 +74,7 @@ export function WeekResultCard({ week }: { week: ProtocolWeekSummary }) {
         <CategoryBadge {...pressure} />
       </View>
       <View style={styles.value}>
-        <PressureValue {...pressure} />
+        <PressureValue {...pressure} align="left" />
         {week.status !== 'completed' && (
           <Typography variant="captionStrong" color="textMuted">
             {t('result.provisional', {
