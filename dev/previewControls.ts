@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import { toLocalDateTime } from '../src/domain/localTime';
 import type {
   DoseAction,
@@ -77,6 +78,8 @@ export function createPreviewControls({
       runInBackground(() => stepsSource.setPermission(permission)),
     setStepsPermissionAnswer: (answer: 'granted' | 'denied') =>
       stepsSource.setPermissionAnswer(answer),
+    setColorScheme: (colorScheme: 'light' | 'dark') =>
+      Appearance.setColorScheme(colorScheme),
     restartApp: () => location.reload(),
   };
 }

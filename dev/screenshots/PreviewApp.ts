@@ -109,7 +109,9 @@ export class PreviewApp {
       .split(/\{\{.*?\}\}/)
       .map(part => part.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&'))
       .join('.*')
-      .replace(/\s+/g, '\\s+');
+      .replace(/\s+/g, '\\s+')
+      // Accessible names lack the soft hyphens of the translations.
+      .replace(/\u00AD/g, '$&?');
     return new RegExp(`^[^\\p{L}\\p{N}]*${source}`, 'u');
   }
 

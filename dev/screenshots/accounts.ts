@@ -81,6 +81,17 @@ export async function uploadRecords(
   }
 }
 
+export async function uploadDeletion(
+  { token }: Account,
+  deletion: Schemas['Deletion'],
+): Promise<void> {
+  await postJson(
+    '/sync',
+    { cursor: null, changes: {}, deletions: [deletion] },
+    token,
+  );
+}
+
 /** Returns a member of the insurer who has no account yet. */
 export function claimMember(): Member {
   const member = loadFixtures().members.pop();

@@ -58,7 +58,11 @@ export async function captureVariants(
 ): Promise<void> {
   for (const { name, colorScheme, viewport } of VARIANTS) {
     await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
+    // With `emulateMedia`, a render before the change event can suppress that event.
+    await page.evaluate(
+      value => window.preview.setColorScheme(value),
+      colorScheme,
+    );
     await page.evaluate(() => document.fonts.ready);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await capturePages(

@@ -24,5 +24,9 @@ export async function saveReading(
   digits: string,
 ): Promise<void> {
   await app.pressDigits(digits);
-  await app.pressButtons('bloodPressure:entry.save');
+  // Large text shortens the label.
+  await app
+    .getControl('bloodPressure:entry.save')
+    .or(app.getControl('common:save'))
+    .click();
 }

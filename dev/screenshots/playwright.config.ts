@@ -29,6 +29,8 @@ export default defineConfig<RunOptions>({
     baseURL: METRO_URL,
     timezoneId: 'Europe/Berlin',
     viewport: VIEWPORTS[390],
+    // Keeps typing dots and fades out of the captures.
+    contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromiumPath() },
   },

@@ -12,10 +12,12 @@ const { values: options } = parseArgs({
   options: { check: { type: 'boolean' } },
 });
 
+/** @param {string} relativePath */
 function readText(relativePath) {
   return readFileSync(path.join(ROOT_DIRECTORY, relativePath), 'utf8');
 }
 
+/** @param {string} name */
 function readPackage(name) {
   const directory = path.join('node_modules', name);
   const { license } = JSON.parse(
@@ -29,7 +31,10 @@ function readPackage(name) {
   return { name, license, text };
 }
 
-/** Joins wrapped lines, so that equal terms compare equal and reflow on a phone. */
+/**
+ * Joins wrapped lines, so that equal terms compare equal and reflow on a phone.
+ * @param {string} text
+ */
 function extractTerms(text) {
   return text
     .replace(COPYRIGHT_LINE, '')

@@ -49,3 +49,13 @@ scene('sign-in and password reset', async ({ app }) => {
   );
   await app.capture('reset-confirm-invalid');
 });
+
+scene('an expired sign-in', async ({ app }) => {
+  await app.start();
+  await app.page.evaluate(() =>
+    localStorage.setItem('preview.token', 'expired'),
+  );
+  await app.page.reload();
+  await app.getText('account:signIn.tokenExpired').waitFor();
+  await app.capture('sign-in-expired');
+});

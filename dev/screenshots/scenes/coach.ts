@@ -7,7 +7,6 @@ import { pressReplies } from '../coachReplies';
 import type { PreviewApp } from '../PreviewApp';
 import { scene } from '../scene';
 
-/** The controls appear after the coach's last message. */
 async function openConversation(app: PreviewApp) {
   await app.pressButtons('home:coach.title');
   await app.getControl('coach:feelUnwell').waitFor();
@@ -49,4 +48,18 @@ scene('the medication review', async ({ app }) => {
   await app.start({ records: { medications: [buildMedication()] } });
   await openConversation(app);
   await app.capture('medication-review');
+});
+
+scene('content without coach scripts', async ({ app }) => {
+  await app.page.route('**/content', async route => {
+    // A conditional request would return 304 without a body.
+    const headers = { ...route.request().headers(), 'if-none-match': '' };
+    const response = await route.fetch({ headers });
+    const json = { ...(await response.json()), scripts: [] };
+    await route.fulfill({ response, json });
+  });
+  await app.start();
+  await openConversation(app);
+  await app.getText('coach:unavailable.title').waitFor();
+  await app.capture('unavailable');
 });

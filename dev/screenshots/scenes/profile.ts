@@ -28,7 +28,7 @@ scene('profile while offline', async ({ app }) => {
   await app.start();
   await setOnline(app.page, false);
   await app.openTab('Profile');
-  await app.pressButtons(/member-/, 'profile:patientName.title');
+  await app.pressButtons(/member-/, 'profile:patientName.notSet');
   await app.fillField('profile:patientName.label', 'Erika Mustermann');
   await app.capture('patient-name');
   await app.pressButtons('common:save');

@@ -1,4 +1,6 @@
+import { advanceClock } from '../../../e2e/support/preview';
 import { buildSession } from '../../../test/factories/buildSession';
+import { uploadDeletion } from '../accounts';
 import { scene } from '../scene';
 
 const NOTE = 'Slept badly, and climbed the stairs just before measuring.';
@@ -16,7 +18,7 @@ scene('editing a stored measurement', async ({ app }) => {
   await app.capture('details');
   await app.pressButtons('sessions:editReading');
   await app.capture('edit-reading');
-  await app.pressButtons('bloodPressure:note.button');
+  await app.pressButtons('bloodPressure:note.title');
   await app.capture('note');
 });
 
@@ -29,4 +31,21 @@ scene('adding an earlier reading', async ({ app }) => {
     'diaries:bloodPressure.addEarlier',
   );
   await app.capture('earlier-reading');
+});
+
+scene('a measurement deleted on another phone', async ({ app }) => {
+  const session = buildSession();
+  const account = await app.start({
+    records: { measurementSessions: [session] },
+  });
+  await app.openTab('Diaries');
+  await app.pressButtons('bloodPressure:spokenValue');
+  await uploadDeletion(account!, {
+    collection: 'measurementSessions',
+    id: session.id,
+    updatedAt: '2027-01-11T20:00:00.000Z',
+  });
+  await advanceClock(app.page, 60_000);
+  await app.getText('sessions:missing.title').waitFor();
+  await app.capture('missing');
 });
