@@ -202,6 +202,16 @@ describe('editing a medication', () => {
     ).toBeOnTheScreen();
   });
 
+  it('saves two doses close together only after confirmation', async () => {
+    const { getMedications } = await renderMedicationScreen(options);
+    await pressButton('Remove 16:00');
+    await addTime('00:30');
+    await pressButton('Save medication');
+    expect(getMedications()[0]?.schedules).toHaveLength(1);
+    await pressButton('Save anyway');
+    expect(getMedications()[0]?.schedules).toHaveLength(2);
+  });
+
   it('deletes after confirmation', async () => {
     const { getMedications } = await renderMedicationScreen(options);
     await pressButton('Delete medication');

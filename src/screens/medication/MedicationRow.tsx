@@ -36,7 +36,7 @@ export function MedicationRow({ medication, onPress }: MedicationRowProps) {
 
   const pastText =
     status === 'ended' && endDate
-      ? t('summary.ended', { date: formatter.formatDate(endDate, 'long') })
+      ? t('summary.ended', { date: formatter.formatDate(endDate, 'medium') })
       : t('summary.stopped');
   const isCurrent = status === 'current';
 

@@ -48,7 +48,7 @@ export function ResumeNotice({ medication, onResumed }: ResumeNoticeProps) {
         visible={isSheetVisible}
         title={t('duplicate.title', { name })}
         message={t('duplicate.message')}
-        confirmLabel={t('duplicate.confirm')}
+        confirmLabel={t('warning.confirm')}
         onConfirm={confirmResume}
         onCancel={() => setIsSheetVisible(false)}
       />

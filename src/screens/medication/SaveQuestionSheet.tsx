@@ -4,15 +4,18 @@ import type { Action } from '../../components/action';
 import { ActionButton } from '../../components/ActionButton';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Typography } from '../../components/Typography';
+import type { ShortDoseInterval } from '../../domain/doseSchedule';
 import type { LocalTime } from '../../domain/localTime';
 import type { MedicationInput } from '../../domain/medicationInput';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch } from '../../redux/hooks';
 import { nameVisibilityChosen } from '../../redux/reminders/remindersSlice';
 import { NameVisibilityQuestion } from './NameVisibilityQuestion';
+import { useShortIntervalText } from './useShortIntervalText';
 
 export type SaveQuestion =
   | { kind: 'duplicate' }
+  | { kind: 'shortInterval'; interval: ShortDoseInterval }
   | { kind: 'passedDose'; time: LocalTime }
   | { kind: 'nameVisibility' };
 
@@ -40,6 +43,7 @@ export function SaveQuestionSheet({
 }: SaveQuestionSheetProps) {
   const { t } = useTranslation('medication');
   const dispatch = useAppDispatch();
+  const describeInterval = useShortIntervalText();
   const [questionIndex, setQuestionIndex] = useState(0);
   const [takenTimes, setTakenTimes] = useState<LocalTime[]>([]);
   const { name } = input;
@@ -58,21 +62,34 @@ export function SaveQuestionSheet({
     advanceQuestion();
   }
 
+  function getWarningContent({
+    title,
+    message,
+  }: {
+    title: string;
+    message: string;
+  }): QuestionContent {
+    return {
+      title,
+      body: <Typography color="textMuted">{message}</Typography>,
+      primaryAction: {
+        label: t('warning.confirm'),
+        onPress: () => advanceQuestion(),
+      },
+      secondaryAction: { label: t('warning.cancel'), onPress: onCancel },
+      onClose: onCancel,
+    };
+  }
+
   function getContent(question: SaveQuestion): QuestionContent {
     switch (question.kind) {
       case 'duplicate':
-        return {
+        return getWarningContent({
           title: t('duplicate.title', { name }),
-          body: (
-            <Typography color="textMuted">{t('duplicate.message')}</Typography>
-          ),
-          primaryAction: {
-            label: t('duplicate.confirm'),
-            onPress: () => advanceQuestion(),
-          },
-          secondaryAction: { label: t('duplicate.cancel'), onPress: onCancel },
-          onClose: onCancel,
-        };
+          message: t('duplicate.message'),
+        });
+      case 'shortInterval':
+        return getWarningContent(describeInterval(question.interval));
       case 'passedDose':
         return {
           title: t('passedDose.title', { time: question.time }),

@@ -1,11 +1,10 @@
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { findShortDoseInterval } from '../../domain/doseSchedule';
 import type { MedicationInput } from '../../domain/medicationInput';
 import type { Medication } from '../../domain/records';
-import { useFormatter } from '../../hooks/useFormatter';
 import { useMedicationDraft } from './useMedicationDraft';
+import { useShortIntervalText } from './useShortIntervalText';
 
 interface ShortIntervalNoticeProps {
   control: Control<MedicationInput>;
@@ -16,23 +15,9 @@ export function ShortIntervalNotice({
   control,
   medication,
 }: ShortIntervalNoticeProps) {
-  const { t } = useTranslation('medication');
-  const { formatDuration } = useFormatter();
+  const describeInterval = useShortIntervalText();
   const { draft, now, timeZone } = useMedicationDraft(control, medication);
   const interval = findShortDoseInterval(draft, now, timeZone);
 
-  return (
-    interval && (
-      <Notice
-        kind="warning"
-        title={t('shortInterval.title', {
-          duration: formatDuration(interval.minutes),
-        })}
-        message={t('shortInterval.message', {
-          earlierTime: interval.earlierTime,
-          laterTime: interval.laterTime,
-        })}
-      />
-    )
-  );
+  return interval && <Notice kind="warning" {...describeInterval(interval)} />;
 }

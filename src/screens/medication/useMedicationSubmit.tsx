@@ -1,9 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { displayToast } from '../../components/toast';
+import { findShortDoseInterval } from '../../domain/doseSchedule';
 import type { LocalTime } from '../../domain/localTime';
-import { getCurrentSchedule, listPassedTimes } from '../../domain/medication';
+import {
+  editMedication,
+  getCurrentSchedule,
+  listPassedTimes,
+} from '../../domain/medication';
 import type { MedicationInput } from '../../domain/medicationInput';
+import { createRandomId } from '../../domain/recordIds';
 import type { Medication } from '../../domain/records';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -58,12 +64,18 @@ export function useMedicationSubmit(
     if (isNewName && isDuplicate(input.name)) {
       questions.push({ kind: 'duplicate' });
     }
-    if (!medication) {
-      for (const { time } of listPassedTimes(
-        input,
-        clock.getNow(),
-        clock.getTimeZone(),
-      )) {
+    const now = clock.getNow();
+    const timeZone = clock.getTimeZone();
+    if (medication) {
+      const context = { now, timeZone, createId: createRandomId };
+      const draft = editMedication(medication, input, context);
+      const interval = findShortDoseInterval(draft, now, timeZone);
+      // The form's notice can be scrolled out of view when Save is pressed.
+      if (interval) {
+        questions.push({ kind: 'shortInterval', interval });
+      }
+    } else {
+      for (const { time } of listPassedTimes(input, now, timeZone)) {
         questions.push({ kind: 'passedDose', time });
       }
     }
