@@ -8,11 +8,11 @@ import { countDaysBetween } from '../../domain/localTime';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { BloodPressureOverview } from './BloodPressureOverview';
-import { DayGroupedList } from './DayGroupedList';
+import { DayGroupedList, type DiaryProps } from './DayGroupedList';
 import { SessionRow } from './SessionRow';
 import { usePagedRecords } from './usePagedRecords';
 
-export function BloodPressureDiary() {
+export function BloodPressureDiary({ screenHeader }: DiaryProps) {
   const { t } = useTranslation('diaries');
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
@@ -30,6 +30,7 @@ export function BloodPressureDiary() {
 
   return (
     <DayGroupedList
+      screenHeader={screenHeader}
       header={
         oldestEntry && (
           <BloodPressureOverview

@@ -8,13 +8,18 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIsHistoryLoaded } from '../../redux/records/recordsSlice';
-import { radius, spacing } from '../../theme/metrics';
+import { radius, size, spacing } from '../../theme/metrics';
 import { diaryStyles } from './diaryStyles';
 import { groupByDay, type DayGroup } from './groupByDay';
 
 const SKELETON_HEIGHT = 136;
 
-interface DayGroupedListProps<Entry> {
+export interface DiaryProps {
+  /** The screen's header, if it scrolls with the list. It has its own padding. */
+  screenHeader?: ReactElement;
+}
+
+interface DayGroupedListProps<Entry> extends DiaryProps {
   /** Oldest first, as the record selectors return them. */
   entries: readonly Entry[];
   renderEntry(entry: Entry): ReactElement;
@@ -31,6 +36,7 @@ export function DayGroupedList<Entry extends { id: string; date: LocalDate }>({
   renderEntry,
   onEndReached,
   emptyState,
+  screenHeader,
   header,
   formatHeading,
   initialGroupCount,
@@ -70,7 +76,16 @@ export function DayGroupedList<Entry extends { id: string; date: LocalDate }>({
       data={days}
       keyExtractor={day => day.date}
       renderItem={({ item }) => renderGroup(item)}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        (screenHeader ?? header) && (
+          <>
+            {screenHeader && (
+              <View style={styles.screenHeader}>{screenHeader}</View>
+            )}
+            {header}
+          </>
+        )
+      }
       ListEmptyComponent={isHistoryLoaded ? emptyState : undefined}
       ListFooterComponent={
         isHistoryLoaded ? undefined : (
@@ -86,6 +101,7 @@ export function DayGroupedList<Entry extends { id: string; date: LocalDate }>({
 }
 
 const styles = StyleSheet.create({
+  screenHeader: { marginHorizontal: -size.screenPadding },
   group: { gap: spacing.sm },
   heading: { paddingTop: spacing.xs },
 });

@@ -15,11 +15,15 @@ import { selectProfile } from '../../redux/records/recordSelectors';
 import { radius, size, spacing } from '../../theme/metrics';
 import { AddMeasurementButton } from './AddMeasurementButton';
 import { BloodPressureDiary } from './BloodPressureDiary';
+import type { DiaryProps } from './DayGroupedList';
 import { GlucoseDiary } from './GlucoseDiary';
 import { MedicationDiary } from './MedicationDiary';
 import { SleepDiary } from './SleepDiary';
 
-const DIARIES: Record<DiaryName, { icon: IconName; Content: ComponentType }> = {
+const DIARIES: Record<
+  DiaryName,
+  { icon: IconName; Content: ComponentType<DiaryProps> }
+> = {
   bloodPressure: { icon: 'heart-pulse', Content: BloodPressureDiary },
   glucose: { icon: 'water-outline', Content: GlucoseDiary },
   sleep: { icon: 'sleep', Content: SleepDiary },
@@ -30,6 +34,9 @@ const DIARY_NAMES = Object.keys(DIARIES) as DiaryName[];
 
 /** Below this window width, the title and a labelled button need two rows. */
 const MIN_LABELLED_BUTTON_WIDTH = 385;
+
+/** Below this scaled window height, a fixed header would crowd out the list. */
+const MIN_FIXED_HEADER_HEIGHT = 400;
 
 const ENTRY_ROUTES = {
   glucose: 'GlucoseEntry',
@@ -90,22 +97,19 @@ export function DiariesScreen({
   const selectedName =
     visibleNames.find(name => name === route.params?.diary) ?? 'bloodPressure';
   const { Content } = DIARIES[selectedName];
-
-  return (
-    <Screen
-      scrollable={false}
-      header={
-        <TabHeader
-          title={t('title')}
-          actions={
-            <>
-              <ReportButton />
-              <AddEntryButton diary={selectedName} />
-            </>
-          }
-        />
-      }
-    >
+  const { height, fontScale } = useWindowDimensions();
+  const isHeaderFixed = height / fontScale >= MIN_FIXED_HEADER_HEIGHT;
+  const header = (
+    <>
+      <TabHeader
+        title={t('title')}
+        actions={
+          <>
+            <ReportButton />
+            <AddEntryButton diary={selectedName} />
+          </>
+        }
+      />
       <SegmentedControl
         role="tablist"
         label={t('selector')}
@@ -119,7 +123,12 @@ export function DiariesScreen({
         onChange={diary => navigation.setParams({ diary })}
         style={styles.selector}
       />
-      <Content />
+    </>
+  );
+
+  return (
+    <Screen scrollable={false} header={isHeaderFixed && header}>
+      <Content screenHeader={isHeaderFixed ? undefined : header} />
     </Screen>
   );
 }

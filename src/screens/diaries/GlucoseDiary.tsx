@@ -6,10 +6,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { getGlucoseWallClock } from '../../domain/glucose';
 import { GlucoseOverview } from '../glucose/GlucoseOverview';
 import { GlucoseRow } from '../glucose/GlucoseRow';
-import { DayGroupedList } from './DayGroupedList';
+import { DayGroupedList, type DiaryProps } from './DayGroupedList';
 import { usePagedRecords } from './usePagedRecords';
 
-export function GlucoseDiary() {
+export function GlucoseDiary({ screenHeader }: DiaryProps) {
   const { t } = useTranslation('diaries');
   const navigation = useNavigation();
   const { records, loadNextPage } = usePagedRecords('glucoseEntries');
@@ -25,6 +25,7 @@ export function GlucoseDiary() {
 
   return (
     <DayGroupedList
+      screenHeader={screenHeader}
       header={entries.length > 0 ? <GlucoseOverview /> : undefined}
       entries={entries}
       renderEntry={({ record }) => <GlucoseRow entry={record} />}

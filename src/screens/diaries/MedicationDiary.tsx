@@ -6,11 +6,11 @@ import { useDoseNavigation } from '../../components/doses/useDoseNavigation';
 import { EmptyState } from '../../components/EmptyState';
 import { useAppSelector } from '../../redux/hooks';
 import { selectAllRecords } from '../../redux/records/recordSelectors';
-import { DayGroupedList } from './DayGroupedList';
+import { DayGroupedList, type DiaryProps } from './DayGroupedList';
 import { MedicationOverview } from './MedicationOverview';
 import { useDoseHistory } from './useDoseHistory';
 
-export function MedicationDiary() {
+export function MedicationDiary({ screenHeader }: DiaryProps) {
   const { t } = useTranslation('diaries');
   const navigation = useNavigation();
   const openDetails = useDoseNavigation();
@@ -25,6 +25,7 @@ export function MedicationDiary() {
 
   return (
     <DayGroupedList
+      screenHeader={screenHeader}
       header={
         hasMedications ? (
           <MedicationOverview hasHistory={history.length > 0} />

@@ -7,12 +7,12 @@ import { getCalendarWeek } from '../../domain/localTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
-import { DayGroupedList } from './DayGroupedList';
+import { DayGroupedList, type DiaryProps } from './DayGroupedList';
 import { SleepOverview } from './SleepOverview';
 import { SleepRow } from './SleepRow';
 import { usePagedRecords } from './usePagedRecords';
 
-export function SleepDiary() {
+export function SleepDiary({ screenHeader }: DiaryProps) {
   const { t } = useTranslation(['diaries', 'sleep']);
   const navigation = useNavigation();
   const { formatDateRange } = useFormatter();
@@ -31,6 +31,7 @@ export function SleepDiary() {
 
   return (
     <DayGroupedList
+      screenHeader={screenHeader}
       header={entries.length > 0 ? <SleepOverview /> : undefined}
       entries={entries}
       renderEntry={({ record }) => <SleepRow entry={record} />}

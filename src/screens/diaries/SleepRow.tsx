@@ -20,7 +20,11 @@ export const SleepRow = memo(function SleepRowContent({
   const navigation = useNavigation();
   const isNarrow = useIsNarrowLayout();
   const getEntryValues = useSleepEntryValues();
-  const values = { ...getEntryValues(entry), night: useNightName(entry.date) };
+  const values = {
+    ...getEntryValues(entry),
+    night: useNightName(entry.date),
+    separator: isNarrow ? '\n' : ' · ',
+  };
 
   return (
     <ListRow
