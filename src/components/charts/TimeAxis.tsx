@@ -14,7 +14,7 @@ import { getColumnCenter } from '../../domain/chartScale';
 
 const DATE_LABEL_WIDTH = 68;
 
-/** Labels each day of a week, or three to four dates of a longer `range`. */
+/** Labels each day of a week, or two to four dates of a longer `range`. */
 export function TimeAxis({
   range,
   width,
@@ -28,9 +28,10 @@ export function TimeAxis({
   const isWeek = dayCount <= 7;
   const innerRatios =
     width >= 4 * DATE_LABEL_WIDTH * fontScale ? [1 / 3, 2 / 3] : [1 / 2];
-  const innerIndexes = isWeek
-    ? []
-    : innerRatios.map(ratio => Math.round((dayCount - 1) * ratio));
+  const innerIndexes =
+    isWeek || width < 3 * DATE_LABEL_WIDTH
+      ? []
+      : innerRatios.map(ratio => Math.round((dayCount - 1) * ratio));
 
   const renderLabel = (date: LocalDate) => (
     <Typography

@@ -3,12 +3,14 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Typography } from '../../components/Typography';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme/metrics';
 import { useStepsAccess } from './useStepsAccess';
 
 export function StepsHint() {
   const { t } = useTranslation('steps');
   const { status, accessSheet, openAccessSheet } = useStepsAccess();
+  const isNarrow = useIsNarrowLayout();
   const isVisible = status !== null && status !== 'automatic';
   const hasAction = status !== 'unavailable';
   const hint = status === 'empty' ? 'empty' : 'allow';
@@ -21,7 +23,9 @@ export function StepsHint() {
           onPress={hasAction ? openAccessSheet : undefined}
           style={styles.card}
         >
-          <Icon name="information-outline" size={22} color="blue" />
+          {!isNarrow && (
+            <Icon name="information-outline" size={22} color="blue" />
+          )}
           <Typography variant="bodyMedium" color="blue" style={styles.message}>
             {hasAction ? (
               <>
