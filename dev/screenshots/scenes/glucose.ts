@@ -7,7 +7,7 @@ scene('blood sugar diary in mmol/L', async ({ app }) => {
   await selectRange(app, 7);
   await app.capture('diary-mmol-7-days');
   await app.page
-    .getByRole('button', { name: /mmol\/L/ })
+    .getByRole('button', { name: /mmol\/L/i })
     .first()
     .click();
   await app.capture('edit');
@@ -45,6 +45,6 @@ scene('blood sugar entry in the other unit', async ({ app }) => {
   await app.pressDigits('50');
   await app.pressButtons('common:save');
   await app.capture('unit-sheet');
-  await app.pressButtons(/^\W*50\smg\/dL/);
+  await app.pressButtons(/^\W*50\smg\/dL/i);
   await app.capture('advice-very-low');
 });

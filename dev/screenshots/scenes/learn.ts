@@ -39,7 +39,7 @@ scene('learn overview and tips', async ({ app }) => {
   await app.capture('overview');
   await app.pressButtons('learn:tips.daily');
   await app.capture('tip');
-  await app.pressButtons('common:close', 'learn:tips.all');
+  await app.pressButtons('common:back', 'learn:tips.all');
   await app.capture('all-tips');
 });
 
@@ -72,8 +72,16 @@ scene('self-test', async ({ app }) => {
   await app.capture('self-test-result');
 });
 
-scene('learn before any content has loaded', async ({ app }) => {
-  await app.page.route('**/content', route => route.abort());
+scene('learn without content items', async ({ app }) => {
+  await app.page.route('**/content', async route => {
+    // Without the ETag, the server never answers 304 with an empty body.
+    const headers = { ...route.request().headers(), 'if-none-match': '' };
+    const response = await route.fetch({ headers });
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), items: [] },
+    });
+  });
   await app.start();
   await app.openTab('Learn');
   await app.capture('no-content');

@@ -71,7 +71,12 @@ scene('editing and deleting a medication', async ({ app }) => {
   await answerDateTimePicker(app.page, '00:30');
   await app.pressButtons('medication:times.done');
   await app.capture('form-short-interval');
-  await app.pressButtons('medication:delete.action');
+  await app.pressButtons('medication:form.save');
+  await app.capture('short-interval-sheet');
+  await app.pressButtons(
+    'medication:warning.cancel',
+    'medication:delete.action',
+  );
   await app.capture('delete-sheet');
   await app.pressButtons('medication:delete.confirm');
   await app.getText('medication:list.emptyTitle').waitFor();

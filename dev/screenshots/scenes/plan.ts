@@ -4,8 +4,10 @@ import { MINUTE_MS } from '../../../src/domain/localTime';
 import { selectRange } from '../diarySteps';
 import { scene } from '../scene';
 
-scene('plan without goals', async ({ app }) => {
-  await app.start();
+scene('plan without active goals', async ({ app }) => {
+  await app.start({
+    records: { goals: [buildGoal('steps', { status: 'paused' })] },
+  });
   await app.page.evaluate(() => window.preview.setStepsPermission('denied'));
   await app.openTab('Plan');
   await app.capture('empty');
