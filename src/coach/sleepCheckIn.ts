@@ -1,10 +1,13 @@
+import { addMinutesToTime, type LocalTime } from '../domain/localTime';
 import {
   createSleepEntry,
   findUncountedAwakeMinutes,
   type SleepAnswers,
   type SleepNight,
 } from '../domain/sleepAnswers';
-import type { AnswerValues } from './script';
+import type { AnswerValues, CoachScript } from './script';
+
+const SUGGESTION_OFFSETS_MINUTES = [-30, 0, 30, 60];
 
 /**
  * Reads the steps named after the fields of `SleepAnswers`. An unanswered
@@ -36,4 +39,27 @@ export function addUncountedMinutes(
 ): SleepAnswers {
   const minutes = findUncountedAwakeMinutes(createSleepEntry(answers, night));
   return { ...answers, awakeMin: answers.awakeMin + (minutes ?? 0) };
+}
+
+/** Returns `script` with the suggestions of its two time steps set around a therapy's window. */
+export function applyWindowSuggestions(
+  script: CoachScript,
+  bedtime: LocalTime,
+  riseTime: LocalTime,
+): CoachScript {
+  const timesByStepId: Partial<Record<string, LocalTime>> = {
+    bedtime,
+    riseTime,
+  };
+  const steps = script.steps.map(step => {
+    const time = timesByStepId[step.id];
+    if (!time || step.input?.type !== 'time') {
+      return step;
+    }
+    const suggestions = SUGGESTION_OFFSETS_MINUTES.map(offset =>
+      addMinutesToTime(time, offset),
+    );
+    return { ...step, input: { ...step.input, suggestions } };
+  });
+  return { ...script, steps };
 }

@@ -27,6 +27,10 @@ import { selectOpenRecommendations } from '../../src/redux/recommendations/recom
 import { selectAllRecords } from '../../src/redux/records/recordSelectors';
 import { saveRecord } from '../../src/redux/records/recordThunks';
 import { createTestStore } from '../createTestStore';
+import {
+  buildAdherenceReview,
+  buildLowAdherenceRecords,
+} from '../factories/adherenceReview';
 import { buildGoal, buildGoalProgress } from '../factories/goal';
 import { buildSleepTherapy } from '../factories/sleepTherapy';
 
@@ -72,7 +76,39 @@ async function submitValues(
   }
 }
 
+describe('medication review', () => {
+  it('ends below 80% without a new strategy if the last one helped', async () => {
+    const review = buildAdherenceReview({
+      weekStart: '2026-12-28',
+      strategy: 'pillBox',
+    });
+    const device = await createTestStore({
+      records: { ...buildLowAdherenceRecords(), adherenceReviews: [review] },
+    });
+
+    await submitValues(device, 'medicationReview', [true, 'keep']);
+
+    expect(
+      selectAllRecords(device.store.getState(), 'chatMessages').map(
+        ({ text }) => text,
+      ),
+    ).toContain(
+      'Agreed. A new habit takes a few weeks. We’ll look again next week.',
+    );
+  });
+});
+
 describe('sleep check-in', () => {
+  it('suggests bedtimes around the window of a therapy', async () => {
+    const device = await createTestStore({
+      records: { sleepTherapies: [buildSleepTherapy()] },
+    });
+
+    expect(getPendingTurn(device, 'sleepCheckIn').step.input).toMatchObject({
+      suggestions: ['23:00', '23:30', '00:00', '00:30'],
+    });
+  });
+
   it('saves the night, with the minutes awake before rising', async () => {
     const device = await createTestStore();
 

@@ -7,8 +7,11 @@ import {
 } from '../../coach/facts';
 import type { RecordedAnswer } from '../../coach/interpreter';
 import type { CoachFacts, CoachScript, ScriptId } from '../../coach/script';
+import { applyWindowSuggestions } from '../../coach/sleepCheckIn';
 import { selectContent } from '../content/contentSlice';
 import { selectMedicationReviewFacts } from '../medicationReview/medicationReviewSelectors';
+import { selectLastNightDate } from '../sleep/sleepSelectors';
+import { selectSleepWindow } from '../sleepTherapy/sleepTherapySelectors';
 import type { RootState } from '../types';
 import { selectConversation } from './conversationSelectors';
 import { selectGoalFacts } from './facts/goalFacts';
@@ -33,6 +36,7 @@ const FACT_SELECTORS: {
 
 const isScriptSupportedMemoized = weakMapMemoize(isScriptSupported);
 const listFactAreasMemoized = weakMapMemoize(listFactAreas);
+const applyWindowSuggestionsMemoized = weakMapMemoize(applyWindowSuggestions);
 
 /** Computes only the areas that `script` reads. Not memoized: compare results with `shallowEqual`. */
 export function selectCoachFacts(
@@ -48,6 +52,16 @@ export function selectCoachFacts(
   );
 }
 
+function selectServedScript(state: RootState, scriptId: ScriptId) {
+  const script = selectContent(state).scripts.find(({ id }) => id === scriptId);
+  const window =
+    scriptId === 'sleepCheckIn' &&
+    selectSleepWindow(state, selectLastNightDate(state));
+  return script && window
+    ? applyWindowSuggestionsMemoized(script, window.bedtime, window.riseTime)
+    : script;
+}
+
 /** Returns the version that an unfinished conversation began with, else the served one. */
 export function selectScript(
   state: RootState,
@@ -55,6 +69,6 @@ export function selectScript(
 ): CoachScript | undefined {
   const script =
     selectConversation(state, scriptId)?.script ??
-    selectContent(state).scripts.find(({ id }) => id === scriptId);
+    selectServedScript(state, scriptId);
   return script && isScriptSupportedMemoized(script) ? script : undefined;
 }

@@ -11,6 +11,7 @@ import {
   selectLatestRecords,
   selectRecordsInRange,
 } from '../records/recordSelectors';
+import { selectSleepWindow } from '../sleepTherapy/sleepTherapySelectors';
 import type { RootState } from '../types';
 
 const PREFILL_LOOKBACK_DAYS = 30;
@@ -26,7 +27,10 @@ export function selectSleepEntry(
   return selectRecordsInRange(state, 'sleepEntries', riseDate, riseDate)[0];
 }
 
-/** Returns the saved answers of `riseDate`, else defaults from the previous night. Not memoized. */
+/**
+ * Returns the saved answers of `riseDate`, else defaults from the previous night.
+ * A therapy window that is new since that night provides the times. Not memoized.
+ */
 export function getInitialSleepAnswers(
   state: RootState,
   riseDate: LocalDate,
@@ -42,5 +46,11 @@ export function getInitialSleepAnswers(
       addDays(riseDate, -PREFILL_LOOKBACK_DAYS),
       riseDate,
     ).at(-1) ?? selectLatestRecords(state, 'sleepEntries', 1)[0];
-  return createDefaultSleepAnswers(previousEntry);
+  const window = selectSleepWindow(state, riseDate);
+  const previousWindow =
+    previousEntry && selectSleepWindow(state, previousEntry.date);
+  return {
+    ...createDefaultSleepAnswers(previousEntry),
+    ...(window?.bedtime !== previousWindow?.bedtime && window),
+  };
 }
