@@ -54,7 +54,7 @@ export function CountdownPanel({
             <Typography
               variant={hasLargeRing ? 'body' : 'caption'}
               color="textMuted"
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={hasLargeRing ? 1.2 : 1}
             >
               {caption}
             </Typography>
