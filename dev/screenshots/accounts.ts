@@ -57,6 +57,8 @@ async function postJson(route: string, body: object, token?: string) {
     method: 'POST',
     headers: {
       'content-type': 'application/json',
+      // The server may close an idle connection just as fetch reuses it.
+      connection: 'close',
       ...(token && { authorization: `Bearer ${token}` }),
     },
     body: JSON.stringify(body),
