@@ -27,10 +27,13 @@ export function startReminderEngine(
 ): ReminderEngine {
   const { reportError } = services.crashReporter;
   const reconciler = new CoalescingRunner(async () => {
-    // Refill dates depend on the dose events since each stock count. Sync reports a failed read.
-    await recordStore
-      .loadHistory(selectFirstStockDate(store.getState()).slice(0, 7))
-      .catch(() => undefined);
+    // Refill dates depend on the dose events since each stock count. In the
+    // foreground every month is about to load, and each batch would cause a pass.
+    const firstMonth = services.appLifecycle.isForeground()
+      ? undefined
+      : selectFirstStockDate(store.getState()).slice(0, 7);
+    // Sync reports a failed read.
+    await recordStore.loadHistory(firstMonth).catch(() => undefined);
     await store.dispatch(reconcileReminders()).catch(reportError);
   });
 
