@@ -4,6 +4,7 @@ import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -80,6 +81,8 @@ export function BottomSheet({
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            // iOS number pads have no key that closes them.
+            keyboardDismissMode={Platform.select({ ios: 'on-drag' })}
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
           >

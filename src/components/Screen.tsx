@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ComponentRef, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -59,6 +60,8 @@ export function Screen({
           <ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
+            // iOS number pads have no key that closes them.
+            keyboardDismissMode={Platform.select({ ios: 'on-drag' })}
             style={styles.fill}
             contentContainerStyle={[styles.content, contentStyle]}
           >

@@ -50,3 +50,10 @@ it('counts a Sunday to the week that began on the Monday before', () => {
 it('wraps a time around midnight', () => {
   expect(addMinutesToTime('00:15', -30)).toBe('23:45');
 });
+
+it("uses the phone's offset for a zone that Intl lacks", () => {
+  // Jest runs in America/Los_Angeles.
+  expect(resolveLocalTime('2027-07-01', '08:00', 'Europe/Unknown')).toEqual(
+    new Date('2027-07-01T15:00:00Z'),
+  );
+});

@@ -21,8 +21,12 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const MINUTES_PER_DAY = 24 * 60;
 
+/** A zone that this phone's `Intl` lacks, as in a record from another phone, gets the phone's offset. */
 export function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
-  return tzOffset(timeZone, instant);
+  const offsetMinutes = tzOffset(timeZone, instant);
+  return Number.isNaN(offsetMinutes)
+    ? -instant.getTimezoneOffset()
+    : offsetMinutes;
 }
 
 export function applyUtcOffset(
@@ -53,7 +57,7 @@ export function resolveLocalTime(
 ): Date {
   const wallClockMs = Date.parse(`${date}T${time}:00Z`);
   const getOffsetMs = (instantMs: number) =>
-    tzOffset(timeZone, new Date(instantMs)) * MINUTE_MS;
+    getUtcOffsetMinutes(new Date(instantMs), timeZone) * MINUTE_MS;
   const isValidOffset = (offsetMs: number) =>
     getOffsetMs(wallClockMs - offsetMs) === offsetMs;
 

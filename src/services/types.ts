@@ -8,7 +8,7 @@ export type Unsubscribe = () => void;
 
 export interface Clock {
   getNow(): Date;
-  /** Returns the phone's IANA time zone, or `GMT±HH:mm` if `Intl` cannot resolve it. */
+  /** Returns the phone's current IANA time zone. */
   getTimeZone(): string;
 }
 

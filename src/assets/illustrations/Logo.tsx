@@ -1,19 +1,14 @@
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
+import { LOGO_PATHS } from './logoPaths';
 
 export function Logo({ size = 36 }: { size?: number }) {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 96 96">
         <Rect width={96} height={96} rx={24} fill="#2F4B5E" />
-        <Path
-          d="M48 76C30 64 19 53 19 39.5 19 30 26 23 34.5 23c5.5 0 10.5 3 13.5 8 3-5 8-8 13.5-8C70 23 77 30 77 39.5 77 53 66 64 48 76Z"
-          fill="#fff"
-        />
-        <Path
-          d="M21.5 50c5-9 10-9 15-1s9 8 13.5 2.5S58 46.5 62 50s7 3.5 10.5 4C67 62.5 58.5 69 48 76 35 67.3 25.5 59 21.5 50Z"
-          fill="#63D2C9"
-        />
+        <Path d={LOGO_PATHS.heart} fill="#fff" />
+        <Path d={LOGO_PATHS.wave} fill="#63D2C9" />
       </Svg>
     </View>
   );

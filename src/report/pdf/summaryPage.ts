@@ -10,7 +10,7 @@ import {
   MARGIN,
   TEXT_STYLES,
 } from './layout';
-import { LOGO_PATHS } from './logoPaths';
+import { LOGO_PATHS } from '../../assets/illustrations/logoPaths';
 import { drawSummaryTables } from './summaryTables';
 import { drawHeading } from './table';
 

@@ -1,4 +1,4 @@
-/** The paths of the `Logo` component, in a view box of 96 by 96. */
+/** The logo's paths, in a view box of 96 by 96. */
 export const LOGO_PATHS = {
   heart:
     'M48 76C30 64 19 53 19 39.5 19 30 26 23 34.5 23c5.5 0 10.5 3 13.5 8 3-5 8-8 13.5-8C70 23 77 30 77 39.5 77 53 66 64 48 76Z',
