@@ -16,7 +16,9 @@ function resolveRequest(context, moduleName, platform) {
   return context.resolveRequest(
     {
       ...context,
-      mainFields: ['browser', 'module', 'main'],
+      // pdf-lib's ES build fails on its tslib import; phones load `main` too.
+      mainFields:
+        moduleName === 'pdf-lib' ? ['main'] : ['browser', 'module', 'main'],
       preferNativePlatform: false,
     },
     moduleName === 'react-native' ? 'react-native-web' : moduleName,

@@ -87,3 +87,11 @@ test('a fall stops the therapy', async () => {
   expect(screen.getByText('Your therapy has stopped')).toBeOnTheScreen();
   expect(screen.getByText('Please talk to your doctor soon')).toBeOnTheScreen();
 });
+
+test('Home leads to an unanswered weekly summary', async () => {
+  const { user } = await renderApp({ records: SECOND_WEEK_RECORDS });
+  await user.press(
+    screen.getByRole('button', { name: /weekly summary is ready/ }),
+  );
+  expect(screen.getByText(/grows by 15 minutes/)).toBeOnTheScreen();
+});

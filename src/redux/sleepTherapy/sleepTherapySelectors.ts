@@ -116,3 +116,7 @@ export function selectHasSleepEntry(
     selectRecordsInRange(state, 'sleepEntries', riseDate, riseDate).length > 0
   );
 }
+
+export function selectIsTherapyReviewDue(state: RootState): boolean {
+  return Boolean(selectTherapyProgress(state)?.unreviewedWeeks.length);
+}

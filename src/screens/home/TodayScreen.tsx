@@ -1,5 +1,6 @@
 import { Screen } from '../../components/Screen';
 import { WeekOutlookNotice } from '../protocolWeek/WeekOutlookNotice';
+import { DueReviewCard } from '../sleepTherapy/DueReviewCard';
 import { StatusNotices } from '../status/StatusNotices';
 import { CoachCard } from './CoachCard';
 import { DueDoses } from './DueDoses';
@@ -17,6 +18,7 @@ export function TodayScreen() {
       <MeasurementHero />
       <DueDoses />
       <WeekOutlookNotice />
+      <DueReviewCard />
       <CoachCard />
       <WeekOfferNotice />
       <SummaryTiles />

@@ -7,10 +7,12 @@ import { BASELINE_ENTRY_COUNT } from '../../domain/sleepTherapy';
 import { useAppSelector } from '../../redux/hooks';
 import {
   selectBaselineEntries,
+  selectIsTherapyReviewDue,
   selectTherapyProgress,
 } from '../../redux/sleepTherapy/sleepTherapySelectors';
 import { spacing } from '../../theme/metrics';
 import { BaselineProgress } from './BaselineProgress';
+import { DueReviewCard } from './DueReviewCard';
 import { WeekHero } from './WindowHero';
 
 /** The therapy's entry point in the sleep diary. */
@@ -21,7 +23,7 @@ export function TherapyCard() {
   const entryCount = useAppSelector(selectBaselineEntries).length;
   const openTherapy = () => navigation.navigate('SleepTherapy');
   const isActive = progress?.status === 'active';
-  const isReviewDue = Boolean(progress?.unreviewedWeeks.length);
+  const isReviewDue = useAppSelector(selectIsTherapyReviewDue);
 
   if (isActive || isReviewDue) {
     return (
@@ -29,17 +31,7 @@ export function TherapyCard() {
         {isActive && (
           <WeekHero week={progress.currentWeek} onPress={openTherapy} />
         )}
-        {isReviewDue && (
-          <RowGroup>
-            <ListRow
-              icon="clipboard-check-outline"
-              tone="violet"
-              title={t('review.due')}
-              subtitle={t('review.dueDetail')}
-              onPress={() => navigation.navigate('SleepTherapyReview')}
-            />
-          </RowGroup>
-        )}
+        <DueReviewCard />
       </View>
     );
   }
