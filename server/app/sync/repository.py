@@ -41,12 +41,23 @@ TOMBSTONE_QUERY = """
     SELECT stamp, collection, true, to_json(stored)
     FROM tombstones AS stored WHERE user_id = :user_id
 """
+TABLE_NAMES = (*(collection.table.name for collection in COLLECTIONS.values()), "tombstones")
+STAMP_QUERY = " UNION ALL ".join(
+    f"""(
+        SELECT stamp FROM "{table_name}"
+        WHERE user_id = :user_id AND stamp > :after_stamp AND stamp <= :last_stamp
+        ORDER BY stamp LIMIT :limit
+    )"""
+    for table_name in TABLE_NAMES
+)
+# The indexes give the page's last stamp first, so only the page's own rows become JSON.
 PAGE_QUERY = text(
-    " UNION ALL ".join(
-        f"({query} AND stamp > :after_stamp AND stamp <= :last_stamp ORDER BY stamp LIMIT :limit)"
+    f"WITH page AS (SELECT max(stamp) FROM ({STAMP_QUERY} ORDER BY stamp LIMIT :limit) AS stamps)"
+    + " UNION ALL ".join(
+        f"({query} AND stamp > :after_stamp AND stamp <= (SELECT max FROM page))"
         for query in (*map(build_record_query, COLLECTIONS), TOMBSTONE_QUERY)
     )
-    + " ORDER BY stamp LIMIT :limit"
+    + " ORDER BY stamp"
 )
 
 
