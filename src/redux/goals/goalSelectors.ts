@@ -23,6 +23,7 @@ import {
   selectProfile,
   selectRecordsInRange,
 } from '../records/recordSelectors';
+import { selectRecentSessions } from '../sessions/sessionSelectors';
 import type { RootState } from '../types';
 
 const RECENT_DAY_COUNT = 14;
@@ -82,11 +83,6 @@ function selectAverageStepCount(state: RootState): number | null {
       .filter(day => day.source)
       .map(day => day.value),
   );
-}
-
-function selectRecentSessions(state: RootState) {
-  const { from, to } = getTrailingRange(selectToday(state), RECENT_DAY_COUNT);
-  return selectRecordsInRange(state, 'measurementSessions', from, to);
 }
 
 export const selectGoalSuggestions = createSelector(

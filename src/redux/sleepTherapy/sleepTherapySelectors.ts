@@ -5,7 +5,6 @@ import {
   toLocalDateTime,
   type LocalDate,
 } from '../../domain/localTime';
-import { RECENT_DAY_COUNT } from '../../domain/measurementAdviceHistory';
 import type { SleepEntry, SleepTherapy } from '../../domain/records';
 import {
   BASELINE_ENTRY_COUNT,
@@ -15,7 +14,7 @@ import {
   listTherapyWeeks,
   type SleepWindow,
 } from '../../domain/sleepTherapy';
-import { selectNowMs, selectTimeZone, selectToday } from '../clock/clockSlice';
+import { selectNowMs, selectTimeZone } from '../clock/clockSlice';
 import {
   selectAllRecords,
   selectLatestRecords,
@@ -93,11 +92,6 @@ export const selectTherapyProgress = createSelector(
 /** Returns the entries that a therapy started now would be based on. */
 export function selectBaselineEntries(state: RootState): SleepEntry[] {
   return selectLatestRecords(state, 'sleepEntries', BASELINE_ENTRY_COUNT);
-}
-
-export function selectRecentSessions(state: RootState) {
-  const { from, to } = getTrailingRange(selectToday(state), RECENT_DAY_COUNT);
-  return selectRecordsInRange(state, 'measurementSessions', from, to);
 }
 
 export function selectEntriesBeforeTherapy(

@@ -11,10 +11,8 @@ import {
   type SafetyAnswers,
 } from '../../domain/sleepTherapySafety';
 import { useAppSelector } from '../../redux/hooks';
-import {
-  selectLatestTherapy,
-  selectRecentSessions,
-} from '../../redux/sleepTherapy/sleepTherapySelectors';
+import { selectRecentSessions } from '../../redux/sessions/sessionSelectors';
+import { selectLatestTherapy } from '../../redux/sleepTherapy/sleepTherapySelectors';
 import { AddNightButton } from './AddNightButton';
 import { BaselineCard } from './BaselineProgress';
 import { DrivingNotice } from './DrivingNotice';
