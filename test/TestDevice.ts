@@ -3,7 +3,7 @@ import { signIn } from '../src/redux/account/accountThunks';
 import { requestSync } from '../src/redux/sync/syncThunks';
 import type { AppStore } from '../src/redux/types';
 import { createRuntime, type Runtime } from '../src/runtime/createRuntime';
-import { buildProfile } from './factories/buildProfile';
+import { buildProfile } from './factories/profile';
 import {
   createFakeServices,
   type FakeServices,

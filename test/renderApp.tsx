@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import App from '../App';
 import { createTestStore } from './createTestStore';
 import type { TestDeviceOptions } from './TestDevice';
@@ -20,7 +20,6 @@ export async function renderApp(options?: TestDeviceOptions) {
   return {
     services: device.services,
     server: device.server,
-    user: userEvent.setup(),
     get runtime() {
       return device.runtime;
     },

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Profile, Schemas } from '../../src/domain/records';
-import { buildProfile } from '../../test/factories/buildProfile';
+import { buildProfile } from '../../test/factories/profile';
 import { API_PORT, DATABASE_URL, SERVER_DIRECTORY } from './environment';
 
 export type Records = Schemas['SyncChanges'];

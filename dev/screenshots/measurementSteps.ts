@@ -1,4 +1,4 @@
-import { buildSession } from '../../test/factories/buildSession';
+import { buildSession } from '../../test/factories/measurementSession';
 import { buildMedication } from '../../test/factories/medication';
 import { buildProtocolWeek } from '../../test/factories/protocolWeek';
 import type { Records } from './accounts';

@@ -1,11 +1,11 @@
 import {
-  createCoachScript,
-  createCoachText,
+  buildCoachScript,
+  buildCoachText,
 } from '../../test/factories/coachScript';
 import { isScriptSupported } from './compatibility';
 import type { CoachStep } from './script';
 
-const label = createCoachText('Go');
+const label = buildCoachText('Go');
 
 function createBranches(condition: object) {
   return [{ when: [{ value: 1, ...condition }], next: 'end' }];
@@ -27,19 +27,19 @@ describe('isScriptSupported', () => {
       'an unknown operator',
       { branches: createBranches({ answer: 'end', operator: 'contains' }) },
     ],
-    ['an unknown placeholder', { text: createCoachText('{{fact.age}}') }],
+    ['an unknown placeholder', { text: buildCoachText('{{fact.age}}') }],
     ['a missing step', { next: 'missing' }],
     ['a loop without an input', { next: 'start' }],
   ])('rejects %s', (_, fields) => {
     const step = { id: 'start', ...fields } as CoachStep;
 
-    expect(isScriptSupported(createCoachScript([step, { id: 'end' }]))).toBe(
+    expect(isScriptSupported(buildCoachScript([step, { id: 'end' }]))).toBe(
       false,
     );
   });
 
   it('accepts a loop through an input', () => {
-    const script = createCoachScript([
+    const script = buildCoachScript([
       { id: 'start', next: 'question' },
       {
         id: 'question',

@@ -1,8 +1,8 @@
-import { createCoachText } from '../../test/factories/coachScript';
+import { buildCoachText } from '../../test/factories/coachScript';
 import { isValidInputValue } from './inputValidation';
 import type { CoachInput } from './script';
 
-const label = createCoachText('Label');
+const label = buildCoachText('Label');
 
 describe('isValidInputValue', () => {
   it.each([

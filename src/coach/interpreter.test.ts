@@ -1,7 +1,7 @@
 import {
-  createCoachFacts,
-  createCoachScript,
-  createCoachText,
+  buildCoachFacts,
+  buildCoachScript,
+  buildCoachText,
 } from '../../test/factories/coachScript';
 import {
   type Answer,
@@ -12,12 +12,12 @@ import {
 } from './interpreter';
 import { buildTranscript } from './transcript';
 
-const FACTS = createCoachFacts();
-const SCRIPT = createCoachScript([
+const FACTS = buildCoachFacts();
+const SCRIPT = buildCoachScript([
   {
     id: 'greeting',
     progress: 1,
-    text: createCoachText('{{fact.medicationCount}} medications'),
+    text: buildCoachText('{{fact.medicationCount}} medications'),
     next: 'sleptWell',
   },
   {
@@ -25,10 +25,10 @@ const SCRIPT = createCoachScript([
     input: {
       type: 'replies',
       replies: [
-        { label: createCoachText('Yes', 'Ja'), value: true },
-        { label: createCoachText('No', 'Nein'), value: false },
+        { label: buildCoachText('Yes', 'Ja'), value: true },
+        { label: buildCoachText('No', 'Nein'), value: false },
         {
-          label: createCoachText('With tablets'),
+          label: buildCoachText('With tablets'),
           value: true,
           when: [{ fact: 'medicationCount', operator: 'atLeast', value: 1 }],
         },
@@ -46,7 +46,7 @@ const SCRIPT = createCoachScript([
     progress: 2,
     input: {
       type: 'number',
-      label: createCoachText('Wake-ups'),
+      label: buildCoachText('Wake-ups'),
       minimum: 0,
       maximum: 20,
     },
@@ -54,7 +54,7 @@ const SCRIPT = createCoachScript([
   },
   {
     id: 'summary',
-    text: createCoachText('{{answer.wakeups}} times', '{{answer.wakeups}}-mal'),
+    text: buildCoachText('{{answer.wakeups}} times', '{{answer.wakeups}}-mal'),
   },
 ]);
 const YES = { stepId: 'sleptWell', value: true, replyIndex: 0 };
@@ -92,7 +92,7 @@ describe('runScript', () => {
   ])('uses %s', (_, answers, expectedText) => {
     const run = runScript(
       createConversation(...answers),
-      createCoachFacts({ medicationCount: 4 }),
+      buildCoachFacts({ medicationCount: 4 }),
     );
 
     expect(buildTranscript(run, 'en')[0]?.text).toBe(expectedText);

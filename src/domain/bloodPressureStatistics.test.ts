@@ -1,4 +1,4 @@
-import { buildSession } from '../../test/factories/buildSession';
+import { buildSession } from '../../test/factories/measurementSession';
 import { calculateBloodPressureStatistics } from './bloodPressureStatistics';
 
 const RANGE = { from: '2027-01-10', to: '2027-01-12' };

@@ -1,4 +1,4 @@
-import { createReadingAt } from '../../test/factories/reading';
+import { buildReadingAt } from '../../test/factories/reading';
 import { findVeryHighRepeat, listResultAdvice } from './measurementAdvice';
 
 describe('findVeryHighRepeat', () => {
@@ -9,8 +9,8 @@ describe('findVeryHighRepeat', () => {
     ['08:00:01', false],
   ])('pairs 07:00:00 in another session with %s: %s', (time, expected) => {
     const pair = findVeryHighRepeat(
-      [createReadingAt(time, 185, 112)],
-      [createReadingAt('07:00:00', 182, 100)],
+      [buildReadingAt(time, 185, 112)],
+      [buildReadingAt('07:00:00', 182, 100)],
     );
     expect(pair !== undefined).toBe(expected);
   });

@@ -1,4 +1,4 @@
-import { createReadingAt } from '../../test/factories/reading';
+import { buildReadingAt } from '../../test/factories/reading';
 import {
   createSession,
   insertReading,
@@ -9,7 +9,7 @@ import {
 
 const session = createSession(
   'session',
-  createReadingAt('07:00:00', 142, 88),
+  buildReadingAt('07:00:00', 142, 88),
   'Europe/Berlin',
   undefined,
 );
@@ -28,33 +28,33 @@ describe('createSession', () => {
 describe('upsertReading', () => {
   it('recalculates the average when it appends', () => {
     expect(
-      upsertReading(session, 1, createReadingAt('07:01:00', 138, 84)),
+      upsertReading(session, 1, buildReadingAt('07:01:00', 138, 84)),
     ).toMatchObject({ avgSys: 140, avgDia: 86, category: 'elevated' });
   });
 
   it('keeps id and takenAt when it replaces', () => {
     expect(
-      upsertReading(session, 0, createReadingAt('07:01:00', 124, 78)).readings,
-    ).toEqual([createReadingAt('07:00:00', 124, 78)]);
+      upsertReading(session, 0, buildReadingAt('07:01:00', 124, 78)).readings,
+    ).toEqual([buildReadingAt('07:00:00', 124, 78)]);
   });
 });
 
 describe('insertReading', () => {
   it('ignores a reading that the session contains', () => {
     expect(
-      insertReading(session, 1, createReadingAt('07:00:00', 142, 88)).readings,
+      insertReading(session, 1, buildReadingAt('07:00:00', 142, 88)).readings,
     ).toHaveLength(1);
   });
 
   it('rejects an eleventh reading', () => {
     const readings = Array.from({ length: 10 }, (_, index) =>
-      createReadingAt(`07:0${index}:00`, 120, 80),
+      buildReadingAt(`07:0${index}:00`, 120, 80),
     );
     expect(() =>
       insertReading(
         { ...session, readings },
         10,
-        createReadingAt('07:10:00', 120, 80),
+        buildReadingAt('07:10:00', 120, 80),
       ),
     ).toThrow(RangeError);
   });
@@ -70,7 +70,7 @@ describe('moveSession', () => {
   const twoReadings = upsertReading(
     session,
     1,
-    createReadingAt('07:02:00', 138, 84),
+    buildReadingAt('07:02:00', 138, 84),
   );
   const start = {
     epochMs: Date.parse('2027-01-11T00:30:00Z'),

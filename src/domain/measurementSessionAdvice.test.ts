@@ -1,10 +1,10 @@
-import { createReadingAt } from '../../test/factories/reading';
+import { buildReadingAt } from '../../test/factories/reading';
 import {
   findVeryHighAlert,
   listSessionAdvice,
 } from './measurementSessionAdvice';
 
-const peak = createReadingAt('07:00:00', 188, 112);
+const peak = buildReadingAt('07:00:00', 188, 112);
 const toEpochMs = (time: string) => Date.parse(`2027-01-12T${time}Z`);
 
 describe('findVeryHighAlert', () => {
@@ -21,7 +21,7 @@ describe('findVeryHighAlert', () => {
     [185, 'confirmed'],
     [150, 'settled'],
   ])('with a repeat of %i in another session is %s', (sys, expected) => {
-    const repeat = createReadingAt('07:06:00', sys, 90);
+    const repeat = buildReadingAt('07:06:00', sys, 90);
     expect(
       findVeryHighAlert([peak], [repeat], toEpochMs('07:10:00'))?.status,
     ).toBe(expected);
@@ -30,8 +30,8 @@ describe('findVeryHighAlert', () => {
 
 describe('listSessionAdvice', () => {
   const lowReadings = [
-    createReadingAt('07:00:00', 76, 50, 38),
-    createReadingAt('07:01:00', 78, 50, 39),
+    buildReadingAt('07:00:00', 76, 50, 38),
+    buildReadingAt('07:01:00', 78, 50, 39),
   ];
 
   it('advises acting today within the hour', () => {

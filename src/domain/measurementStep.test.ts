@@ -1,4 +1,4 @@
-import { createReadingAt } from '../../test/factories/reading';
+import { buildReadingAt } from '../../test/factories/reading';
 import {
   createMeasurementFlow,
   canResumeFlow,
@@ -15,8 +15,8 @@ import type { BpReading } from './records';
 const parseTime = (time: string) => Date.parse(`2027-01-12T${time}Z`);
 const START_MS = parseTime('07:00:00');
 const initialFlow = createMeasurementFlow('session', 'left', START_MS);
-const elevated = createReadingAt('07:00:00', 142, 88);
-const veryHigh = createReadingAt('07:00:00', 185, 112);
+const elevated = buildReadingAt('07:00:00', 142, 88);
+const veryHigh = buildReadingAt('07:00:00', 185, 112);
 const firstDigitEvent: MeasurementEvent = {
   type: 'draftEdited',
   readingIndex: 0,
@@ -88,7 +88,7 @@ describe('getMeasurementStep', () => {
   });
 
   it('shows the result after two readings', () => {
-    const second = createReadingAt('07:01:00', 138, 84);
+    const second = buildReadingAt('07:01:00', 138, 84);
     expect(getStepAt('07:01:00', [elevated, second]).name).toBe('result');
   });
 
@@ -112,7 +112,7 @@ describe('getMeasurementStep', () => {
   });
 
   it('requests a third reading when the second is very high', () => {
-    const second = createReadingAt('07:01:00', 185, 112);
+    const second = buildReadingAt('07:01:00', 185, 112);
     expect(getStepAt('07:06:00', [elevated, second])).toMatchObject({
       purpose: 'repeat',
       readingIndex: 2,
@@ -120,7 +120,7 @@ describe('getMeasurementStep', () => {
   });
 
   it('requests a repeat when a correction makes the first of two readings very high', () => {
-    const second = createReadingAt('07:01:00', 150, 95);
+    const second = buildReadingAt('07:01:00', 150, 95);
     expect(getStepAt('07:02:00', [veryHigh, second]).name).toBe('repeatPause');
   });
 
@@ -128,7 +128,7 @@ describe('getMeasurementStep', () => {
     [185, 112, 'urgentAdvice'],
     [165, 100, 'result'],
   ])('after a repeat of %i/%i is %s', (sys, dia, expected) => {
-    const repeat = createReadingAt('07:05:00', sys, dia);
+    const repeat = buildReadingAt('07:05:00', sys, dia);
     expect(getStepAt('07:05:00', [veryHigh, repeat]).name).toBe(expected);
   });
 });

@@ -1,4 +1,4 @@
-import { buildSession } from '../../test/factories/buildSession';
+import { buildSession } from '../../test/factories/measurementSession';
 import { buildSleepTherapy } from '../../test/factories/sleepTherapy';
 import { listApprovalReasons } from './sleepTherapySafety';
 

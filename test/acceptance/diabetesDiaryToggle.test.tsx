@@ -1,19 +1,20 @@
 import { screen } from '@testing-library/react-native';
-import { buildProfile } from '../factories/buildProfile';
+import { pressControl } from '../actions/controls';
+import { buildProfile } from '../factories/profile';
 import { renderApp } from '../renderApp';
 
 it('Diabetes diary toggle', async () => {
-  const { user, advanceTime } = await renderApp({
+  const { advanceTime } = await renderApp({
     records: { profiles: [buildProfile({ hasType2Diabetes: false })] },
   });
-  await user.press(screen.getByRole('tab', { name: 'Diaries' }));
+  await pressControl('tab', 'Diaries');
   expect(screen.getByRole('tab', { name: 'Sleep' })).toBeOnTheScreen();
   expect(screen.queryByRole('tab', { name: 'Blood sugar' })).toBeNull();
 
-  await user.press(screen.getByRole('tab', { name: 'Profile' }));
-  await user.press(screen.getByRole('switch', { name: /Type 2 diabetes/ }));
+  await pressControl('tab', 'Profile');
+  await pressControl('switch', /Type 2 diabetes/);
   await advanceTime(0);
-  await user.press(screen.getByRole('tab', { name: 'Diaries' }));
+  await pressControl('tab', 'Diaries');
 
   expect(screen.getByRole('tab', { name: 'Blood sugar' })).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { ONBOARDING_REPLIES, pressReplies } from '../actions/onboarding';
+import { pressButtons, pressControl } from '../actions/controls';
+import { ONBOARDING_REPLIES } from '../actions/onboarding';
 import {
   fillRegistration,
   openRegistration,
@@ -8,11 +9,10 @@ import {
 
 it('Empty start', async () => {
   const app = await openRegistration();
-  await fillRegistration(app);
+  await fillRegistration();
   await submitRegistration(app);
   // With diabetes, so that all four diaries exist.
-  await pressReplies(
-    app,
+  await pressButtons(
     'Yes',
     'Yes',
     'mmol/L, such as 6.1',
@@ -20,10 +20,10 @@ it('Empty start', async () => {
     'Let’s start',
   );
 
-  await app.user.press(await screen.findByRole('tab', { name: 'Diaries' }));
+  await pressControl('tab', 'Diaries');
 
   for (const name of ['Blood pressure', 'Blood sugar', 'Sleep', 'Medication']) {
-    await app.user.press(screen.getByRole('tab', { name }));
+    await pressControl('tab', name);
     expect(screen.getByText(/^No entries yet/)).toBeOnTheScreen();
     expect(screen.queryByRole('radio', { name: '7 days' })).toBeNull();
   }

@@ -5,9 +5,9 @@ import { TEST_LOGIN } from '../TestDevice';
 
 it('Invalid reading', async () => {
   const app = await renderApp();
-  await startMeasurement(app);
+  await startMeasurement();
 
-  await enterReading(app, { sys: 80, dia: 90 });
+  await enterReading({ sys: 80, dia: 90 });
   await app.advanceTime(1000);
 
   expect(screen.getByRole('alert')).toHaveTextContent(

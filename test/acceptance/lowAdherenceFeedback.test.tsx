@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../actions/controls';
 import { buildLowAdherenceRecords } from '../factories/adherenceReview';
 import { renderApp } from '../renderApp';
 import { TEST_LOGIN } from '../TestDevice';
@@ -6,7 +7,7 @@ import { TEST_LOGIN } from '../TestDevice';
 it('Low adherence feedback', async () => {
   const app = await renderApp({ records: buildLowAdherenceRecords() });
 
-  await app.user.press(screen.getByRole('button', { name: /Your coach/ }));
+  await pressButton(/Your coach/);
   await app.advanceTime(5000);
 
   expect(
@@ -20,7 +21,7 @@ it('Low adherence feedback', async () => {
     screen.getByRole('button', { name: /Set a stronger alarm/ }),
   ).toBeOnTheScreen();
 
-  await app.user.press(screen.getByRole('button', { name: /Use a pill box/ }));
+  await pressButton(/Use a pill box/);
   await app.advanceTime(5000);
 
   expect(

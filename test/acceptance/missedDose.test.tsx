@@ -16,7 +16,7 @@ it('Missed dose', async () => {
       }),
     },
   });
-  await openMedicationDiary(app);
+  await openMedicationDiary();
   expect(screen.getByText('1 of 1 dose taken')).toBeOnTheScreen();
 
   await app.advanceTime(2 * 60_000);

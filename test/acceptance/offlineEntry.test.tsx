@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { pressButton } from '../actions/controls';
 import { openGlucoseDiary, submitGlucoseValue } from '../actions/glucose';
-import { buildProfile } from '../factories/buildProfile';
+import { buildProfile } from '../factories/profile';
 import { renderApp } from '../renderApp';
 import { TEST_LOGIN } from '../TestDevice';
 
@@ -11,9 +12,9 @@ it('Offline entry', async () => {
     },
   });
   await act(() => app.services.network.setOnline(false));
-  await openGlucoseDiary(app);
+  await openGlucoseDiary();
 
-  await app.user.press(screen.getByRole('button', { name: 'Add blood sugar' }));
+  await pressButton('Add blood sugar');
   await submitGlucoseValue(app, '6.4');
   await app.advanceTime(1000);
 

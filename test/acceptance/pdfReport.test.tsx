@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { listDates } from '../../src/domain/localTime';
-import { buildSession } from '../factories/buildSession';
+import { pressButton, pressControl } from '../actions/controls';
+import { buildSession } from '../factories/measurementSession';
 import { renderApp } from '../renderApp';
 import { readPdfPages } from '../support/readPdfPages';
 
@@ -18,17 +19,19 @@ it('PDF report', async () => {
       readings: [{ sys: 119 + index, dia: 77, note: 'Private remark' }],
     }),
   );
-  const { user, services } = await renderApp({
+  const { services } = await renderApp({
     records: { measurementSessions },
   });
 
-  await user.press(screen.getByText('Diaries'));
-  await user.press(await screen.findByRole('button', { name: 'Report' }));
-  await user.press(screen.getByRole('radio', { name: '30 days' }));
+  await userEvent.press(screen.getByText('Diaries'));
+  await pressButton('Report');
+  await pressControl('radio', '30 days');
   expect(screen.getByText('30 measurements')).toBeOnTheScreen();
-  await user.press(screen.getByRole('button', { name: CREATE_LABEL }));
-  await user.paste(screen.getByLabelText('Your name (optional)'), 'Şule');
-  await user.press(screen.getAllByRole('button', { name: CREATE_LABEL })[0]!);
+  await pressButton(CREATE_LABEL);
+  await userEvent.paste(screen.getByLabelText('Your name (optional)'), 'Şule');
+  await userEvent.press(
+    screen.getAllByRole('button', { name: CREATE_LABEL })[0]!,
+  );
   await waitFor(() => expect(services.files.sharedFiles).toHaveLength(1), {
     timeout: 60_000,
   });

@@ -8,7 +8,7 @@ import {
 it('Registration mismatch', async () => {
   const app = await openRegistration();
 
-  await fillRegistration(app, {
+  await fillRegistration({
     insuranceNumber: 'A123456780',
     dateOfBirth: '1958-03-15',
   });

@@ -1,23 +1,24 @@
 import { screen } from '@testing-library/react-native';
-import { enterSleepTime, openSleepDiary, pressButton } from '../actions/sleep';
+import { pressButton, pressButtons, pressControl } from '../actions/controls';
+import { enterSleepTime, openSleepDiary } from '../actions/sleep';
 import { renderApp } from '../renderApp';
 import { TEST_LOGIN } from '../TestDevice';
 
 it('Sleep efficiency', async () => {
   const app = await renderApp();
-  await openSleepDiary(app);
-  await pressButton(app, 'Add last night');
+  await openSleepDiary();
+  await pressButton('Add last night');
 
-  await enterSleepTime(app, 'Went to bed', '23:00');
-  await enterSleepTime(app, 'Got up', '07:00');
-  await pressButton(app, 'Increase Time to fall asleep', 3);
-  await pressButton(app, 'Increase Time awake', 6);
+  await enterSleepTime('Went to bed', '23:00');
+  await enterSleepTime('Got up', '07:00');
+  await pressButtons(...Array(3).fill('Increase Time to fall asleep'));
+  await pressButtons(...Array(6).fill('Increase Time awake'));
 
   expect(screen.getByText('88%')).toBeOnTheScreen();
   expect(screen.getByText('7 h asleep of 8 h in bed')).toBeOnTheScreen();
 
-  await app.user.press(screen.getByRole('radio', { name: '4 of 5 stars' }));
-  await pressButton(app, 'Save');
+  await pressControl('radio', '4 of 5 stars');
+  await pressButton('Save');
   await app.advanceTime(1000);
 
   expect(

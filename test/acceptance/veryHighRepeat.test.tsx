@@ -4,11 +4,11 @@ import { renderApp } from '../renderApp';
 
 it('Very high repeat', async () => {
   const app = await renderApp();
-  await startMeasurement(app);
+  await startMeasurement();
 
-  await enterReading(app, { sys: 185, dia: 112 });
+  await enterReading({ sys: 185, dia: 112 });
   await app.advanceTime(5 * 60_000);
-  await enterReading(app, { sys: 185, dia: 112 });
+  await enterReading({ sys: 185, dia: 112 });
 
   expect(
     screen.getByRole('heading', { name: 'Please contact a doctor now' }),

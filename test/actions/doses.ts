@@ -1,9 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import type { renderApp } from '../renderApp';
+import { pressControl } from './controls';
 
-export async function openMedicationDiary({
-  user,
-}: Awaited<ReturnType<typeof renderApp>>) {
-  await user.press(screen.getByRole('tab', { name: 'Diaries' }));
-  await user.press(screen.getByRole('tab', { name: 'Medication' }));
+export async function openMedicationDiary() {
+  await pressControl('tab', 'Diaries');
+  await pressControl('tab', 'Medication');
 }

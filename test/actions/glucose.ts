@@ -1,15 +1,14 @@
-import { screen } from '@testing-library/react-native';
 import type { RenderedApp } from '../renderApp';
-import { pressReplies } from './onboarding';
+import { pressButtons, pressControl } from './controls';
 
-export async function openGlucoseDiary({ user }: RenderedApp) {
-  await user.press(screen.getByRole('tab', { name: 'Diaries' }));
-  await user.press(screen.getByRole('tab', { name: 'Blood sugar' }));
+export async function openGlucoseDiary() {
+  await pressControl('tab', 'Diaries');
+  await pressControl('tab', 'Blood sugar');
 }
 
 /** Types `text` on the open form's keypad and presses Save. */
 export async function submitGlucoseValue(app: RenderedApp, text: string) {
   const keyNames = [...text].map(key => (key === '.' ? 'Decimal point' : key));
-  await pressReplies(app, ...keyNames, 'Save');
+  await pressButtons(...keyNames, 'Save');
   await app.advanceTime(0);
 }

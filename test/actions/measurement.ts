@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
 import type { RenderedApp } from '../renderApp';
+import { pressButton } from './controls';
 
-type App = Pick<RenderedApp, 'user' | 'advanceTime'>;
+type App = Pick<RenderedApp, 'advanceTime'>;
 
 export interface ReadingDigits {
   sys: number;
@@ -12,37 +12,31 @@ export interface ReadingDigits {
 const OPEN_BUTTON_NAME =
   /^(Start (morning |evening )?|Take (a practice|an extra) |Continue your )measurement$/;
 
-export async function pressButton(
-  { user }: App,
-  name: string | RegExp,
-): Promise<void> {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 /** Presses Home's measurement button, whichever label it has. */
-export function openMeasurement(app: App): Promise<void> {
-  return pressButton(app, OPEN_BUTTON_NAME);
+export function openMeasurement(): Promise<void> {
+  return pressButton(OPEN_BUTTON_NAME);
 }
 
 /** Goes from Home to the entry of the first reading. */
-export async function startMeasurement(app: App): Promise<void> {
-  await openMeasurement(app);
-  await pressButton(app, 'I’m ready');
+export async function startMeasurement(): Promise<void> {
+  await openMeasurement();
+  await pressButton('I’m ready');
 }
 
-export async function pressDigits(app: App, digits: string): Promise<void> {
+export async function pressDigits(digits: string): Promise<void> {
   for (const digit of digits) {
-    await pressButton(app, digit);
+    await pressButton(digit);
   }
 }
 
 /** Types a reading on the keypad and saves it. */
-export async function enterReading(
-  app: App,
-  { sys, dia, pulse = 70 }: ReadingDigits,
-): Promise<void> {
-  await pressDigits(app, `${sys}${dia}${pulse}`);
-  await pressButton(app, 'Save reading');
+export async function enterReading({
+  sys,
+  dia,
+  pulse = 70,
+}: ReadingDigits): Promise<void> {
+  await pressDigits(`${sys}${dia}${pulse}`);
+  await pressButton('Save reading');
 }
 
 /** Goes from Home to the result, with the one-minute pause between the readings. */
@@ -51,8 +45,8 @@ export async function completeMeasurement(
   first: ReadingDigits,
   second: ReadingDigits,
 ): Promise<void> {
-  await startMeasurement(app);
-  await enterReading(app, first);
+  await startMeasurement();
+  await enterReading(first);
   await app.advanceTime(60_000);
-  await enterReading(app, second);
+  await enterReading(second);
 }

@@ -2,7 +2,7 @@ import {
   createNavigationContainerRef,
   NavigationContainer,
 } from '@react-navigation/native';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { Provider } from 'react-redux';
 import { createTestStore } from '../createTestStore';
@@ -20,6 +20,7 @@ import { refreshReminderAccess } from '../../src/redux/reminders/reminderThunks'
 import type { NotificationPermission } from '../../src/services/reminderScheduler';
 import { ServicesContext } from '../../src/services/ServicesContext';
 import { medicationScreens } from '../../src/screens/medication/routes';
+import { pressButton } from './controls';
 
 const PreviousScreen = () => null;
 
@@ -86,14 +87,6 @@ export async function renderMedicationScreen({
     getMedications,
     getRouteName: () => navigation.getCurrentRoute()?.name,
   };
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function fillField(label: string, text: string) {
-  await userEvent.paste(screen.getByLabelText(label), text);
 }
 
 export async function addTime(time: string) {

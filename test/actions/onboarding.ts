@@ -1,5 +1,4 @@
-import { screen } from '@testing-library/react-native';
-import type { RenderedApp } from '../renderApp';
+import { pressButtons } from './controls';
 
 /** Every answer before the final button, for a user without diabetes or medication. */
 export const ONBOARDING_REPLIES = [
@@ -12,15 +11,6 @@ export const ONBOARDING_REPLIES = [
   'Skip this question',
 ];
 
-export async function pressReplies(
-  { user }: Pick<RenderedApp, 'user'>,
-  ...names: string[]
-): Promise<void> {
-  for (const name of names) {
-    await user.press(await screen.findByRole('button', { name }));
-  }
-}
-
-export function finishOnboarding(app: Pick<RenderedApp, 'user'>) {
-  return pressReplies(app, ...ONBOARDING_REPLIES, 'Let’s start');
+export function finishOnboarding() {
+  return pressButtons(...ONBOARDING_REPLIES, 'Let’s start');
 }

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { answerDateTimePicker } from '../fakes/FakeDateTimePicker';
 import { renderApp, type RenderedApp } from '../renderApp';
+import { pressButton } from './controls';
 
 export const TEST_MEMBER = {
   insuranceNumber: 'A123456780',
@@ -17,12 +18,11 @@ const VALID_ENTRIES = {
 export async function openRegistration(): Promise<RenderedApp> {
   const app = await renderApp({ isSignedIn: false });
   app.server.addMember(TEST_MEMBER);
-  await app.user.press(screen.getByRole('button', { name: 'Register' }));
+  await pressButton('Register');
   return app;
 }
 
 export async function fillRegistration(
-  { user }: RenderedApp,
   overrides: Partial<typeof VALID_ENTRIES> = {},
 ): Promise<void> {
   const entries = { ...VALID_ENTRIES, ...overrides };
@@ -30,7 +30,7 @@ export async function fillRegistration(
     screen.getByLabelText('Insurance number'),
     entries.insuranceNumber,
   );
-  await user.press(screen.getByRole('button', { name: /^Date of birth/ }));
+  await pressButton(/^Date of birth/);
   await answerDateTimePicker(entries.dateOfBirth);
   await fireEvent.changeText(screen.getByLabelText('E-mail'), entries.email);
   await fireEvent.changeText(
@@ -38,14 +38,13 @@ export async function fillRegistration(
     entries.password,
   );
   for (const checkbox of screen.getAllByRole('checkbox')) {
-    await user.press(checkbox);
+    await userEvent.press(checkbox);
   }
 }
 
 export async function submitRegistration({
-  user,
   advanceTime,
 }: RenderedApp): Promise<void> {
-  await user.press(screen.getByRole('button', { name: 'Create account' }));
+  await pressButton('Create account');
   await advanceTime(0);
 }

@@ -1,25 +1,12 @@
-import { screen } from '@testing-library/react-native';
 import { answerDateTimePicker } from '../fakes/FakeDateTimePicker';
-import type { renderApp } from '../renderApp';
+import { pressButton, pressControl } from './controls';
 
-type App = Awaited<ReturnType<typeof renderApp>>;
-
-export async function openSleepDiary({ user }: App) {
-  await user.press(screen.getByRole('tab', { name: 'Diaries' }));
-  await user.press(screen.getByRole('tab', { name: 'Sleep' }));
+export async function openSleepDiary() {
+  await pressControl('tab', 'Diaries');
+  await pressControl('tab', 'Sleep');
 }
 
-export async function pressButton(
-  { user }: App,
-  name: string | RegExp,
-  pressCount = 1,
-) {
-  for (let index = 0; index < pressCount; index++) {
-    await user.press(screen.getByRole('button', { name }));
-  }
-}
-
-export async function enterSleepTime(app: App, label: string, time: string) {
-  await pressButton(app, new RegExp(`^${label}, `));
+export async function enterSleepTime(label: string, time: string) {
+  await pressButton(new RegExp(`^${label}, `));
   await answerDateTimePicker(time);
 }

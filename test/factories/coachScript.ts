@@ -4,15 +4,15 @@ import type {
   CoachStep,
 } from '../../src/coach/script';
 
-export function createCoachText(en: string, de = en) {
+export function buildCoachText(en: string, de = en) {
   return { en, de };
 }
 
-export function createCoachScript(steps: CoachStep[]): CoachScript {
-  return { id: 'sample', version: 1, title: createCoachText('Sample'), steps };
+export function buildCoachScript(steps: CoachStep[]): CoachScript {
+  return { id: 'sample', version: 1, title: buildCoachText('Sample'), steps };
 }
 
-export function createCoachFacts(overrides?: Partial<CoachFacts>): CoachFacts {
+export function buildCoachFacts(overrides?: Partial<CoachFacts>): CoachFacts {
   return {
     closedWeekSessionCount: 11,
     closedWeekStartDate: '2027-01-02',

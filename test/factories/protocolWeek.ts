@@ -5,7 +5,7 @@ import {
 } from '../../src/domain/protocolWeek';
 import { createNaturalId } from '../../src/domain/recordIds';
 import type { ProtocolWeek } from '../../src/domain/records';
-import { buildSession } from './buildSession';
+import { buildSession } from './measurementSession';
 
 const CREATED_AT = '2026-11-01T09:00:00.000Z';
 

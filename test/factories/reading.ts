@@ -6,7 +6,7 @@ import {
 import type { BpReading } from '../../src/domain/records';
 
 /** `time` is `HH:mm:ss` in UTC on 12 January 2027. */
-export function createReadingAt(
+export function buildReadingAt(
   time: string,
   sys: number,
   dia: number,

@@ -9,7 +9,6 @@ export function FakeDateTimePicker({
   minimumDate,
   maximumDate,
   onConfirm,
-  onCancel,
 }: DateTimePickerProps) {
   function confirmValue(newValue: string) {
     const isBelowMinimum = minimumDate !== undefined && newValue < minimumDate;
@@ -23,12 +22,7 @@ export function FakeDateTimePicker({
   }
 
   return (
-    <TextInput
-      testID={TEST_ID}
-      value={value}
-      onChangeText={confirmValue}
-      onBlur={onCancel}
-    />
+    <TextInput testID={TEST_ID} value={value} onChangeText={confirmValue} />
   );
 }
 
@@ -41,8 +35,4 @@ export function findDateTimePicker() {
 /** Confirms the open picker with `value`, as `YYYY-MM-DD` or `HH:mm`. */
 export async function answerDateTimePicker(value: string): Promise<void> {
   await fireEvent.changeText(await findDateTimePicker(), value);
-}
-
-export async function cancelDateTimePicker(): Promise<void> {
-  await fireEvent(await findDateTimePicker(), 'blur');
 }

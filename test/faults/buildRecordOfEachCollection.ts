@@ -1,8 +1,8 @@
 import { createRandomId } from '../../src/domain/recordIds';
 import type { CollectionName, RecordDraft } from '../../src/domain/records';
 import { buildAdherenceReview } from '../factories/adherenceReview';
-import { buildProfile } from '../factories/buildProfile';
-import { buildSession } from '../factories/buildSession';
+import { buildProfile } from '../factories/profile';
+import { buildSession } from '../factories/measurementSession';
 import { buildDoseEvents } from '../factories/doseEvent';
 import { buildGlucoseEntry } from '../factories/glucoseEntry';
 import { buildGoal, buildGoalProgress } from '../factories/goal';

@@ -2,7 +2,7 @@ import { selectAllRecords } from '../../src/redux/records/recordSelectors';
 import { saveRecord } from '../../src/redux/records/recordThunks';
 import { requestSync } from '../../src/redux/sync/syncThunks';
 import { createTestStore } from '../createTestStore';
-import { buildSession } from '../factories/buildSession';
+import { buildSession } from '../factories/measurementSession';
 import { TEST_LOGIN } from '../TestDevice';
 
 const OLD_SESSION = buildSession({ date: '2023-05-02' });

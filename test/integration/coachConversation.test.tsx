@@ -4,9 +4,9 @@ import { Provider } from 'react-redux';
 import type { ChatMessage } from '../../src/domain/records';
 import { requestSync } from '../../src/redux/sync/syncThunks';
 import { useChatHistory } from '../../src/screens/coach/useChatHistory';
-import { pressReplies } from '../actions/onboarding';
+import { pressButton, pressButtons } from '../actions/controls';
 import { createTestStore } from '../createTestStore';
-import { buildSession } from '../factories/buildSession';
+import { buildSession } from '../factories/measurementSession';
 import { buildGoal, buildGoalProgress } from '../factories/goal';
 import { renderApp } from '../renderApp';
 
@@ -29,7 +29,7 @@ async function renderConversation(
   records?: Records,
 ) {
   const app = await renderApp({ records: { chatMessages, ...records } });
-  await app.user.press(screen.getByRole('button', { name: /Your coach/ }));
+  await pressButton(/Your coach/);
   return app;
 }
 
@@ -79,9 +79,9 @@ describe('coach conversation', () => {
   });
 
   it('keeps an answered topic and offers the menu again', async () => {
-    const app = await renderConversation();
+    await renderConversation();
 
-    await pressReplies(app, 'Learn', 'Why a whole week?');
+    await pressButtons('Learn', 'Why a whole week?');
 
     expect(screen.getByText(/from hour to hour/)).toBeOnTheScreen();
     expect(screen.getAllByText('What would you like to do?')).toHaveLength(2);
@@ -92,7 +92,7 @@ describe('coach conversation', () => {
     app.server.content = { ...app.server.content, scripts: [] };
     await act(() => app.store.dispatch(requestSync()));
 
-    await pressReplies(app, 'I feel unwell');
+    await pressButtons('I feel unwell');
 
     expect(screen.getByRole('button', { name: 'Call 112' })).toBeOnTheScreen();
   });
@@ -105,9 +105,9 @@ describe('coach conversation', () => {
     ].map(({ date, sys }) =>
       buildSession({ date, slot: 'morning', readings: [{ sys, dia: 88 }] }),
     );
-    const app = await renderConversation([], { measurementSessions });
+    await renderConversation([], { measurementSessions });
 
-    await pressReplies(app, 'How am I doing?');
+    await pressButtons('How am I doing?');
 
     expect(
       screen.getByText(/142\/88 mmHg, from 2 measurements/),
@@ -116,10 +116,9 @@ describe('coach conversation', () => {
   });
 
   it('runs the sleep check-in from the menu and returns to it', async () => {
-    const app = await renderConversation();
+    await renderConversation();
 
-    await pressReplies(
-      app,
+    await pressButtons(
       'Sleep',
       'Record last night',
       '23:00',
@@ -148,9 +147,9 @@ describe('coach conversation', () => {
   });
 
   it('offers the menu after "Not now"', async () => {
-    const app = await renderConversation([], { goals: [buildGoal('walk')] });
+    await renderConversation([], { goals: [buildGoal('walk')] });
 
-    await pressReplies(app, 'Not now');
+    await pressButtons('Not now');
 
     expect(
       await screen.findByText('What would you like to do?'),
@@ -158,9 +157,9 @@ describe('coach conversation', () => {
   });
 
   it('starts a measurement', async () => {
-    const app = await renderConversation();
+    await renderConversation();
 
-    await pressReplies(app, 'Start a measurement');
+    await pressButtons('Start a measurement');
 
     expect(await screen.findByText(/heart height/)).toBeOnTheScreen();
   });

@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { deleteMedication } from '../../src/redux/medication/medicationThunks';
+import { pressButton, pressControl } from '../actions/controls';
 import { openMedicationDiary } from '../actions/doses';
-import { buildProfile } from '../factories/buildProfile';
+import { buildProfile } from '../factories/profile';
 import { buildDoseEvents } from '../factories/doseEvent';
 import { buildDoseTime, buildMedication } from '../factories/medication';
 import { answerDateTimePicker } from '../fakes/FakeDateTimePicker';
@@ -14,9 +15,6 @@ const amlodipine = buildMedication(
   { createdAt: '2027-01-04T06:00:01.000Z' },
 );
 
-const getButton = (name: string | RegExp) =>
-  screen.getByRole('button', { name });
-
 async function renderAt(
   time: string,
   records: TestRecords = { medications: [ramipril] },
@@ -26,14 +24,12 @@ async function renderAt(
     await app.advanceTime(1000);
     return app.server.getRecords(TEST_LOGIN.email, 'doseEvents');
   }
-  const pressButton = (name: string | RegExp) =>
-    app.user.press(getButton(name));
-  return { app, getSyncedEvents, pressButton };
+  return { app, getSyncedEvents };
 }
 
 describe('Home', () => {
   it('marks a dose as taken and undoes it', async () => {
-    const { pressButton } = await renderAt('07:40');
+    await renderAt('07:40');
     await pressButton('Mark taken: Ramipril, 08:00');
     expect(await screen.findByText('Taken at 07:40')).toBeOnTheScreen();
     await pressButton('Undo');
@@ -60,7 +56,7 @@ describe('Home', () => {
   });
 
   it('leaves the dose due when the write fails', async () => {
-    const { app, pressButton } = await renderAt('08:05');
+    const { app } = await renderAt('08:05');
     app.services.storage.shouldFailWrites = true;
     await pressButton('Mark taken: Ramipril, 08:00');
     expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
@@ -72,11 +68,8 @@ describe('medication diary', () => {
   const records = { medications: [ramipril, amlodipine] };
 
   it('shows the empty history until a group is answered', async () => {
-    const { app, getSyncedEvents, pressButton } = await renderAt(
-      '08:05',
-      records,
-    );
-    await openMedicationDiary(app);
+    const { getSyncedEvents } = await renderAt('08:05', records);
+    await openMedicationDiary();
     expect(screen.getByText('No entries yet')).toBeOnTheScreen();
     await pressButton(/^Mark both taken/);
     expect(await getSyncedEvents()).toMatchObject([
@@ -87,11 +80,8 @@ describe('medication diary', () => {
   });
 
   it('skips one dose of a group', async () => {
-    const { app, getSyncedEvents, pressButton } = await renderAt(
-      '08:05',
-      records,
-    );
-    await openMedicationDiary(app);
+    const { getSyncedEvents } = await renderAt('08:05', records);
+    await openMedicationDiary();
     await pressButton('Options for Amlodipine');
     await pressButton(/Skip(?!:)/);
     expect(await getSyncedEvents()).toMatchObject([
@@ -100,8 +90,8 @@ describe('medication diary', () => {
   });
 
   it('snoozes a group for 15 minutes and undoes it', async () => {
-    const { app, pressButton } = await renderAt('08:05', records);
-    await openMedicationDiary(app);
+    await renderAt('08:05', records);
+    await openMedicationDiary();
     await pressButton(/^Later/);
     expect(await screen.findByText('Reminder at 08:20')).toBeOnTheScreen();
     await pressButton('Undo');
@@ -110,16 +100,16 @@ describe('medication diary', () => {
 
   it('describes the selected range and column of the chart', async () => {
     const medication = buildMedication();
-    const { app } = await renderAt('07:30', {
+    await renderAt('07:30', {
       medications: [medication],
       doseEvents: buildDoseEvents(medication, {
         from: '2027-01-04',
         to: '2027-01-08',
       }),
     });
-    await openMedicationDiary(app);
-    await app.user.press(screen.getByRole('radio', { name: '90 days' }));
-    await app.user.press(screen.getByTestId('chart-column-12'));
+    await openMedicationDiary();
+    await pressControl('radio', '90 days');
+    await userEvent.press(screen.getByTestId('chart-column-12'));
     expect(
       screen.getByRole('img', {
         name: 'Chart of the last 90 days: 5 of 8 doses taken, 63%. The goal is 80%.',
@@ -134,16 +124,16 @@ describe('medication diary', () => {
 describe('dose details', () => {
   async function enterTakenTime(time: string) {
     const context = await renderAt('17:00');
-    await context.pressButton(/^Ramipril 5 mg/);
-    await context.pressButton(/Enter when I took it/);
-    await context.pressButton('Time, 08:00');
+    await pressButton(/^Ramipril 5 mg/);
+    await pressButton(/Enter when I took it/);
+    await pressButton('Time, 08:00');
     await answerDateTimePicker(time);
-    await context.pressButton('Save');
+    await pressButton('Save');
     return context;
   }
 
   it('warns against a double dose when the dose is missed', async () => {
-    const { pressButton } = await renderAt('17:00');
+    await renderAt('17:00');
     await pressButton(/^Ramipril 5 mg/);
     expect(
       screen.getByText(
@@ -166,7 +156,7 @@ describe('dose details', () => {
   });
 
   it('restores the previous answer when a correction is undone', async () => {
-    const { getSyncedEvents, pressButton } = await enterTakenTime('08:10');
+    const { getSyncedEvents } = await enterTakenTime('08:10');
     await pressButton(/Mark skipped/);
     await pressButton('Undo');
     expect(await getSyncedEvents()).toMatchObject([
@@ -175,7 +165,7 @@ describe('dose details', () => {
   });
 
   it('explains a dose whose medication was deleted', async () => {
-    const { app, pressButton } = await renderAt('08:05');
+    const { app } = await renderAt('08:05');
     await pressButton(/^Ramipril 5 mg/);
     await act(() => app.store.dispatch(deleteMedication(ramipril.id)));
     expect(

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
+import { pressButton } from '../actions/controls';
 import {
   completeMeasurement,
   enterReading,
-  pressButton,
   startMeasurement,
 } from '../actions/measurement';
-import { buildSession } from '../factories/buildSession';
+import { buildSession } from '../factories/measurementSession';
 import { renderApp } from '../renderApp';
 
 const VERY_HIGH = { sys: 185, dia: 112 };
@@ -14,8 +14,8 @@ const NORMAL = { sys: 124, dia: 78 };
 
 async function renderRepeatPause() {
   const app = await renderApp();
-  await startMeasurement(app);
-  await enterReading(app, VERY_HIGH);
+  await startMeasurement();
+  await enterReading(VERY_HIGH);
   return app;
 }
 
@@ -29,8 +29,8 @@ async function renderUrgentAdvice() {
     }),
   ];
   const app = await renderApp({ records: { measurementSessions } });
-  await startMeasurement(app);
-  await enterReading(app, VERY_HIGH);
+  await startMeasurement();
+  await enterReading(VERY_HIGH);
   return app;
 }
 
@@ -41,14 +41,15 @@ it('lists the emergency symptoms directly after a very high reading', async () =
 });
 
 it('gives advice before leaving without the repeat', async () => {
-  await pressButton(await renderRepeatPause(), 'Close');
+  await renderRepeatPause();
+  await pressButton('Close');
   expect(screen.getByText(/contact a doctor now/)).toBeOnTheScreen();
 });
 
 it('advises reporting the peak when the repeat is lower', async () => {
   const app = await renderRepeatPause();
   await app.advanceTime(5 * 60_000);
-  await enterReading(app, { sys: 150, dia: 92 });
+  await enterReading({ sys: 150, dia: 92 });
   expect(
     screen.getByText(/tell your doctor about the very high one/),
   ).toBeOnTheScreen();
@@ -59,7 +60,8 @@ it.each([
   ['Call the on-call doctor: 116117', 'tel:116117'],
 ])('opens the dialer from "%s"', async (name, expectedUrl) => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
-  await pressButton(await renderUrgentAdvice(), name);
+  await renderUrgentAdvice();
+  await pressButton(name);
   expect(openURL).toHaveBeenLastCalledWith(expectedUrl);
 });
 
@@ -67,7 +69,8 @@ it('shows the number when the device has no dialer', async () => {
   jest
     .spyOn(Linking, 'openURL')
     .mockRejectedValue(new Error('No handler for tel:112'));
-  await pressButton(await renderUrgentAdvice(), 'Call 112');
+  await renderUrgentAdvice();
+  await pressButton('Call 112');
   expect(await screen.findByText(/Please dial 112/)).toBeOnTheScreen();
 });
 
@@ -75,7 +78,8 @@ it('shares both very high readings', async () => {
   const share = jest
     .spyOn(Share, 'share')
     .mockResolvedValue({ action: 'sharedAction', activityType: null });
-  await pressButton(await renderUrgentAdvice(), 'Share these readings');
+  await renderUrgentAdvice();
+  await pressButton('Share these readings');
   expect(share).toHaveBeenLastCalledWith({
     message: [
       'My blood pressure readings',
@@ -94,6 +98,6 @@ it('displays a low result as low', async () => {
 it('opens the emergency symptoms from a normal result', async () => {
   const app = await renderApp();
   await completeMeasurement(app, NORMAL, NORMAL);
-  await pressButton(app, 'I feel unwell');
+  await pressButton('I feel unwell');
   expect(screen.getByText('Shortness of breath')).toBeOnTheScreen();
 });

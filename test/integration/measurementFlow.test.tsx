@@ -1,16 +1,16 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { Vibration } from 'react-native';
 import { saveFlowReading } from '../../src/redux/measurement/measurementThunks';
 import { selectAllRecords } from '../../src/redux/records/recordSelectors';
+import { pressButton, pressControl } from '../actions/controls';
 import {
   completeMeasurement,
   enterReading,
   openMeasurement,
-  pressButton,
   pressDigits,
   startMeasurement,
 } from '../actions/measurement';
-import { buildSession } from '../factories/buildSession';
+import { buildSession } from '../factories/measurementSession';
 import { renderApp, type RenderedApp } from '../renderApp';
 
 const FIRST = { sys: 142, dia: 88 };
@@ -27,13 +27,13 @@ function listReadings(app: RenderedApp) {
 
 async function renderEntry() {
   const app = await renderApp();
-  await startMeasurement(app);
+  await startMeasurement();
   return app;
 }
 
 async function renderPause() {
   const app = await renderEntry();
-  await enterReading(app, FIRST);
+  await enterReading(FIRST);
   return app;
 }
 
@@ -53,7 +53,7 @@ async function suspendApp(
 
 it('takes 18 taps from Home to the result', async () => {
   const app = await renderApp();
-  const press = jest.spyOn(app.user, 'press');
+  const press = jest.spyOn(userEvent, 'press');
   const reading = { sys: 128, dia: 82, pulse: 64 };
   await completeMeasurement(app, reading, reading);
   expect(getHeading('Your result')).toBeOnTheScreen();
@@ -62,16 +62,16 @@ it('takes 18 taps from Home to the result', async () => {
 
 describe('preparation', () => {
   it('checks a checklist item', async () => {
-    const app = await renderApp();
-    await openMeasurement(app);
-    await app.user.press(screen.getByRole('checkbox', { name: /Seated/ }));
+    await renderApp();
+    await openMeasurement();
+    await pressControl('checkbox', /Seated/);
     expect(screen.getByRole('checkbox', { name: /Seated/ })).toBeChecked();
   });
 
   it('advances to the first reading after the rest', async () => {
     const app = await renderApp();
-    await openMeasurement(app);
-    await pressButton(app, 'Rest 5 minutes with me first');
+    await openMeasurement();
+    await pressButton('Rest 5 minutes with me first');
     await app.advanceTime(5 * 60_000);
     expect(getHeading('Reading 1 of 2')).toBeOnTheScreen();
   });
@@ -79,15 +79,16 @@ describe('preparation', () => {
 
 describe('entry', () => {
   it('swaps the values before the pulse is entered', async () => {
-    const app = await renderEntry();
-    await pressDigits(app, '82128');
-    await pressButton(app, 'Swap them');
+    await renderEntry();
+    await pressDigits('82128');
+    await pressButton('Swap them');
     expect(getButton('Systolic, 128')).toBeOnTheScreen();
     expect(getButton('Diastolic, 82')).toBeOnTheScreen();
   });
 
   it('advises getting help for a value out of range', async () => {
-    await pressDigits(await renderEntry(), '270');
+    await renderEntry();
+    await pressDigits('270');
     expect(getButton('Systolic, 270')).toBeOnTheScreen();
     expect(screen.getByRole('alert')).toHaveTextContent(
       /60 to 260.*get help at once/,
@@ -95,9 +96,9 @@ describe('entry', () => {
   });
 
   it('names a missing value on save', async () => {
-    const app = await renderEntry();
-    await pressDigits(app, '12882');
-    await pressButton(app, 'Save reading');
+    await renderEntry();
+    await pressDigits('12882');
+    await pressButton('Save reading');
     expect(screen.getByRole('alert')).toHaveTextContent(
       /Pulse is still missing/,
     );
@@ -107,21 +108,20 @@ describe('entry', () => {
     const measurementSessions = [
       buildSession({ readings: [{ arm: 'right' }] }),
     ];
-    await startMeasurement(
-      await renderApp({ records: { measurementSessions } }),
-    );
+    await renderApp({ records: { measurementSessions } });
+    await startMeasurement();
     expect(screen.getByRole('radio', { name: 'Right arm' })).toBeChecked();
   });
 
   it('saves the note with the reading', async () => {
     const app = await renderEntry();
-    await pressButton(app, 'Add a note');
-    await app.user.type(
+    await pressButton('Add a note');
+    await userEvent.type(
       screen.getByLabelText('Note for this reading'),
       'Tired',
     );
-    await pressButton(app, 'Done');
-    await enterReading(app, FIRST);
+    await pressButton('Done');
+    await enterReading(FIRST);
     expect(listReadings(app)).toMatchObject([{ note: 'Tired' }]);
   });
 
@@ -138,7 +138,7 @@ describe('entry', () => {
   it('shows a failed save and keeps the digits', async () => {
     const app = await renderEntry();
     app.services.storage.shouldFailWrites = true;
-    await enterReading(app, FIRST);
+    await enterReading(FIRST);
     expect(
       await screen.findByText('That could not be saved. Please try again.'),
     ).toBeOnTheScreen();
@@ -166,7 +166,8 @@ describe('pause', () => {
   });
 
   it('can be skipped', async () => {
-    await pressButton(await renderPause(), 'My monitor has already taken it');
+    await renderPause();
+    await pressButton('My monitor has already taken it');
     expect(getHeading('Reading 2 of 2')).toBeOnTheScreen();
   });
 });
@@ -175,17 +176,17 @@ describe('correction', () => {
   it('updates the average', async () => {
     const app = await renderApp();
     await completeMeasurement(app, FIRST, SECOND);
-    await pressButton(app, 'Correct reading 1, 142 over 88');
-    await pressDigits(app, '132');
-    await pressButton(app, 'Save reading');
+    await pressButton('Correct reading 1, 142 over 88');
+    await pressDigits('132');
+    await pressButton('Save reading');
     expect(screen.getByText('135/86')).toBeOnTheScreen();
   });
 
   it('is cancelled by going back', async () => {
-    const app = await renderPause();
-    await pressButton(app, 'Correct reading 1, 142 over 88');
-    await pressDigits(app, '132');
-    await pressButton(app, 'Back');
+    await renderPause();
+    await pressButton('Correct reading 1, 142 over 88');
+    await pressDigits('132');
+    await pressButton('Back');
     expect(screen.getByText('Reading 1 · 142/88')).toBeOnTheScreen();
   });
 });
@@ -194,9 +195,9 @@ describe('interruption', () => {
   it('resumes with the typed digits after a restart', async () => {
     const app = await renderPause();
     await app.advanceTime(60_000);
-    await pressDigits(app, '138');
+    await pressDigits('138');
     await app.restart();
-    await pressButton(app, 'Continue your measurement');
+    await pressButton('Continue your measurement');
     expect(getHeading('Reading 2 of 2')).toBeOnTheScreen();
     expect(getButton('Systolic, 138')).toBeOnTheScreen();
   });
@@ -209,25 +210,25 @@ describe('interruption', () => {
   });
 
   it('keeps the digits when leaving is cancelled', async () => {
-    const app = await renderEntry();
-    await pressDigits(app, '142');
-    await pressButton(app, 'Close');
-    await pressButton(app, 'Keep measuring');
+    await renderEntry();
+    await pressDigits('142');
+    await pressButton('Close');
+    await pressButton('Keep measuring');
     expect(getButton('Systolic, 142')).toBeOnTheScreen();
   });
 
   it('offers to continue after leaving during the pause', async () => {
-    const app = await renderPause();
-    await pressButton(app, 'Close');
-    await pressButton(app, 'Leave');
+    await renderPause();
+    await pressButton('Close');
+    await pressButton('Leave');
     expect(getButton('Continue your measurement')).toBeOnTheScreen();
   });
 
   it('starts a new session after Done', async () => {
     const app = await renderApp();
     await completeMeasurement(app, FIRST, SECOND);
-    await pressButton(app, 'Done');
-    await openMeasurement(app);
+    await pressButton('Done');
+    await openMeasurement();
     expect(getHeading('Morning measurement')).toBeOnTheScreen();
   });
 });

@@ -1,35 +1,36 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { pressButton } from '../actions/controls';
 import {
   completeMeasurement,
   enterReading,
   openMeasurement,
-  pressButton,
   startMeasurement,
 } from '../actions/measurement';
-import { buildSession } from '../factories/buildSession';
+import { buildSession } from '../factories/measurementSession';
 import { buildMedication } from '../factories/medication';
 import { renderApp } from '../renderApp';
 
 it('teaches the cuff position the first time', async () => {
-  await openMeasurement(await renderApp());
+  await renderApp();
+  await openMeasurement();
   expect(screen.getByText('Where the cuff goes')).toBeOnTheScreen();
 });
 
 it('teaches the cuff position only on request later', async () => {
-  const app = await renderApp({
+  await renderApp({
     records: { measurementSessions: [buildSession()] },
   });
-  await openMeasurement(app);
+  await openMeasurement();
   expect(screen.queryByText('Where the cuff goes')).toBeNull();
-  await pressButton(app, 'Show me posture and cuff');
+  await pressButton('Show me posture and cuff');
   expect(screen.getByText('Where the cuff goes')).toBeOnTheScreen();
 });
 
 it('changes from inhaling to exhaling after 4 seconds of rest', async () => {
   const app = await renderApp();
-  await openMeasurement(app);
-  await pressButton(app, 'Rest 5 minutes with me first');
+  await openMeasurement();
+  await pressButton('Rest 5 minutes with me first');
   expect(screen.getByText('Breathe in')).toBeOnTheScreen();
   await app.advanceTime(4250);
   expect(screen.getByText('Breathe out')).toBeOnTheScreen();
@@ -37,9 +38,9 @@ it('changes from inhaling to exhaling after 4 seconds of rest', async () => {
 
 it('announces a very high reading to the screen reader', async () => {
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
-  const app = await renderApp();
-  await startMeasurement(app);
-  await enterReading(app, { sys: 185, dia: 112 });
+  await renderApp();
+  await startMeasurement();
+  await enterReading({ sys: 185, dia: 112 });
   expect(announce).toHaveBeenLastCalledWith(
     expect.stringMatching(/^185 over 112 is very high.*call 112/),
   );
@@ -51,7 +52,7 @@ it('keeps urgent advice on Home across restarts until it is acknowledged', async
   );
   const app = await renderApp({ records: { measurementSessions } });
   await app.restart();
-  await pressButton(app, 'I have read this advice');
+  await pressButton('I have read this advice');
   await app.restart();
   expect(screen.queryByText('Please contact a doctor now')).toBeNull();
 });
@@ -62,7 +63,7 @@ it('starts a week from a second high result', async () => {
   });
   const high = { sys: 162, dia: 95 };
   await completeMeasurement(app, high, high);
-  await pressButton(app, 'Start a measurement week');
+  await pressButton('Start a measurement week');
   expect(await screen.findByText('1 of 14')).toBeOnTheScreen();
 });
 
@@ -80,10 +81,10 @@ it.each([
 it('advises on Home, offline, after leaving before the repeat', async () => {
   const app = await renderApp();
   await act(() => app.services.network.setOnline(false));
-  await startMeasurement(app);
-  await enterReading(app, { sys: 185, dia: 112 });
-  await pressButton(app, 'Close');
-  await pressButton(app, 'Leave');
+  await startMeasurement();
+  await enterReading({ sys: 185, dia: 112 });
+  await pressButton('Close');
+  await pressButton('Leave');
   expect(screen.getByRole('alert')).toHaveTextContent(
     /measure again from 07:35/,
   );

@@ -1,14 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import type { CoachAction } from '../../src/coach/script';
 import type { CollectionName } from '../../src/domain/records';
 import { selectAllRecords } from '../../src/redux/records/recordSelectors';
 import { requestSync } from '../../src/redux/sync/syncThunks';
-import {
-  finishOnboarding,
-  ONBOARDING_REPLIES,
-  pressReplies,
-} from '../actions/onboarding';
-import { createCoachScript, createCoachText } from '../factories/coachScript';
+import { pressButtons } from '../actions/controls';
+import { finishOnboarding, ONBOARDING_REPLIES } from '../actions/onboarding';
+import { buildCoachScript, buildCoachText } from '../factories/coachScript';
 import { answerDateTimePicker } from '../fakes/FakeDateTimePicker';
 import { renderApp, type RenderedApp } from '../renderApp';
 import type { TestDeviceOptions } from '../TestDevice';
@@ -23,11 +20,11 @@ function getRecords<Name extends CollectionName>(app: RenderedApp, name: Name) {
 
 async function serveOnboardingScript(
   app: RenderedApp,
-  ...steps: Parameters<typeof createCoachScript>[0]
+  ...steps: Parameters<typeof buildCoachScript>[0]
 ) {
   app.server.content = {
     ...app.server.content,
-    scripts: [{ ...createCoachScript(steps), id: 'onboarding', version: 2 }],
+    scripts: [{ ...buildCoachScript(steps), id: 'onboarding', version: 2 }],
   };
   await act(() => app.store.dispatch(requestSync()));
 }
@@ -51,12 +48,12 @@ describe('onboarding', () => {
   it('creates the profile from the answers', async () => {
     const app = await renderOnboarding();
 
-    await pressReplies(app, 'No', 'Yes', 'mmol/L, such as 6.1', 'No');
-    await pressReplies(app, 'Another time');
+    await pressButtons('No', 'Yes', 'mmol/L, such as 6.1', 'No');
+    await pressButtons('Another time');
     await answerDateTimePicker('05:45');
-    await pressReplies(app, '21:00', 'Allow reminders');
-    await app.user.type(screen.getByLabelText('Monitor model'), ' M500 ');
-    await pressReplies(app, 'Send', 'Let’s start');
+    await pressButtons('21:00', 'Allow reminders');
+    await userEvent.type(screen.getByLabelText('Monitor model'), ' M500 ');
+    await pressButtons('Send', 'Let’s start');
 
     expect(getRecords(app, 'profiles')).toMatchObject([
       {
@@ -71,7 +68,8 @@ describe('onboarding', () => {
   });
 
   it('leads to the tabs', async () => {
-    await finishOnboarding(await renderOnboarding());
+    await renderOnboarding();
+    await finishOnboarding();
 
     expect(await screen.findByRole('tab', { name: 'Diaries' })).toBeVisible();
   });
@@ -82,9 +80,9 @@ describe('onboarding', () => {
   ])('at %s starts the week that it announces', async (time, text, date) => {
     const app = await renderOnboarding({ now: `2027-01-12T${time}:00+01:00` });
 
-    await pressReplies(app, ...ONBOARDING_REPLIES);
+    await pressButtons(...ONBOARDING_REPLIES);
     expect(screen.getByText(text)).toBeOnTheScreen();
-    await pressReplies(app, 'Let’s start');
+    await pressButtons('Let’s start');
 
     expect(getRecords(app, 'protocolWeeks')).toMatchObject([
       { startDate: date },
@@ -94,7 +92,7 @@ describe('onboarding', () => {
   it('stores the transcript in order', async () => {
     const app = await renderOnboarding();
 
-    await finishOnboarding(app);
+    await finishOnboarding();
 
     expect(
       getRecords(app, 'chatMessages')
@@ -104,17 +102,17 @@ describe('onboarding', () => {
   });
 
   it('takes back one answer after another', async () => {
-    const app = await renderOnboarding();
-    await pressReplies(app, 'Yes', 'No', 'No');
+    await renderOnboarding();
+    await pressButtons('Yes', 'No', 'No');
 
-    await pressReplies(app, 'Change my last answer', 'Change my last answer');
+    await pressButtons('Change my last answer', 'Change my last answer');
 
     expect(screen.getByText('Getting started · 2 of 7')).toBeOnTheScreen();
   });
 
   it('refuses a morning time in the evening', async () => {
-    const app = await renderOnboarding();
-    await pressReplies(app, 'Yes', 'No', 'No', 'Another time');
+    await renderOnboarding();
+    await pressButtons('Yes', 'No', 'No', 'Another time');
 
     await answerDateTimePicker('19:00');
 
@@ -125,14 +123,14 @@ describe('onboarding', () => {
 
   it('refuses a number outside the range of the step', async () => {
     const app = await renderOnboarding();
-    const label = createCoachText('Rating');
+    const label = buildCoachText('Rating');
     await serveOnboardingScript(app, {
       id: 'rating',
       input: { type: 'number', label, minimum: 1, maximum: 5 },
     });
 
-    await app.user.type(screen.getByLabelText('Rating'), '6');
-    await pressReplies(app, 'Send');
+    await userEvent.type(screen.getByLabelText('Rating'), '6');
+    await pressButtons('Send');
 
     expect(
       screen.getByText('Please enter a whole number from 1 to 5.'),
@@ -140,19 +138,19 @@ describe('onboarding', () => {
   });
 
   it('shows an added medication as a card', async () => {
-    const app = await renderOnboarding();
-    await pressReplies(app, 'Yes', 'No', 'Yes', 'Add a medication');
+    await renderOnboarding();
+    await pressButtons('Yes', 'No', 'Yes', 'Add a medication');
 
-    await app.user.type(await screen.findByLabelText('Name'), 'Ramipril');
-    await app.user.type(screen.getByLabelText('Dose'), '5 mg');
-    await pressReplies(app, 'Save medication', 'Hide names', 'That’s all');
+    await userEvent.type(await screen.findByLabelText('Name'), 'Ramipril');
+    await userEvent.type(screen.getByLabelText('Dose'), '5 mg');
+    await pressButtons('Save medication', 'Hide names', 'That’s all');
 
     expect(screen.getByRole('button', { name: /Ramipril/ })).toBeOnTheScreen();
   });
 
   it('resumes after a restart with the script version that it began with', async () => {
     const app = await renderOnboarding();
-    await pressReplies(app, 'Yes', 'No', 'No');
+    await pressButtons('Yes', 'No', 'No');
     await serveOnboardingScript(app, { id: 'newGreeting' });
 
     await app.restart();
@@ -162,15 +160,15 @@ describe('onboarding', () => {
 
   it('finishes once after a failed profile write and a restart on the next day', async () => {
     const app = await renderOnboarding();
-    await pressReplies(app, ...ONBOARDING_REPLIES);
+    await pressButtons(...ONBOARDING_REPLIES);
     const restoreWrites = failWrites(app, 'profiles');
-    await pressReplies(app, 'Let’s start');
+    await pressButtons('Let’s start');
     expect(getRecords(app, 'profiles')).toEqual([]);
     restoreWrites();
     app.services.clock.setNow('2027-01-13T07:30:00+01:00');
     await app.restart();
 
-    await pressReplies(app, 'Let’s start');
+    await pressButtons('Let’s start');
 
     expect(getRecords(app, 'profiles')).toHaveLength(1);
     expect(getRecords(app, 'protocolWeeks')).toMatchObject([
@@ -187,7 +185,7 @@ describe('onboarding', () => {
       input: {
         type: 'replies',
         replies: [
-          { label: createCoachText('Print'), action: 'print' as CoachAction },
+          { label: buildCoachText('Print'), action: 'print' as CoachAction },
         ],
       },
     });
@@ -198,10 +196,10 @@ describe('onboarding', () => {
   });
 
   it('signs out after a confirmation', async () => {
-    const app = await renderOnboarding();
+    await renderOnboarding();
 
-    await pressReplies(app, 'Sign out');
-    await pressReplies(app, 'Yes, sign out');
+    await pressButtons('Sign out');
+    await pressButtons('Yes, sign out');
 
     expect(
       await screen.findByRole('button', { name: 'Register' }),

@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { selectDueScriptId } from '../../src/redux/coach/dueScripts';
 import { selectAllRecords } from '../../src/redux/records/recordSelectors';
 import { saveRecords } from '../../src/redux/records/recordThunks';
-import { pressReplies } from '../actions/onboarding';
+import { pressButton, pressButtons } from '../actions/controls';
 import { createTestStore } from '../createTestStore';
-import { buildSession } from '../factories/buildSession';
+import { buildSession } from '../factories/measurementSession';
 import {
   buildProtocolWeek,
   buildWeekSessions,
@@ -18,7 +18,7 @@ const CLOSED_WEEK_RECORDS = {
 
 async function renderResult(records = CLOSED_WEEK_RECORDS) {
   const app = await renderApp({ records });
-  await app.user.press(screen.getByRole('button', { name: /result is ready/ }));
+  await pressButton(/result is ready/);
   return app;
 }
 
@@ -34,7 +34,7 @@ describe('week result in the chat', () => {
 
   it('follows a later edit in the stored card', async () => {
     const app = await renderResult();
-    await pressReplies(app, 'Thanks');
+    await pressButtons('Thanks');
     const editedSessions = CLOSED_WEEK_RECORDS.measurementSessions.map(
       ({ id, date, slot }) => buildSession({ id, date, slot }),
     );
@@ -48,7 +48,7 @@ describe('week result in the chat', () => {
 
   it('is not due on a phone that has the stored messages', async () => {
     const app = await renderResult();
-    await pressReplies(app, 'Thanks');
+    await pressButtons('Thanks');
     const chatMessages = selectAllRecords(app.store.getState(), 'chatMessages');
     await screen.unmount();
     const { store } = await createTestStore({
@@ -62,7 +62,7 @@ describe('week result in the chat', () => {
       ...CLOSED_WEEK_RECORDS,
       measurementSessions: [],
     });
-    await pressReplies(app, 'Start a measurement week');
+    await pressButtons('Start a measurement week');
     expect(
       selectAllRecords(app.store.getState(), 'protocolWeeks'),
     ).toMatchObject([{ startDate: '2027-01-02' }, { startDate: '2027-01-12' }]);
@@ -73,21 +73,21 @@ describe('active week', () => {
   const protocolWeeks = [buildProtocolWeek('2027-01-09')];
 
   it('explains why a session does not count', async () => {
-    const app = await renderApp({
+    await renderApp({
       records: {
         protocolWeeks,
         measurementSessions: [buildSession({ readings: [{}] })],
       },
     });
-    await pressReplies(app, 'Open week details: 0 of 14 measurements');
+    await pressButtons('Open week details: 0 of 14 measurements');
     expect(
       screen.getByRole('button', { name: /only one reading/ }),
     ).toBeOnTheScreen();
   });
 
   it('restarts a week that cannot complete', async () => {
-    const app = await renderApp({ records: { protocolWeeks } });
-    await pressReplies(app, 'Restart the week', 'Yes, restart');
+    await renderApp({ records: { protocolWeeks } });
+    await pressButtons('Restart the week', 'Yes, restart');
     expect(
       await screen.findByText('Measurement week · day 1 of 7'),
     ).toBeOnTheScreen();

@@ -11,7 +11,7 @@ import {
 import { languageOverrideChanged } from '../../src/redux/preferences/preferencesSlice';
 import { requestSync } from '../../src/redux/sync/syncThunks';
 import { createTestStore } from '../createTestStore';
-import { buildSession } from '../factories/buildSession';
+import { buildSession } from '../factories/measurementSession';
 import { TEST_LOGIN } from '../TestDevice';
 
 const JANUARY_KEY = 'records/measurementSessions/2027-01';

@@ -8,7 +8,7 @@ import { saveRecord, saveRecords } from '../../src/redux/records/recordThunks';
 import { selectSyncState } from '../../src/redux/sync/syncSlice';
 import { requestSync } from '../../src/redux/sync/syncThunks';
 import { createTestStore } from '../createTestStore';
-import { buildSession } from '../factories/buildSession';
+import { buildSession } from '../factories/measurementSession';
 import { TEST_LOGIN } from '../TestDevice';
 
 const OTHER_LOGIN = { email: 'other@example.org', password: 'other-password' };

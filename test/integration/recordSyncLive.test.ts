@@ -4,7 +4,7 @@ import {
 } from '../../src/redux/account/accountSlice';
 import { saveRecord } from '../../src/redux/records/recordThunks';
 import { createTestStore } from '../createTestStore';
-import { buildSession } from '../factories/buildSession';
+import { buildSession } from '../factories/measurementSession';
 import { TEST_LOGIN } from '../TestDevice';
 
 async function createDevice() {

@@ -3,7 +3,7 @@ import type { Medication, Profile } from '../../src/domain/records';
 import { refreshClock } from '../../src/redux/clock/clockThunks';
 import { selectDoses } from '../../src/redux/doses/doseSelectors';
 import { createTestStore } from '../createTestStore';
-import { buildProfile } from '../factories/buildProfile';
+import { buildProfile } from '../factories/profile';
 import { buildDoseTime, buildMedication } from '../factories/medication';
 import type { TestDevice, TestDeviceOptions } from '../TestDevice';
 

@@ -1,6 +1,6 @@
 import { startProtocolWeek } from '../../src/redux/protocolWeek/protocolWeekThunks';
 import { saveRecord } from '../../src/redux/records/recordThunks';
-import { buildSession } from '../factories/buildSession';
+import { buildSession } from '../factories/measurementSession';
 import {
   createReminderDevice,
   listTriggerInstants,

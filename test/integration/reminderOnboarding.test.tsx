@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { selectProfile } from '../../src/redux/records/recordSelectors';
 import type { ReminderObstacle } from '../../src/services/reminderScheduler';
-import { pressReplies } from '../actions/onboarding';
+import { pressButtons } from '../actions/controls';
 import { changeReminderAccess } from '../actions/reminderAccess';
 import { buildMedication } from '../factories/medication';
 import { renderApp } from '../renderApp';
@@ -9,7 +9,7 @@ import { renderApp } from '../renderApp';
 async function renderPermissionStep(obstacles: ReminderObstacle[] = []) {
   const app = await renderApp({ isOnboarded: false });
   await changeReminderAccess(app, 'undetermined', obstacles);
-  await pressReplies(app, 'Yes', 'No', 'No', '07:00', '19:30');
+  await pressButtons('Yes', 'No', 'No', '07:00', '19:30');
   return app;
 }
 
@@ -18,7 +18,7 @@ async function renderMorningStep() {
     isOnboarded: false,
     records: { medications: [buildMedication()] },
   });
-  await pressReplies(app, 'Yes', 'No', 'Yes', 'That’s all');
+  await pressButtons('Yes', 'No', 'Yes', 'That’s all');
   return app;
 }
 
@@ -28,7 +28,7 @@ describe('permissions in onboarding', () => {
     const { reminderScheduler } = app.services;
     expect(await reminderScheduler.getPermission()).toBe('undetermined');
 
-    await pressReplies(app, 'Allow reminders');
+    await pressButtons('Allow reminders');
 
     expect(await reminderScheduler.getPermission()).toBe('granted');
     expect(screen.getByText(/reminders are on/)).toBeOnTheScreen();
@@ -40,7 +40,7 @@ describe('permissions in onboarding', () => {
       const app = await renderPermissionStep(['exactAlarmDenied']);
       app.services.reminderScheduler.setPermissionAnswer('denied');
 
-      await pressReplies(app, reply);
+      await pressButtons(reply);
 
       expect(screen.getByText(/I can’t remind you/)).toBeOnTheScreen();
       expect(screen.getByLabelText('Monitor model')).toBeOnTheScreen();
@@ -49,7 +49,7 @@ describe('permissions in onboarding', () => {
 
   it('warns of late reminders until exact alarms are allowed', async () => {
     const app = await renderPermissionStep(['exactAlarmDenied']);
-    await pressReplies(app, 'Allow reminders', 'Open phone settings');
+    await pressButtons('Allow reminders', 'Open phone settings');
     expect(app.services.reminderScheduler.openedSettings).toEqual([
       'exactAlarmDenied',
     ]);
@@ -76,11 +76,10 @@ describe('onboarding with a dose at 08:00', () => {
     'after a measurement at 08:00 and %j saves %s',
     async (replies, expectedTime) => {
       const app = await renderMorningStep();
-      await pressReplies(app, '08:00');
+      await pressButtons('08:00');
       expect(screen.getByText(/medication at 08:00/)).toBeOnTheScreen();
 
-      await pressReplies(
-        app,
+      await pressButtons(
         ...replies,
         '19:30',
         'Allow reminders',

@@ -5,6 +5,7 @@ import {
   remindersToggled,
   selectReminderState,
 } from '../../src/redux/reminders/remindersSlice';
+import { pressControl } from '../actions/controls';
 import { changeReminderAccess } from '../actions/reminderAccess';
 import { buildAdherenceReview } from '../factories/adherenceReview';
 import { buildMedication } from '../factories/medication';
@@ -13,21 +14,13 @@ import { renderApp, type RenderedApp } from '../renderApp';
 
 const WITH_MEDICATION = { records: { medications: [buildMedication()] } };
 
-async function pressElement(
-  app: RenderedApp,
-  role: 'button' | 'radio' | 'switch' | 'tab',
-  name: string | RegExp,
-) {
-  await app.user.press(await screen.findByRole(role, { name }));
-}
-
 async function renderSettings(adherenceReviews: AdherenceReview[] = []) {
   const app = await renderApp({
     records: { ...WITH_MEDICATION.records, adherenceReviews },
     now: '2027-01-12T07:45:00+01:00',
   });
-  await pressElement(app, 'tab', 'Profile');
-  await pressElement(app, 'button', /Reminders.*07:30, 19:30/);
+  await pressControl('tab', 'Profile');
+  await pressControl('button', /Reminders.*07:30, 19:30/);
   return app;
 }
 
@@ -37,13 +30,13 @@ function getProfile(app: RenderedApp) {
 
 describe('Reminders screen', () => {
   it('ends the active routine after a confirmation', async () => {
-    const app = await renderSettings([
+    await renderSettings([
       buildAdherenceReview({ strategy: 'routine', routine: 'Feeding the cat' }),
     ]);
     expect(screen.getByText('Feeding the cat')).toBeOnTheScreen();
 
-    await pressElement(app, 'button', 'End: Your routine');
-    await pressElement(app, 'button', 'End');
+    await pressControl('button', 'End: Your routine');
+    await pressControl('button', 'End');
 
     expect(screen.queryByText('Feeding the cat')).not.toBeOnTheScreen();
   });
@@ -51,7 +44,7 @@ describe('Reminders screen', () => {
   it('saves an evening time after midnight', async () => {
     const app = await renderSettings();
 
-    await pressElement(app, 'button', /Evening/);
+    await pressControl('button', /Evening/);
     await answerDateTimePicker('00:30');
 
     expect(getProfile(app)?.eveningTime).toBe('00:30');
@@ -60,7 +53,7 @@ describe('Reminders screen', () => {
   it('refuses a morning time outside the range', async () => {
     const app = await renderSettings();
 
-    await pressElement(app, 'button', /Morning/);
+    await pressControl('button', /Morning/);
     await answerDateTimePicker('12:00');
 
     expect(screen.getByText(/between 04:00 and 11:59/)).toBeOnTheScreen();
@@ -70,8 +63,8 @@ describe('Reminders screen', () => {
   it('saves the frequency', async () => {
     const app = await renderSettings();
 
-    await pressElement(app, 'button', /Between measurement weeks/);
-    await pressElement(app, 'radio', /Every day/);
+    await pressControl('button', /Between measurement weeks/);
+    await pressControl('radio', /Every day/);
 
     expect(getProfile(app)?.measurementFrequency).toBe('daily');
   });
@@ -82,7 +75,7 @@ describe('Reminders screen', () => {
   ])('maps %s to doseFollowUp %s', async (name, expected) => {
     const app = await renderSettings();
 
-    await pressElement(app, 'switch', name);
+    await pressControl('switch', name);
 
     expect(getProfile(app)?.doseFollowUp).toBe(expected);
   });
@@ -90,7 +83,7 @@ describe('Reminders screen', () => {
   it('shows names once hiding is turned off', async () => {
     const app = await renderSettings();
 
-    await pressElement(app, 'switch', /Hide names/);
+    await pressControl('switch', /Hide names/);
 
     expect(selectReminderState(app.store.getState()).showsMedicationNames).toBe(
       true,
@@ -102,7 +95,7 @@ describe('Reminders screen', () => {
     await app.advanceTime(1000);
     expect(screen.getByText('Next: today at 08:00')).toBeOnTheScreen();
 
-    await pressElement(app, 'switch', /Reminders on this phone/);
+    await pressControl('switch', /Reminders on this phone/);
 
     expect(screen.queryByText(/^Next:/)).toBeNull();
     expect(
@@ -113,7 +106,7 @@ describe('Reminders screen', () => {
   it('delivers a test reminder', async () => {
     const app = await renderSettings();
 
-    await pressElement(app, 'button', 'Send a test reminder');
+    await pressControl('button', 'Send a test reminder');
     await app.advanceTime(10_000);
 
     expect(app.services.reminderScheduler.getDisplayed()).toHaveLength(1);
@@ -127,9 +120,9 @@ describe('Reminders screen', () => {
       'batteryRestricted',
     ]);
 
-    await pressElement(app, 'button', 'Open notification settings');
-    await pressElement(app, 'button', 'Open phone settings');
-    await pressElement(app, 'button', 'Open battery settings');
+    await pressControl('button', 'Open notification settings');
+    await pressControl('button', 'Open phone settings');
+    await pressControl('button', 'Open battery settings');
 
     expect(app.services.reminderScheduler.openedSettings).toEqual([
       'channelBlocked',
@@ -144,7 +137,7 @@ describe('reminder notice on Home', () => {
     const app = await renderApp();
     await changeReminderAccess(app, 'denied');
 
-    await pressElement(app, 'button', 'Turn on notifications');
+    await pressControl('button', 'Turn on notifications');
 
     expect(app.services.reminderScheduler.openedSettings).toEqual([
       'permission',
@@ -155,7 +148,7 @@ describe('reminder notice on Home', () => {
     const app = await renderApp();
     await changeReminderAccess(app, 'undetermined');
 
-    await pressElement(app, 'button', 'Allow reminders');
+    await pressControl('button', 'Allow reminders');
 
     expect(await app.services.reminderScheduler.getPermission()).toBe(
       'granted',

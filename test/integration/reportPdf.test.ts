@@ -5,8 +5,8 @@ import {
   type ReportOptions,
 } from '../../src/report/reportOptions';
 import { createTestStore } from '../createTestStore';
-import { buildProfile } from '../factories/buildProfile';
-import { buildSession } from '../factories/buildSession';
+import { buildProfile } from '../factories/profile';
+import { buildSession } from '../factories/measurementSession';
 import { buildDoseEvents } from '../factories/doseEvent';
 import { buildGlucoseEntry } from '../factories/glucoseEntry';
 import {

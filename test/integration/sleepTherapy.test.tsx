@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../actions/controls';
 import { buildNights, buildSleepTherapy } from '../factories/sleepTherapy';
 import { answerDateTimePicker } from '../fakes/FakeDateTimePicker';
 import { renderApp } from '../renderApp';
@@ -6,16 +7,13 @@ import { renderApp } from '../renderApp';
 type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
 
 async function openSleepDiary(records: RenderOptions['records']) {
-  const { user } = await renderApp({ records });
-  await user.press(screen.getByRole('tab', { name: /Diaries/ }));
-  await user.press(screen.getByRole('tab', { name: 'Sleep' }));
+  await renderApp({ records });
+  await pressControl('tab', /Diaries/);
+  await pressControl('tab', 'Sleep');
   return {
-    user,
-    pressButton: (name: string | RegExp) =>
-      user.press(screen.getByRole('button', { name })),
     async answerAllWithNo() {
       for (const radio of screen.getAllByRole('radio', { name: /^No,/ })) {
-        await user.press(radio);
+        await userEvent.press(radio);
       }
     },
   };
@@ -30,7 +28,7 @@ async function openSafetyCheck() {
   const actions = await openSleepDiary({
     sleepEntries: buildNights('2027-01-06', 7, 78),
   });
-  const { pressButton } = actions;
+  actions;
   await pressButton(/Sleep therapy/);
   await pressButton('Read the introduction');
   while (screen.queryByRole('button', { name: 'Next' })) {
@@ -41,13 +39,13 @@ async function openSafetyCheck() {
 }
 
 test('the last setup step keeps its choices after going back', async () => {
-  const { user, pressButton, answerAllWithNo } = await openSafetyCheck();
+  const { answerAllWithNo } = await openSafetyCheck();
   await answerAllWithNo();
   await pressButton('Continue');
   await pressButton('Continue');
   await pressButton(/^Rise time/);
   await answerDateTimePicker('05:45');
-  await user.press(screen.getByRole('switch', { name: /Morning entry/ }));
+  await pressControl('switch', /Morning entry/);
   await pressButton('Back');
   await pressButton('Continue');
   expect(screen.getByLabelText('Rise time, 05:45')).toBeOnTheScreen();
@@ -55,20 +53,19 @@ test('the last setup step keeps its choices after going back', async () => {
 });
 
 test('a positive answer delays the start until the doctor agrees', async () => {
-  const { user, pressButton, answerAllWithNo } = await openSafetyCheck();
+  const { answerAllWithNo } = await openSafetyCheck();
   await answerAllWithNo();
-  await user.press(screen.getByRole('radio', { name: /^Yes,.*shifts/ }));
+  await pressControl('radio', /^Yes,.*shifts/);
   await pressButton('Continue');
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
-  await user.press(screen.getByRole('checkbox', { name: /doctor agrees/ }));
+  await pressControl('checkbox', /doctor agrees/);
   await pressButton('Continue');
   await pressButton('Start tonight');
   expect(screen.getByText(/Go to bed at 00:00.*06:30/)).toBeOnTheScreen();
 });
 
 test('the weekly summary gives its reason and is answered once', async () => {
-  const { pressButton, answerAllWithNo } =
-    await openSleepDiary(SECOND_WEEK_RECORDS);
+  const { answerAllWithNo } = await openSleepDiary(SECOND_WEEK_RECORDS);
   await pressButton(/weekly summary is ready/);
   expect(screen.getByText(/grows by 15 minutes/)).toBeOnTheScreen();
   await answerAllWithNo();
@@ -78,20 +75,17 @@ test('the weekly summary gives its reason and is answered once', async () => {
 });
 
 test('a fall stops the therapy', async () => {
-  const { user, pressButton, answerAllWithNo } =
-    await openSleepDiary(SECOND_WEEK_RECORDS);
+  const { answerAllWithNo } = await openSleepDiary(SECOND_WEEK_RECORDS);
   await pressButton(/weekly summary is ready/);
   await answerAllWithNo();
-  await user.press(screen.getByRole('radio', { name: /^Yes,.*fall/ }));
+  await pressControl('radio', /^Yes,.*fall/);
   await pressButton('Save answers');
   expect(screen.getByText('Your therapy has stopped')).toBeOnTheScreen();
   expect(screen.getByText('Please talk to your doctor soon')).toBeOnTheScreen();
 });
 
 test('Home leads to an unanswered weekly summary', async () => {
-  const { user } = await renderApp({ records: SECOND_WEEK_RECORDS });
-  await user.press(
-    screen.getByRole('button', { name: /weekly summary is ready/ }),
-  );
+  await renderApp({ records: SECOND_WEEK_RECORDS });
+  await pressButton(/weekly summary is ready/);
   expect(screen.getByText(/grows by 15 minutes/)).toBeOnTheScreen();
 });

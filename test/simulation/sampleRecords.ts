@@ -1,7 +1,7 @@
 import type { CollectionName } from '../../src/domain/records';
 import { buildAdherenceReview } from '../factories/adherenceReview';
-import { buildProfile } from '../factories/buildProfile';
-import { buildSession } from '../factories/buildSession';
+import { buildProfile } from '../factories/profile';
+import { buildSession } from '../factories/measurementSession';
 import { buildContentProgress } from '../factories/contentItem';
 import { buildGlucoseEntry } from '../factories/glucoseEntry';
 import { buildGoal, buildGoalProgress } from '../factories/goal';

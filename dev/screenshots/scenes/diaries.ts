@@ -1,4 +1,4 @@
-import { buildSession } from '../../../test/factories/buildSession';
+import { buildSession } from '../../../test/factories/measurementSession';
 import { openDiary, selectChartColumn, selectRange } from '../diarySteps';
 import { scene } from '../scene';
 

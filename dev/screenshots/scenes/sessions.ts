@@ -1,5 +1,5 @@
 import { advanceClock } from '../../../e2e/support/preview';
-import { buildSession } from '../../../test/factories/buildSession';
+import { buildSession } from '../../../test/factories/measurementSession';
 import { uploadDeletion } from '../accounts';
 import { scene } from '../scene';
 

@@ -1,5 +1,5 @@
 import { createTestStore } from '../../../test/createTestStore';
-import { buildSession } from '../../../test/factories/buildSession';
+import { buildSession } from '../../../test/factories/measurementSession';
 import { buildDoseEvents } from '../../../test/factories/doseEvent';
 import { buildGlucoseEntry } from '../../../test/factories/glucoseEntry';
 import { buildGoal, buildGoalProgress } from '../../../test/factories/goal';

@@ -3,7 +3,7 @@ import {
   buildAdherenceReview,
   buildLowAdherenceRecords,
 } from '../../../test/factories/adherenceReview';
-import { buildSession } from '../../../test/factories/buildSession';
+import { buildSession } from '../../../test/factories/measurementSession';
 import {
   buildProtocolWeek,
   buildWeekSessions,

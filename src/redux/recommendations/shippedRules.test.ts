@@ -1,6 +1,6 @@
 import { createTestStore } from '../../../test/createTestStore';
-import { buildProfile } from '../../../test/factories/buildProfile';
-import { buildSession } from '../../../test/factories/buildSession';
+import { buildProfile } from '../../../test/factories/profile';
+import { buildSession } from '../../../test/factories/measurementSession';
 import { buildDoseEvents } from '../../../test/factories/doseEvent';
 import { buildGlucoseEntry } from '../../../test/factories/glucoseEntry';
 import { buildGoal, buildGoalProgress } from '../../../test/factories/goal';

@@ -1,4 +1,4 @@
-import { buildSession } from '../../../test/factories/buildSession';
+import { buildSession } from '../../../test/factories/measurementSession';
 import { createTestStore } from '../../../test/createTestStore';
 import { selectLatestRecords, selectRecordsInRange } from './recordSelectors';
 import { saveRecord } from './recordThunks';

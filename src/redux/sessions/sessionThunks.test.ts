@@ -1,5 +1,5 @@
 import { createTestStore } from '../../../test/createTestStore';
-import { buildSession } from '../../../test/factories/buildSession';
+import { buildSession } from '../../../test/factories/measurementSession';
 import { findUrgentAdvice } from '../../domain/measurementAdviceHistory';
 import { createRandomId } from '../../domain/recordIds';
 import { selectLatestProtocolWeek } from '../protocolWeek/protocolWeekSelectors';

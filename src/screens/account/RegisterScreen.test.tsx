@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../../test/actions/controls';
 import {
   fillRegistration,
   openRegistration,
@@ -17,7 +18,7 @@ describe('RegisterScreen', () => {
   it('signs in a member who types the number in lower case with spaces', async () => {
     const app = await openRegistration();
 
-    await fillRegistration(app, { insuranceNumber: 'a 123 456 780' });
+    await fillRegistration({ insuranceNumber: 'a 123 456 780' });
     await submitRegistration(app);
 
     expect(selectUser(app.store.getState())?.email).toBe('name@example.org');
@@ -31,7 +32,7 @@ describe('RegisterScreen', () => {
     async (insuranceNumber, expectedMessage) => {
       const app = await openRegistration();
 
-      await fillRegistration(app, { insuranceNumber });
+      await fillRegistration({ insuranceNumber });
       await submitRegistration(app);
 
       expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
@@ -46,9 +47,9 @@ describe('RegisterScreen', () => {
     'sends no request while %s is unchecked',
     async (name, expectedMessage) => {
       const app = await openRegistration();
-      await fillRegistration(app);
+      await fillRegistration();
 
-      await app.user.press(screen.getByRole('checkbox', { name }));
+      await pressControl('checkbox', name);
       await submitRegistration(app);
 
       expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
@@ -70,7 +71,7 @@ describe('RegisterScreen', () => {
     const app = await openRegistration();
     app.server.failure = { code, status };
 
-    await fillRegistration(app);
+    await fillRegistration();
     await submitRegistration(app);
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
@@ -78,7 +79,7 @@ describe('RegisterScreen', () => {
 
   it('keeps the entries after a network error', async () => {
     const app = await openRegistration();
-    await fillRegistration(app);
+    await fillRegistration();
 
     await act(() => app.services.network.setOnline(false));
     await submitRegistration(app);
@@ -91,12 +92,10 @@ describe('RegisterScreen', () => {
 
   it('clears the mismatch error when the date of birth changes', async () => {
     const app = await openRegistration();
-    await fillRegistration(app, { dateOfBirth: '1958-03-15' });
+    await fillRegistration({ dateOfBirth: '1958-03-15' });
     await submitRegistration(app);
 
-    await app.user.press(
-      screen.getByRole('button', { name: /^Date of birth/ }),
-    );
+    await pressButton(/^Date of birth/);
     await answerDateTimePicker('1958-03-14');
 
     expect(screen.queryByText(/do not match/)).not.toBeOnTheScreen();
@@ -108,12 +107,10 @@ describe('RegisterScreen', () => {
       email: 'name@example.org',
       password: 'another password',
     });
-    await fillRegistration(app);
+    await fillRegistration();
     await submitRegistration(app);
 
-    await app.user.press(
-      screen.getByRole('button', { name: 'Sign in instead' }),
-    );
+    await pressButton('Sign in instead');
 
     expect(
       screen.getByRole('heading', { name: 'Welcome back' }),
@@ -124,11 +121,9 @@ describe('RegisterScreen', () => {
   });
 
   it('opens the consent text from its link', async () => {
-    const { user } = await openRegistration();
+    await openRegistration();
 
-    await user.press(
-      screen.getByRole('link', { name: 'processing of my health data' }),
-    );
+    await pressControl('link', 'processing of my health data');
 
     expect(
       screen.getByRole('heading', { name: 'What you agree to' }),
@@ -136,10 +131,10 @@ describe('RegisterScreen', () => {
   });
 
   it('asks for confirmation before discarding entries', async () => {
-    const app = await openRegistration();
-    await fillRegistration(app);
+    await openRegistration();
+    await fillRegistration();
 
-    await app.user.press(screen.getByRole('button', { name: 'Back' }));
+    await pressButton('Back');
 
     expect(
       screen.getByRole('heading', { name: 'Discard your changes?' }),

@@ -1,22 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { fillField, pressButton } from '../../../test/actions/controls';
 import { renderApp, type RenderedApp } from '../../../test/renderApp';
 import { TEST_LOGIN } from '../../../test/TestDevice';
 import { selectIsSignedIn } from '../../redux/account/accountSlice';
 
-async function pressButton(app: RenderedApp, name: string) {
-  await app.user.press(screen.getByRole('button', { name }));
-  await app.advanceTime(0);
-}
-
-function enterText(label: string, text: string) {
-  return fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 async function openSignIn() {
   const app = await renderApp({ isSignedIn: false });
   app.server.addAccount(TEST_LOGIN);
-  await pressButton(app, 'Sign in');
-  await enterText('E-mail', TEST_LOGIN.email);
+  await pressButton('Sign in');
+  await fillField('E-mail', TEST_LOGIN.email);
   return app;
 }
 
@@ -24,17 +16,17 @@ describe('SignInScreen', () => {
   it('signs in with valid credentials', async () => {
     const app = await openSignIn();
 
-    await enterText('Password', TEST_LOGIN.password);
-    await pressButton(app, 'Sign in');
+    await fillField('Password', TEST_LOGIN.password);
+    await pressButton('Sign in');
 
     expect(selectIsSignedIn(app.store.getState())).toBe(true);
   });
 
   it('explains invalid credentials', async () => {
-    const app = await openSignIn();
+    await openSignIn();
 
-    await enterText('Password', 'wrong password');
-    await pressButton(app, 'Sign in');
+    await fillField('Password', 'wrong password');
+    await pressButton('Sign in');
 
     expect(
       screen.getByText(/^E-mail and password do not match/),
@@ -67,9 +59,9 @@ describe('SignInScreen with an expired token', () => {
   });
 
   it('navigates to Welcome', async () => {
-    const app = await renderWithExpiredToken();
+    await renderWithExpiredToken();
 
-    await pressButton(app, 'Go to the start page');
+    await pressButton('Go to the start page');
 
     expect(screen.getByRole('button', { name: 'Register' })).toBeOnTheScreen();
   });
@@ -78,15 +70,15 @@ describe('SignInScreen with an expired token', () => {
 describe('password reset', () => {
   async function requestResetCode() {
     const app = await openSignIn();
-    await pressButton(app, 'Forgot your password?');
-    await pressButton(app, 'Send code');
+    await pressButton('Forgot your password?');
+    await pressButton('Send code');
     return app;
   }
 
   async function submitResetCode(app: RenderedApp, code: string) {
-    await enterText('Code from the e-mail', code);
-    await enterText('New password', 'calm morning tide');
-    await pressButton(app, 'Save and sign in');
+    await fillField('Code from the e-mail', code);
+    await fillField('New password', 'calm morning tide');
+    await pressButton('Save and sign in');
   }
 
   it('sets the new password with a pasted code', async () => {
@@ -112,17 +104,17 @@ describe('password reset', () => {
   it('requests another code on resend', async () => {
     const app = await requestResetCode();
 
-    await pressButton(app, 'Send a new code');
+    await pressButton('Send a new code');
 
     expect(app.server.requestedUrls).toEqual(['/auth/reset', '/auth/reset']);
   });
 
   it('stays on the e-mail step when the request is rate-limited', async () => {
     const app = await openSignIn();
-    await pressButton(app, 'Forgot your password?');
+    await pressButton('Forgot your password?');
     app.server.failure = { status: 429, code: 'rate_limited' };
 
-    await pressButton(app, 'Send code');
+    await pressButton('Send code');
 
     expect(screen.getByText(/^There were too many attempts/)).toBeOnTheScreen();
     expect(

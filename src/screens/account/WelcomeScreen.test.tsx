@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { pressButton, pressControl } from '../../../test/actions/controls';
 import { renderApp } from '../../../test/renderApp';
 
 async function pressMonitorList(name: RegExp) {
-  const { user } = await renderApp({ isSignedIn: false });
-  await user.press(
-    screen.getByRole('button', { name: /You need your own monitor/ }),
-  );
-  await user.press(screen.getByRole('link', { name }));
+  await renderApp({ isSignedIn: false });
+  await pressButton(/You need your own monitor/);
+  await pressControl('link', name);
 }
 
 describe('WelcomeScreen', () => {
@@ -38,11 +37,9 @@ describe('WelcomeScreen', () => {
   });
 
   it('opens the device notice with the emergency number', async () => {
-    const { user } = await renderApp({ isSignedIn: false });
+    await renderApp({ isSignedIn: false });
 
-    await user.press(
-      screen.getByRole('button', { name: /Class I medical device/ }),
-    );
+    await pressButton(/Class I medical device/);
 
     expect(
       screen.getByRole('heading', { name: 'When to call 112' }),

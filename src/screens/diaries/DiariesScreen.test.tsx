@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
-import { buildProfile } from '../../../test/factories/buildProfile';
-import { buildSession } from '../../../test/factories/buildSession';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../../test/actions/controls';
+import { buildProfile } from '../../../test/factories/profile';
+import { buildSession } from '../../../test/factories/measurementSession';
 import { renderApp } from '../../../test/renderApp';
 import type { TestRecords } from '../../../test/TestDevice';
 import { saveRecord } from '../../redux/records/recordThunks';
@@ -12,15 +13,15 @@ const DIABETES_RECORDS = {
 
 async function openDiaries(records?: TestRecords) {
   const app = await renderApp({ records });
-  await app.user.press(screen.getByRole('tab', { name: 'Diaries' }));
+  await pressControl('tab', 'Diaries');
   return app;
 }
 
 it.each(['Blood pressure', 'Blood sugar', 'Sleep', 'Medication'])(
   'shows the empty state of the %s diary',
   async name => {
-    const { user } = await openDiaries(DIABETES_RECORDS);
-    await user.press(screen.getByRole('tab', { name }));
+    await openDiaries(DIABETES_RECORDS);
+    await pressControl('tab', name);
     expect(screen.getByRole('tab', { name })).toBeSelected();
     expect(screen.getByText(/^No entries yet/)).toBeOnTheScreen();
   },
@@ -53,13 +54,13 @@ it("shows a reading's note", async () => {
 });
 
 it('describes the graph of the selected range', async () => {
-  const { user } = await openDiaries({
+  await openDiaries({
     measurementSessions: [
       buildSession({ date: '2026-11-01', avgSys: 150, avgDia: 90 }),
       buildSession({ avgSys: 130, avgDia: 80 }),
     ],
   });
-  await user.press(screen.getByRole('radio', { name: '90 days' }));
+  await pressControl('radio', '90 days');
   expect(
     screen.getByRole('img', {
       name: /average is 140 over 85, and 50% of readings/,
@@ -68,8 +69,8 @@ it('describes the graph of the selected range', async () => {
 });
 
 it('shows the values of the day nearest to a tap', async () => {
-  const { user } = await openDiaries({ measurementSessions: [buildSession()] });
-  await user.press(screen.getByTestId('chart-column-3'));
+  await openDiaries({ measurementSessions: [buildSession()] });
+  await userEvent.press(screen.getByTestId('chart-column-3'));
   expect(screen.getByText('11 January: 128/80 · pulse 68')).toBeOnTheScreen();
 });
 
@@ -95,14 +96,14 @@ it("adds a reading after midnight to today's list and statistics", async () => {
       ),
     );
   });
-  await app.user.press(screen.getByTestId('chart-column-6'));
+  await userEvent.press(screen.getByTestId('chart-column-6'));
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   expect(screen.getByText('13 January: 128/80 · pulse 68')).toBeOnTheScreen();
 });
 
 it('offers both ways to add a measurement', async () => {
-  const { user } = await openDiaries({ measurementSessions: [buildSession()] });
-  await user.press(screen.getByRole('button', { name: 'Add a measurement' }));
+  await openDiaries({ measurementSessions: [buildSession()] });
+  await pressButton('Add a measurement');
   expect(screen.getByRole('button', { name: /Measure now/ })).toBeOnTheScreen();
   expect(
     screen.getByRole('button', { name: /Add an earlier reading/ }),
@@ -113,7 +114,7 @@ it('shows the empty state after a restart without a network', async () => {
   const app = await renderApp();
   await act(async () => app.services.network.setOnline(false));
   await app.restart();
-  await app.user.press(screen.getByRole('tab', { name: 'Diaries' }));
+  await pressControl('tab', 'Diaries');
   expect(screen.getByText(/^No entries yet/)).toBeOnTheScreen();
 });
 
@@ -128,7 +129,7 @@ it('shows the empty state only after the history has loaded', async () => {
     .spyOn(RecordStore.prototype, 'loadHistory')
     .mockReturnValue(historyPromise);
   await app.restart();
-  await app.user.press(screen.getByRole('tab', { name: 'Diaries' }));
+  await pressControl('tab', 'Diaries');
   expect(screen.queryByText(/^No entries yet/)).toBeNull();
 
   loadHistory.mockRestore();

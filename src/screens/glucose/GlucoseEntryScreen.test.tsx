@@ -1,11 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import {
+  pressButton,
+  pressButtons,
+  pressControl,
+} from '../../../test/actions/controls';
 import {
   openGlucoseDiary,
   submitGlucoseValue,
 } from '../../../test/actions/glucose';
-import { pressReplies } from '../../../test/actions/onboarding';
-import { buildProfile } from '../../../test/factories/buildProfile';
+import { buildProfile } from '../../../test/factories/profile';
 import { buildGlucoseEntry } from '../../../test/factories/glucoseEntry';
 import { renderApp, type RenderedApp } from '../../../test/renderApp';
 import type { GlucoseEntry } from '../../domain/records';
@@ -18,12 +22,8 @@ async function openForm(entry?: GlucoseEntry) {
       glucoseEntries: entry ? [entry] : [],
     },
   });
-  await openGlucoseDiary(app);
-  await app.user.press(
-    screen.getByRole('button', {
-      name: entry ? /mmol\/L, 07:45/ : 'Add blood sugar',
-    }),
-  );
+  await openGlucoseDiary();
+  await pressButton(entry ? /mmol\/L, 07:45/ : 'Add blood sugar');
   return app;
 }
 
@@ -37,7 +37,7 @@ it('confirms the unit of 55 before giving the advice for low sugar', async () =>
   expect(screen.getByText(/55 only makes sense in mg\/dL/)).toBeOnTheScreen();
   expect(getEntries(app)).toEqual([]);
 
-  await pressReplies(app, '55 mg/dL');
+  await pressButtons('55 mg/dL');
 
   expect(await screen.findByText('Your blood sugar is low')).toBeOnTheScreen();
   expect(getEntries(app)).toMatchObject([{ valueMmol: 3.05 }]);
@@ -62,16 +62,16 @@ it('gives the advice when the write fails', async () => {
 
 it('dials 112 from the advice for HI', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
-  const app = await openForm();
-  await pressReplies(app, 'My meter shows LO or HI');
-  await app.user.press(screen.getByRole('button', { name: /Too high/ }));
-  await pressReplies(app, 'Call 112');
+  await openForm();
+  await pressButtons('My meter shows LO or HI');
+  await pressButton(/Too high/);
+  await pressButtons('Call 112');
   expect(openUrl).toHaveBeenCalledWith('tel:112');
 });
 
 it('keeps the stored precision when only the context changes', async () => {
   const app = await openForm(buildGlucoseEntry({ valueMmol: 6.38 }));
-  await app.user.press(screen.getByRole('radio', { name: 'After meal' }));
+  await pressControl('radio', 'After meal');
   await submitGlucoseValue(app, '');
   expect(getEntries(app)).toMatchObject([
     { valueMmol: 6.38, context: 'afterMeal' },
@@ -80,18 +80,19 @@ it('keeps the stored precision when only the context changes', async () => {
 
 it('restores a deleted entry on undo', async () => {
   const app = await openForm(buildGlucoseEntry());
-  await pressReplies(app, 'Delete entry');
+  await pressButtons('Delete entry');
   await app.advanceTime(0);
   expect(getEntries(app)).toEqual([]);
 
-  await pressReplies(app, 'Undo');
+  await pressButtons('Undo');
   await app.advanceTime(0);
 
   expect(getEntries(app)).toMatchObject([{ valueMmol: 6.4 }]);
 });
 
 it('asks before discarding a typed value', async () => {
-  await pressReplies(await openForm(), '6', 'Close');
+  await openForm();
+  await pressButtons('6', 'Close');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
@@ -99,7 +100,7 @@ it('shows an edited value when its day is tapped in the chart', async () => {
   const app = await openForm(buildGlucoseEntry());
   await submitGlucoseValue(app, '7.2');
 
-  await app.user.press(
+  await userEvent.press(
     screen.getByTestId('chart-column-5', { includeHiddenElements: true }),
   );
 

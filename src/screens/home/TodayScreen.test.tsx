@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildSession } from '../../../test/factories/buildSession';
+import { pressButton } from '../../../test/actions/controls';
+import { buildSession } from '../../../test/factories/measurementSession';
 import { buildMedication } from '../../../test/factories/medication';
 import { buildProtocolWeek } from '../../../test/factories/protocolWeek';
 import { renderApp } from '../../../test/renderApp';
@@ -53,21 +54,17 @@ it('marks the average of an incomplete week as provisional', async () => {
 });
 
 it('starts a measurement week on request', async () => {
-  const { user } = await renderApp();
-  await user.press(
-    screen.getByRole('button', { name: /Start a measurement week/ }),
-  );
+  await renderApp();
+  await pressButton(/Start a measurement week/);
   expect(
     await screen.findByText('Measurement week · day 1 of 7'),
   ).toBeOnTheScreen();
 });
 
 it('shows an error when the week cannot be saved', async () => {
-  const { user, services } = await renderApp();
+  const { services } = await renderApp();
   services.storage.shouldFailWrites = true;
-  await user.press(
-    screen.getByRole('button', { name: /Start a measurement week/ }),
-  );
+  await pressButton(/Start a measurement week/);
   expect(
     await screen.findByText('That could not be saved. Please try again.'),
   ).toBeOnTheScreen();
@@ -88,12 +85,12 @@ it('names the next routine day between weeks', async () => {
 });
 
 it('shows the all-done state after the last task', async () => {
-  const { user } = await renderApp({
+  await renderApp({
     now: '2027-01-12T08:05:00+01:00',
     records: { medications: [buildMedication()] },
   });
   expect(screen.queryByText('All done for today')).not.toBeOnTheScreen();
-  await user.press(screen.getByRole('button', { name: /^Mark.*taken/ }));
+  await pressButton(/^Mark.*taken/);
   expect(await screen.findByText('All done for today')).toBeOnTheScreen();
 });
 

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildProfile } from '../../../test/factories/buildProfile';
+import { pressButton, pressControl } from '../../../test/actions/controls';
+import { buildProfile } from '../../../test/factories/profile';
 import {
   buildContentProgress,
   buildLesson,
@@ -13,15 +14,6 @@ import { TEST_LOGIN, type TestRecords } from '../../../test/TestDevice';
 import type { ContentItem } from '../../domain/learnItems';
 import { requestSync } from '../../redux/sync/syncThunks';
 
-async function pressControl(
-  app: RenderedApp,
-  name: string | RegExp,
-  role: 'button' | 'radio' | 'tab' = 'button',
-) {
-  await app.user.press(screen.getByRole(role, { name }));
-  await app.advanceTime(0);
-}
-
 async function publishItems(app: RenderedApp, items: ContentItem[]) {
   app.server.content = { ...app.server.content, items };
   await act(() => app.store.dispatch(requestSync()));
@@ -31,7 +23,7 @@ async function publishItems(app: RenderedApp, items: ContentItem[]) {
 async function openLearn(items: ContentItem[], records?: TestRecords) {
   const app = await renderApp({ records });
   await publishItems(app, items);
-  await pressControl(app, 'Learn', 'tab');
+  await pressControl('tab', 'Learn');
   return app;
 }
 
@@ -39,22 +31,22 @@ describe('lesson', () => {
   it('resumes offline after a restart', async () => {
     const app = await openLearn([buildLesson()]);
     await act(() => app.services.network.setOnline(false));
-    await pressControl(app, /Next lesson/);
-    await pressControl(app, 'Next');
+    await pressButton(/Next lesson/);
+    await pressButton('Next');
     await app.restart();
-    await pressControl(app, 'Learn', 'tab');
-    await pressControl(app, /Continue.*Pressure basics/);
+    await pressControl('tab', 'Learn');
+    await pressButton(/Continue.*Pressure basics/);
     expect(screen.getByRole('heading', { name: 'Second page' })).toBeVisible();
   });
 
   it('can be finished after it was shortened', async () => {
-    const app = await openLearn([buildLesson(), buildQuiz()], {
+    await openLearn([buildLesson(), buildQuiz()], {
       contentProgress: [buildContentProgress('lesson', { pageIndex: 4 })],
     });
-    await pressControl(app, /Continue.*Pressure basics/);
+    await pressButton(/Continue.*Pressure basics/);
     expect(screen.getByRole('link', { name: /Health body/ })).toBeVisible();
-    await pressControl(app, 'Finish lesson');
-    await pressControl(app, 'Done');
+    await pressButton('Finish lesson');
+    await pressButton('Done');
     expect(screen.getByText('1 of 2 done')).toBeVisible();
   });
 
@@ -64,16 +56,14 @@ describe('lesson', () => {
       heading: buildText('Kidneys'),
       text: buildText('Text'),
     };
-    const app = await openLearn([
-      { ...buildLesson(), pages: [page] } as ContentItem,
-    ]);
-    await pressControl(app, /Next lesson/);
+    await openLearn([{ ...buildLesson(), pages: [page] } as ContentItem]);
+    await pressButton(/Next lesson/);
     expect(screen.getByRole('heading', { name: 'Kidneys' })).toBeVisible();
   });
 
   it('says so when it is removed while open', async () => {
     const app = await openLearn([buildLesson()]);
-    await pressControl(app, /Next lesson/);
+    await pressButton(/Next lesson/);
     await publishItems(app, []);
     expect(screen.getByText('This is not available')).toBeVisible();
   });
@@ -81,17 +71,17 @@ describe('lesson', () => {
 
 it('explains each quiz answer and saves the score', async () => {
   const app = await openLearn([buildQuiz()]);
-  await pressControl(app, /^Blood pressure/);
-  await pressControl(app, /Pressure quiz/);
-  await pressControl(app, 'No', 'radio');
+  await pressButton(/^Blood pressure/);
+  await pressButton(/Pressure quiz/);
+  await pressControl('radio', 'No');
   expect(screen.getByText('Not quite')).toBeVisible();
   expect(screen.getByText('First explanation')).toBeVisible();
   expect(
     screen.getByRole('radio', { name: 'Yes, right answer' }),
   ).toBeDisabled();
-  await pressControl(app, 'Next question');
-  await pressControl(app, 'Yes', 'radio');
-  await pressControl(app, 'See result');
+  await pressButton('Next question');
+  await pressControl('radio', 'Yes');
+  await pressButton('See result');
   expect(screen.getByRole('heading', { name: '1 of 2 right' })).toBeVisible();
   await app.advanceTime(1000);
   expect(
@@ -100,22 +90,22 @@ it('explains each quiz answer and saves the score', async () => {
 });
 
 it('interprets a self-test and opens its next step', async () => {
-  const app = await openLearn([buildSelfTest(), buildLesson()]);
-  await pressControl(app, /Salt habits/);
-  await pressControl(app, 'Start the self-test');
-  await pressControl(app, 'Often', 'radio');
-  await pressControl(app, 'Next question');
-  await pressControl(app, 'Often', 'radio');
-  await pressControl(app, 'See result');
+  await openLearn([buildSelfTest(), buildLesson()]);
+  await pressButton(/Salt habits/);
+  await pressButton('Start the self-test');
+  await pressControl('radio', 'Often');
+  await pressButton('Next question');
+  await pressControl('radio', 'Often');
+  await pressButton('See result');
   expect(screen.getByText('Much salt interpretation')).toBeVisible();
   expect(screen.getByText(/It is not a diagnosis/)).toBeVisible();
-  await pressControl(app, /Pressure basics/);
+  await pressButton(/Pressure basics/);
   expect(screen.getByRole('heading', { name: 'First page' })).toBeVisible();
 });
 
 it('opens the tip of the day', async () => {
-  const app = await openLearn([buildTip()]);
-  await pressControl(app, /Tip of the day/);
+  await openLearn([buildTip()]);
+  await pressButton(/Tip of the day/);
   expect(screen.getByText('Herbs add taste.')).toBeVisible();
 });
 
@@ -138,6 +128,6 @@ it.each([
 it('loads the content from the empty state', async () => {
   const app = await openLearn([]);
   app.server.content = { ...app.server.content, items: [buildLesson()] };
-  await pressControl(app, 'Try again');
+  await pressButton('Try again');
   expect(screen.getByRole('button', { name: /Next lesson/ })).toBeVisible();
 });

@@ -1,8 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { fillField, pressButton } from '../../../test/actions/controls';
 import {
   addTime,
-  fillField,
-  pressButton,
   renderMedicationScreen,
 } from '../../../test/actions/medicationScreens';
 import {

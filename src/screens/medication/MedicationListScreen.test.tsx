@@ -1,9 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import {
-  fillField,
-  pressButton,
-  renderMedicationScreen,
-} from '../../../test/actions/medicationScreens';
+import { fillField, pressButton } from '../../../test/actions/controls';
+import { renderMedicationScreen } from '../../../test/actions/medicationScreens';
 import { buildDoseEvents } from '../../../test/factories/doseEvent';
 import { buildMedication } from '../../../test/factories/medication';
 import type { Medication } from '../../domain/records';

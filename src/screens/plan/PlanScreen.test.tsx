@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../../test/actions/controls';
 import { buildGoal } from '../../../test/factories/goal';
 import { renderApp } from '../../../test/renderApp';
 import type { GoalKind } from '../../domain/goalCatalog';
@@ -9,14 +10,12 @@ async function renderPlan(...kinds: GoalKind[]) {
     ...kinds.map(kind => buildGoal(kind)),
   ];
   const app = await renderApp({ records: { goals } });
-  await app.user.press(screen.getByRole('tab', { name: 'Plan' }));
-  const pressButton = async (name: string | RegExp) =>
-    app.user.press(await screen.findByRole('button', { name }));
-  return { app, pressButton };
+  await pressControl('tab', 'Plan');
+  return { app };
 }
 
 it('adds a suggestion with an adjusted target', async () => {
-  const { pressButton } = await renderPlan();
+  await renderPlan();
   await pressButton('Add goal');
   await pressButton(/Low-salt days/);
   await pressButton('Decrease Target');
@@ -25,7 +24,7 @@ it('adds a suggestion with an adjusted target', async () => {
 });
 
 it('logs in one tap and undoes it', async () => {
-  const { pressButton } = await renderPlan('fruitVegetables');
+  await renderPlan('fruitVegetables');
   await pressButton('Add 1 portion: Fruit and vegetables');
   expect(screen.getByText('1 of 5 portions today')).toBeOnTheScreen();
   await pressButton('Undo');
@@ -33,22 +32,22 @@ it('logs in one tap and undoes it', async () => {
 });
 
 it('corrects a past day and refuses a value above the maximum', async () => {
-  const { app, pressButton } = await renderPlan('activeMinutes');
+  await renderPlan('activeMinutes');
   await pressButton(/Active minutes.*this week/);
   await pressButton(/Yesterday/);
-  await app.user.type(screen.getByLabelText('Minutes'), '4500');
+  await userEvent.type(screen.getByLabelText('Minutes'), '4500');
   await pressButton('Save');
   expect(
     screen.getByText('Enter a whole number from 0 to 720.'),
   ).toBeOnTheScreen();
-  await app.user.paste(screen.getByLabelText('Minutes'), '45');
+  await userEvent.paste(screen.getByLabelText('Minutes'), '45');
   await pressButton('Save');
   expect(screen.getByText('45 of 150 minutes this week')).toBeOnTheScreen();
 });
 
 it('lists a goal on Home only while it is active', async () => {
-  const { app, pressButton } = await renderPlan('walk');
-  await app.user.press(screen.getByRole('tab', { name: 'Coach' }));
+  await renderPlan('walk');
+  await pressControl('tab', 'Coach');
   await pressButton(/Daily walk.*today/);
   await pressButton(/Pause goal/);
   await pressButton('Back');
@@ -56,7 +55,7 @@ it('lists a goal on Home only while it is active', async () => {
 });
 
 it('logs the breathing exercise when it ends', async () => {
-  const { app, pressButton } = await renderPlan('breathing');
+  const { app } = await renderPlan('breathing');
   await pressButton('Start breathing exercise: Slow breathing');
   await pressButton('Start');
   app.services.clock.setNow('2027-01-12T07:36:00+01:00');

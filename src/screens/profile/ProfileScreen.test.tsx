@@ -1,24 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildProfile } from '../../../test/factories/buildProfile';
+import { pressControl } from '../../../test/actions/controls';
+import { buildProfile } from '../../../test/factories/profile';
 import { renderApp, type RenderedApp } from '../../../test/renderApp';
 import { TEST_LOGIN } from '../../../test/TestDevice';
 import { PROFILE_ID } from '../../domain/recordIds';
 import type { Profile } from '../../domain/records';
 
-async function pressControl(
-  app: RenderedApp,
-  role: 'button' | 'radio' | 'switch' | 'tab',
-  name: string | RegExp,
-) {
-  await app.user.press(screen.getByRole(role, { name }));
-  await app.advanceTime(0);
-}
-
 async function openProfile(overrides?: Partial<Profile>) {
   const app = await renderApp({
     records: { profiles: [buildProfile(overrides)] },
   });
-  await pressControl(app, 'tab', 'Profile');
+  await pressControl('tab', 'Profile');
   return app;
 }
 
@@ -30,7 +22,7 @@ async function readSyncedProfile(app: RenderedApp) {
 async function openProfileWithPendingRecord() {
   const app = await openProfile();
   await act(() => app.services.network.setOnline(false));
-  await pressControl(app, 'switch', /Type 2 diabetes/);
+  await pressControl('switch', /Type 2 diabetes/);
   await app.advanceTime(1000);
   return app;
 }
@@ -39,7 +31,7 @@ describe('health settings', () => {
   it('saves a changed hypertension diagnosis', async () => {
     const app = await openProfile({ hasHypertension: true });
 
-    await pressControl(app, 'switch', /Diagnosed hypertension/);
+    await pressControl('switch', /Diagnosed hypertension/);
 
     expect(await readSyncedProfile(app)).toMatchObject({
       hasHypertension: false,
@@ -55,9 +47,9 @@ describe('health settings', () => {
   it('saves the blood sugar unit after diabetes is enabled', async () => {
     const app = await openProfile();
 
-    await pressControl(app, 'switch', /Type 2 diabetes/);
-    await pressControl(app, 'button', /Blood sugar unit/);
-    await pressControl(app, 'radio', /mg\/dL/);
+    await pressControl('switch', /Type 2 diabetes/);
+    await pressControl('button', /Blood sugar unit/);
+    await pressControl('radio', /mg\/dL/);
 
     expect(await readSyncedProfile(app)).toMatchObject({
       hasType2Diabetes: true,
@@ -69,7 +61,7 @@ describe('health settings', () => {
     const app = await openProfile();
     app.services.storage.shouldFailWrites = true;
 
-    await pressControl(app, 'switch', /Type 2 diabetes/);
+    await pressControl('switch', /Type 2 diabetes/);
 
     expect(
       screen.getByRole('switch', { name: /Type 2 diabetes/ }),
@@ -83,9 +75,9 @@ describe('health settings', () => {
   ])('saves the monitor "%s" as %s', async (text, expectedModel) => {
     const app = await openProfile({ monitorModel: 'Wrist 100' });
 
-    await pressControl(app, 'button', /Monitor/);
+    await pressControl('button', /Monitor/);
     await fireEvent.changeText(screen.getByLabelText('Make and model'), text);
-    await pressControl(app, 'button', 'Save');
+    await pressControl('button', 'Save');
 
     expect(await readSyncedProfile(app)).toMatchObject({
       monitorModel: expectedModel,
@@ -95,10 +87,10 @@ describe('health settings', () => {
 
 describe('language', () => {
   it('switches to German', async () => {
-    const app = await openProfile();
+    await openProfile();
 
-    await pressControl(app, 'button', /Language/);
-    await pressControl(app, 'radio', /Deutsch/);
+    await pressControl('button', /Language/);
+    await pressControl('radio', /Deutsch/);
 
     expect(screen.getByRole('heading', { name: 'Profil' })).toBeOnTheScreen();
   });
@@ -106,9 +98,9 @@ describe('language', () => {
 
 describe('account details', () => {
   it('displays the date of birth', async () => {
-    const app = await openProfile();
+    await openProfile();
 
-    await pressControl(app, 'button', /All entries are backed up/);
+    await pressControl('button', /All entries are backed up/);
 
     expect(screen.getByText('14 March 1958')).toBeOnTheScreen();
   });
@@ -120,20 +112,20 @@ describe('account details', () => {
   });
 
   it('confirms a manual sync', async () => {
-    const app = await openProfile();
-    await pressControl(app, 'button', /member@example\.org/);
+    await openProfile();
+    await pressControl('button', /member@example\.org/);
 
-    await pressControl(app, 'button', 'Sync now');
+    await pressControl('button', 'Sync now');
 
     expect(screen.getByText('Sync finished')).toBeOnTheScreen();
   });
 
   it('explains a failed manual sync', async () => {
     const app = await openProfile();
-    await pressControl(app, 'button', /member@example\.org/);
+    await pressControl('button', /member@example\.org/);
     app.server.failure = { status: 503, code: 'database_unavailable' };
 
-    await pressControl(app, 'button', 'Sync now');
+    await pressControl('button', 'Sync now');
 
     expect(
       screen.getByText(/^The sync did not work this time/),
@@ -145,16 +137,16 @@ describe('sign out', () => {
   it('keeps the token when the confirmation is cancelled', async () => {
     const app = await openProfile();
 
-    await pressControl(app, 'button', /Sign out/);
-    await pressControl(app, 'button', 'Stay signed in');
+    await pressControl('button', /Sign out/);
+    await pressControl('button', 'Stay signed in');
 
     expect(await app.services.tokenStore.readToken()).not.toBeNull();
   });
 
   it('counts a pending record as unsynced', async () => {
-    const app = await openProfileWithPendingRecord();
+    await openProfileWithPendingRecord();
 
-    await pressControl(app, 'button', /Sign out/);
+    await pressControl('button', /Sign out/);
 
     expect(
       screen.getByText(/^1 entry is not backed up and will be lost/),
@@ -164,10 +156,10 @@ describe('sign out', () => {
   it('counts a rejected record as unsynced', async () => {
     const app = await openProfile();
     app.server.invalidRecordIds.add(PROFILE_ID);
-    await pressControl(app, 'switch', /Type 2 diabetes/);
+    await pressControl('switch', /Type 2 diabetes/);
     await app.advanceTime(1000);
 
-    await pressControl(app, 'button', /Sign out/);
+    await pressControl('button', /Sign out/);
 
     expect(
       screen.getByText(/^1 entry is not backed up and will be lost/),
@@ -175,10 +167,10 @@ describe('sign out', () => {
   });
 
   it('navigates to Welcome after confirmation', async () => {
-    const app = await openProfileWithPendingRecord();
+    await openProfileWithPendingRecord();
 
-    await pressControl(app, 'button', /Sign out/);
-    await pressControl(app, 'button', 'Sign out anyway');
+    await pressControl('button', /Sign out/);
+    await pressControl('button', 'Sign out anyway');
 
     expect(
       await screen.findByRole('button', { name: 'Register' }),

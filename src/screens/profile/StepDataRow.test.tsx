@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../../test/actions/controls';
 import { renderApp } from '../../../test/renderApp';
 import type { StepsPermission } from '../../services/stepsSource';
 
@@ -6,23 +7,23 @@ async function openStepData(permission: StepsPermission) {
   const app = await renderApp({
     steps: { permission, dailySteps: { '2027-01-12': 3500 } },
   });
-  await app.user.press(screen.getByRole('tab', { name: 'Profile' }));
-  await app.user.press(screen.getByRole('button', { name: /Step data/ }));
+  await pressControl('tab', 'Profile');
+  await pressButton(/Step data/);
   return app;
 }
 
 test('explains the permission and then requests it', async () => {
-  const { user } = await openStepData('unknown');
+  await openStepData('unknown');
 
-  await user.press(screen.getByRole('button', { name: 'Continue' }));
+  await pressButton('Continue');
 
   expect(await screen.findByText('Allowed')).toBeOnTheScreen();
 });
 
 test('opens the health store when the permission is denied', async () => {
-  const { services, user } = await openStepData('denied');
+  const { services } = await openStepData('denied');
 
-  await user.press(screen.getByRole('button', { name: 'Open Apple Health' }));
+  await pressButton('Open Apple Health');
 
   expect(services.stepsSource.getState().openSettingsCount).toBe(1);
 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildSession } from '../../../test/factories/buildSession';
+import { pressButton, pressControl } from '../../../test/actions/controls';
+import { buildSession } from '../../../test/factories/measurementSession';
 import { buildPicture } from '../../../test/fakes/FakeFileService';
 import { renderApp, type RenderedApp } from '../../../test/renderApp';
 import { TEST_LOGIN } from '../../../test/TestDevice';
@@ -10,22 +11,17 @@ const SESSION = buildSession({
   readings: [{ sys: 142, dia: 88 }],
 });
 
-async function pressButton(app: RenderedApp, name: string | RegExp) {
-  await app.user.press(screen.getByRole('button', { name }));
-  await app.advanceTime(50);
-}
-
 async function openProfileRow(name: RegExp) {
   const app = await renderApp();
-  await app.user.press(screen.getByRole('tab', { name: 'Profile' }));
-  await pressButton(app, name);
+  await pressControl('tab', 'Profile');
+  await pressButton(name);
   return app;
 }
 
 describe('feedback', () => {
   async function sendMessage(app: RenderedApp, text = 'Larger digits') {
     await fireEvent.changeText(screen.getByLabelText('Your message'), text);
-    await pressButton(app, /Send message/);
+    await pressButton(/Send message/);
   }
 
   it.each([
@@ -47,7 +43,7 @@ describe('feedback', () => {
     const app = await openProfileRow(/Send feedback/);
     app.services.files.pictureToPick = buildPicture({ byteCount: 6_000_000 });
 
-    await pressButton(app, /Add a picture/);
+    await pressButton(/Add a picture/);
 
     expect(screen.getByText(/is larger than 5 MB/)).toBeOnTheScreen();
     expect(app.services.files.storedPictures).toEqual([]);
@@ -57,15 +53,15 @@ describe('feedback', () => {
     const app = await openProfileRow(/Send feedback/);
     app.services.files.pictureToPick = buildPicture();
     app.server.feedbackFailure = { status: 415, code: 'unsupported_picture' };
-    await pressButton(app, /Add a picture/);
+    await pressButton(/Add a picture/);
     await sendMessage(app);
     expect(screen.getByText(/cannot be sent as a picture/)).toBeOnTheScreen();
-    await pressButton(app, 'Back');
-    await pressButton(app, /Your message was not sent/);
+    await pressButton('Back');
+    await pressButton(/Your message was not sent/);
 
     app.server.feedbackFailure = null;
-    await pressButton(app, 'Remove picture');
-    await pressButton(app, /Send message/);
+    await pressButton('Remove picture');
+    await pressButton(/Send message/);
 
     expect(screen.getByText(/Your feedback was sent/)).toBeOnTheScreen();
     const { feedback } = app.server.getAccount(TEST_LOGIN.email);
@@ -79,7 +75,7 @@ describe('feedback', () => {
     await sendMessage(app);
     expect(screen.getByText(/Your feedback is saved/)).toBeOnTheScreen();
 
-    await pressButton(app, /Sign out/);
+    await pressButton(/Sign out/);
 
     expect(screen.getByText(/^1 feedback message has not/)).toBeOnTheScreen();
   });
@@ -89,7 +85,7 @@ describe('account deletion', () => {
   async function confirmDeletion(app: RenderedApp, password: string) {
     const field = screen.getByLabelText('Confirm with your password');
     await fireEvent.changeText(field, password);
-    await pressButton(app, 'Delete my account');
+    await pressButton('Delete my account');
   }
 
   it('erases the phone once the server confirms', async () => {
@@ -136,13 +132,13 @@ describe('account details', () => {
 
   it('saves the name for the report', async () => {
     const app = await openProfileRow(/member@example\.org/);
-    await pressButton(app, /Name for the report/);
+    await pressButton(/Name for the report/);
 
     await fireEvent.changeText(
       screen.getByLabelText('First and last name'),
       ' Test Name ',
     );
-    await pressButton(app, 'Save');
+    await pressButton('Save');
     await app.advanceTime(1000);
 
     expect(app.server.getRecords(TEST_LOGIN.email, 'profiles')).toMatchObject([
@@ -165,16 +161,16 @@ describe('account details', () => {
     app.server.invalidRecordIds.add(SESSION.id);
     await saveSession(app);
 
-    await pressButton(app, /Blood pressure.*11 January 2027/);
+    await pressButton(/Blood pressure.*11 January 2027/);
 
     expect(screen.getAllByText(/142\/88/)[0]).toBeOnTheScreen();
   });
 });
 
 it('displays the licence of Inter', async () => {
-  const app = await openProfileRow(/Licences/);
+  await openProfileRow(/Licences/);
 
-  await pressButton(app, /^Inter/);
+  await pressButton(/^Inter/);
 
   expect(screen.getByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen();
 });

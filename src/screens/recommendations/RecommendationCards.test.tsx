@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildSession } from '../../../test/factories/buildSession';
+import { pressButton } from '../../../test/actions/controls';
+import { buildSession } from '../../../test/factories/measurementSession';
 import { renderApp } from '../../../test/renderApp';
 
 const TITLE = 'See your doctor within days';
@@ -9,23 +10,19 @@ async function openConversation() {
     buildSession({ date, avgSys: 165 }),
   );
   const app = await renderApp({ records: { measurementSessions } });
-  await app.user.press(
-    await screen.findByRole('button', { name: /your coach/i }),
-  );
+  await pressButton(/your coach/i);
   await screen.findByRole('heading', { name: TITLE }, { timeout: 5000 });
-  const pressButton = async (name: string) =>
-    app.user.press(await screen.findByRole('button', { name }));
-  return { services: app.services, pressButton };
+  return { services: app.services };
 }
 
 it('explains a card with the user’s figures', async () => {
-  const { pressButton } = await openConversation();
+  await openConversation();
   await pressButton(`Why this? ${TITLE}`);
   expect(screen.getByText(/2 of your measurements/)).toBeOnTheScreen();
 });
 
 it('opens the screen of the action', async () => {
-  const { pressButton } = await openConversation();
+  await openConversation();
   await pressButton('Create report');
   expect(
     await screen.findByRole('heading', { name: 'Report for your doctor' }),
@@ -33,7 +30,7 @@ it('opens the screen of the action', async () => {
 });
 
 it('restores a dismissed card on undo', async () => {
-  const { pressButton } = await openConversation();
+  await openConversation();
   await pressButton(`Dismiss: ${TITLE}`);
   expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
   await pressButton('Undo');
@@ -41,7 +38,7 @@ it('restores a dismissed card on undo', async () => {
 });
 
 it('keeps the card if the dismissal cannot be saved', async () => {
-  const { pressButton, services } = await openConversation();
+  const { services } = await openConversation();
   services.storage.shouldFailWrites = true;
   await pressButton(`Dismiss: ${TITLE}`);
   expect(screen.getByText(TITLE)).toBeOnTheScreen();

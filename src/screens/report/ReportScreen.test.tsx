@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import { buildSession } from '../../../test/factories/buildSession';
+import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../../test/actions/controls';
+import { buildSession } from '../../../test/factories/measurementSession';
 import { answerDateTimePicker } from '../../../test/fakes/FakeDateTimePicker';
 import { renderApp } from '../../../test/renderApp';
 import { shareReport } from '../../redux/report/reportThunks';
@@ -25,17 +26,15 @@ async function openReport() {
       ],
     },
   });
-  const pressButton = async (name: string | RegExp) =>
-    app.user.press(await screen.findByRole('button', { name }));
-  await app.user.press(screen.getByText('Diaries'));
+  await userEvent.press(screen.getByText('Diaries'));
   await pressButton('Report');
   async function createWithoutName() {
     await pressButton(CREATE_LABEL);
-    await app.user.press(
+    await userEvent.press(
       screen.getAllByRole('button', { name: CREATE_LABEL })[0]!,
     );
   }
-  return { ...app, pressButton, createWithoutName };
+  return { ...app, createWithoutName };
 }
 
 it('defaults to 30 days, the diaries with entries and no notes', async () => {
@@ -55,10 +54,10 @@ it('defaults to 30 days, the diaries with entries and no notes', async () => {
 });
 
 it('counts and shares what the user selects', async () => {
-  const { user, createWithoutName } = await openReport();
-  await user.press(screen.getByRole('radio', { name: '7 days' }));
-  await user.press(screen.getByRole('checkbox', { name: /Sleep/ }));
-  await user.press(screen.getByRole('switch', { name: /Private notes/ }));
+  const { createWithoutName } = await openReport();
+  await pressControl('radio', '7 days');
+  await pressControl('checkbox', /Sleep/);
+  await pressControl('switch', /Private notes/);
   expect(screen.getByText('1 measurement')).toBeOnTheScreen();
 
   await createWithoutName();
@@ -74,15 +73,15 @@ it('counts and shares what the user selects', async () => {
 });
 
 it('does not ask again for a name that was left out', async () => {
-  const { pressButton, createWithoutName } = await openReport();
+  const { createWithoutName } = await openReport();
   await createWithoutName();
   await pressButton(CREATE_LABEL);
   expect(shareReport).toHaveBeenCalledTimes(2);
 });
 
 it('refuses a custom period over the limit', async () => {
-  const { user, pressButton } = await openReport();
-  await user.press(screen.getByRole('radio', { name: 'Custom' }));
+  await openReport();
+  await pressControl('radio', 'Custom');
   await pressButton(/First day/);
   await answerDateTimePicker('2023-01-01');
 

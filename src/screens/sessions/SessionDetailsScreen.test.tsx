@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildSession } from '../../../test/factories/buildSession';
+import { act, screen } from '@testing-library/react-native';
+import { pressButtons, pressControl } from '../../../test/actions/controls';
+import { buildSession } from '../../../test/factories/measurementSession';
 import { answerDateTimePicker } from '../../../test/fakes/FakeDateTimePicker';
 import { renderApp } from '../../../test/renderApp';
 import type { MeasurementSession } from '../../domain/records';
@@ -16,15 +17,9 @@ const SESSION = buildSession({
 const getButton = (name: string | RegExp) =>
   screen.getByRole('button', { name });
 
-async function pressButtons(...names: (string | RegExp)[]) {
-  for (const name of names) {
-    await fireEvent.press(await screen.findByRole('button', { name }));
-  }
-}
-
 async function openDiary(measurementSessions: MeasurementSession[]) {
   const app = await renderApp({ records: { measurementSessions } });
-  await app.user.press(screen.getByRole('tab', { name: 'Diaries' }));
+  await pressControl('tab', 'Diaries');
   return {
     app,
     getSessions: () =>
