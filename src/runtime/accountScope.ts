@@ -81,8 +81,10 @@ export async function openAccountScope({
       store.dispatch(recordsUpdated(update));
       store.dispatch(countPendingEntries());
     }),
-    syncScheduler: new SyncScheduler(() => store.dispatch(runSync())),
-    feedbackScheduler: new SyncScheduler(() =>
+    syncScheduler: new SyncScheduler(services.clock, () =>
+      store.dispatch(runSync()),
+    ),
+    feedbackScheduler: new SyncScheduler(services.clock, () =>
       store.dispatch(uploadFeedbackQueue()),
     ),
     replaceToken: newToken => token.replace(newToken),
@@ -135,6 +137,7 @@ export async function openAccountScope({
       isOpen = false;
       persistor.pause();
       stopWatchers();
+      context.syncScheduler.stop();
       context.feedbackScheduler.stop();
       token.close();
       // Last, so that reminders continue if closing the database fails.

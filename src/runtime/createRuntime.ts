@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../concurrency/serialQueue';
 import { findBestLanguage } from '../localization/language';
 import { accountDeleted } from '../redux/account/accountSlice';
 import type { AccountSwitcher, AppStore } from '../redux/types';
@@ -6,7 +7,6 @@ import { scheduleAnswerFailureNotice } from '../reminders/oneOffReminders';
 import type { ReminderEvent } from '../services/reminderScheduler';
 import type { Services, Unsubscribe } from '../services/types';
 import { Database } from '../storage/Database';
-import { createSerialQueue } from '../storage/serialQueue';
 import {
   assignDatabaseId,
   deleteDatabaseId,

@@ -1,11 +1,11 @@
 import { shallowEqual } from 'react-redux';
+import { CoalescingRunner } from '../concurrency/CoalescingRunner';
 import { selectFirstStockDate } from '../redux/medication/stockSelectors';
 import { selectLanguage } from '../redux/preferences/preferencesSlice';
 import { applyReminderEvent } from '../redux/reminders/eventThunks';
 import { reconcileReminders } from '../redux/reminders/reconcileThunks';
 import { listReminderDependencies } from '../redux/reminders/reminderInput';
 import type { AppStore, ThunkContext } from '../redux/types';
-import { CoalescingRunner } from '../reminders/CoalescingRunner';
 import { scheduleAnswerFailureNotice } from '../reminders/oneOffReminders';
 import type { ReminderEvent } from '../services/reminderScheduler';
 import { DatabaseClosedError } from '../storage/Database';

@@ -1,5 +1,5 @@
+import { createSerialQueue } from '../concurrency/serialQueue';
 import type { KeyValueStorage } from '../services/types';
-import { createSerialQueue } from './serialQueue';
 
 export class DatabaseClosedError extends Error {
   constructor() {

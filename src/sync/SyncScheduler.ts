@@ -1,53 +1,78 @@
+import { CoalescingRunner } from '../concurrency/CoalescingRunner';
+import type { Clock } from '../services/types';
 import { getRetryDelayMs } from './retryDelay';
 
 const EDIT_DEBOUNCE_MS = 500;
 
-/** Runs one sync at a time, and retries a failed one with exponential backoff. */
+export interface SyncResult {
+  shouldRetry: boolean;
+  /** The server's `Retry-After`. No run starts before it has elapsed. */
+  retryAfterMs?: number;
+}
+
+/** Times the syncs: debounces edits, and retries a failed run with exponential backoff. */
 export class SyncScheduler {
+  private readonly runner = new CoalescingRunner(() => this.attemptSync());
   private timer: ReturnType<typeof setTimeout> | undefined;
-  private currentRun: Promise<void> | null = null;
-  private isRunRequested = false;
   private failureCount = 0;
-  private isStopped = false;
+  /** An instant, since the phone suspends `timer` in the background. */
+  private throttledUntilMs: number | null = null;
 
-  /** `runSync` resolves to false if it should be retried, and never rejects. */
-  constructor(private readonly runSync: () => Promise<boolean>) {}
+  /** `runSync` never rejects. */
+  constructor(
+    private readonly clock: Clock,
+    private readonly runSync: () => Promise<SyncResult>,
+  ) {}
 
-  /** Resolves when a run that started after this call has ended. */
+  /**
+   * Resolves when a run that started after this call has ended. During a
+   * `Retry-After` it resolves without a run, and the retry serves the request.
+   */
   runNow(): Promise<void> {
-    this.isRunRequested = true;
-    this.currentRun ??= this.runWhileRequested();
-    return this.currentRun;
+    return this.runner.requestRun();
   }
 
   runAfterEdit(): void {
-    this.setTimer(EDIT_DEBOUNCE_MS);
+    if (!this.isThrottled()) {
+      this.setTimer(EDIT_DEBOUNCE_MS);
+    }
   }
 
   stop(): void {
-    this.isStopped = true;
-    clearTimeout(this.timer);
+    this.runner.stop().then(() => clearTimeout(this.timer));
   }
 
-  private async runWhileRequested(): Promise<void> {
-    while (this.isRunRequested && !this.isStopped) {
-      this.isRunRequested = false;
-      clearTimeout(this.timer);
-      if (await this.runSync()) {
-        this.failureCount = 0;
-      } else {
-        this.setTimer(getRetryDelayMs(this.failureCount));
-        this.failureCount += 1;
-      }
+  private isThrottled(): boolean {
+    return (
+      this.throttledUntilMs !== null &&
+      this.clock.getNow().getTime() < this.throttledUntilMs
+    );
+  }
+
+  private async attemptSync(): Promise<void> {
+    if (this.isThrottled()) {
+      return;
     }
-    // Cleared synchronously, or a request could join a loop that has ended.
-    this.currentRun = null;
+    clearTimeout(this.timer);
+    const { shouldRetry, retryAfterMs = 0 } = await this.runSync();
+    this.throttledUntilMs =
+      shouldRetry && retryAfterMs > 0
+        ? this.clock.getNow().getTime() + retryAfterMs
+        : null;
+    if (shouldRetry) {
+      this.setTimer(retryAfterMs + getRetryDelayMs(this.failureCount));
+      this.failureCount += 1;
+    } else {
+      this.failureCount = 0;
+    }
   }
 
   private setTimer(delayMs: number): void {
     clearTimeout(this.timer);
-    if (!this.isStopped) {
-      this.timer = setTimeout(() => this.runNow(), delayMs);
-    }
+    this.timer = setTimeout(() => {
+      // A clock that was set back must not cancel the retry.
+      this.throttledUntilMs = null;
+      this.runNow();
+    }, delayMs);
   }
 }

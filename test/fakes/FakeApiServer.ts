@@ -35,8 +35,27 @@ interface Reply {
   headers?: Record<string, string>;
 }
 
+interface Failure {
+  status: number;
+  code: string;
+  retryAfterSeconds?: number;
+}
+
 function buildErrorReply(status: number, code: string, details = {}): Reply {
   return { status, data: { code, message: code, ...details } };
+}
+
+function buildFailureReply({
+  status,
+  code,
+  retryAfterSeconds,
+}: Failure): Reply {
+  return {
+    ...buildErrorReply(status, code),
+    headers: retryAfterSeconds
+      ? { 'retry-after': String(retryAfterSeconds) }
+      : {},
+  };
 }
 
 /** The API's routes in memory, reached through an axios adapter. */
@@ -44,9 +63,9 @@ export class FakeApiServer {
   /** A longer JSON body is refused with 413. */
   maxBodyLength = Infinity;
   /** Every request gets this error while it is set. */
-  failure: { status: number; code: string } | null = null;
+  failure: Failure | null = null;
   /** `POST /feedback` gets this error while it is set. */
-  feedbackFailure: { status: number; code: string } | null = null;
+  feedbackFailure: Failure | null = null;
   /** `POST /feedback` is answered after this delay. */
   feedbackDelayMs = 0;
   /** Sync refuses the records with these ids. */
@@ -145,7 +164,7 @@ export class FakeApiServer {
   private handleRequest(config: InternalAxiosRequestConfig): Reply {
     this.requestedUrls.push(config.url ?? '');
     if (this.failure) {
-      return buildErrorReply(this.failure.status, this.failure.code);
+      return buildFailureReply(this.failure);
     }
     if (config.data?.length > this.maxBodyLength) {
       return buildErrorReply(413, 'body_too_large');
@@ -234,10 +253,7 @@ export class FakeApiServer {
     parts: Iterable<[string, unknown]>,
   ): Reply {
     if (this.feedbackFailure) {
-      return buildErrorReply(
-        this.feedbackFailure.status,
-        this.feedbackFailure.code,
-      );
+      return buildFailureReply(this.feedbackFailure);
     }
     const fields = Object.fromEntries(parts);
     account.feedback.set(String(fields.id), fields);

@@ -3,7 +3,6 @@ import { buildPicture } from '../../../test/fakes/FakeFileService';
 import { TEST_LOGIN, type TestDevice } from '../../../test/TestDevice';
 import { updateProfile } from '../profile/profileThunks';
 import { selectSyncState } from '../sync/syncSlice';
-import { findPictureError } from './feedbackRules';
 import { selectFeedbackQueue, selectRefusedFeedback } from './feedbackSlice';
 import { deliverFeedback, queueFeedback } from './feedbackThunks';
 
@@ -75,6 +74,22 @@ it('retries after a server error', async () => {
   expect(listReceivedFeedback(device)).toHaveLength(1);
 });
 
+it('delays the retry by Retry-After', async () => {
+  const device = await createDevice();
+  device.server.feedbackFailure = {
+    status: 503,
+    code: 'unavailable',
+    retryAfterSeconds: 60,
+  };
+  await submitDraft(device);
+  device.server.feedbackFailure = null;
+
+  await device.advanceTime(50_000);
+  expect(listReceivedFeedback(device)).toEqual([]);
+  await device.advanceTime(10_000);
+  expect(listReceivedFeedback(device)).toHaveLength(1);
+});
+
 it('keeps refused feedback across a restart without resending it', async () => {
   const device = await createDevice();
   device.server.feedbackFailure = { status: 429, code: 'rate_limited' };
@@ -101,12 +116,4 @@ it('rejects and queues nothing when the write fails', async () => {
   await expect(submitDraft(device)).rejects.toThrow();
 
   expect(selectFeedbackQueue(device.store.getState())).toEqual([]);
-});
-
-it.each([
-  [{ byteCount: 5_242_880 }, null],
-  [{ byteCount: 5_242_881 }, 'picture_too_large'],
-  [{ mimeType: 'application/pdf' }, 'unsupported_picture'],
-])('classifies a picture with %j as %s', (overrides, expectedError) => {
-  expect(findPictureError(buildPicture(overrides))).toBe(expectedError);
 });

@@ -1,6 +1,7 @@
 import { version as appVersion } from '../../../package.json';
 import { ApiError } from '../../api/apiError';
 import type { PickedPicture } from '../../services/files';
+import type { SyncResult } from '../../sync/SyncScheduler';
 import { selectIsSignedIn } from '../account/accountSlice';
 import type { AppThunk } from '../types';
 import { findRefusalCode } from './feedbackRules';
@@ -82,10 +83,11 @@ export function deletePicture(
   };
 }
 
-/** One run for the feedback scheduler. Resolves to false if it should be retried. */
-export function uploadFeedbackQueue(): AppThunk<Promise<boolean>> {
+/** One run for the feedback scheduler. */
+export function uploadFeedbackQueue(): AppThunk<Promise<SyncResult>> {
   return async (dispatch, getState, { flushSlices, services }) => {
-    let isComplete = true;
+    let shouldRetry = false;
+    let retryAfterMs = 0;
     for (const feedback of selectFeedbackQueue(getState())) {
       if (feedback.refusalCode) {
         continue;
@@ -99,14 +101,19 @@ export function uploadFeedbackQueue(): AppThunk<Promise<boolean>> {
           dispatch(feedbackStored({ ...feedback, refusalCode }));
           await flushSlices();
         } else {
-          isComplete = false;
+          shouldRetry = true;
         }
-        if (!(error instanceof ApiError)) {
+        if (error instanceof ApiError) {
+          retryAfterMs = Math.max(retryAfterMs, error.retryAfterMs);
+        } else {
           services.crashReporter.reportError(error);
         }
       }
     }
-    return isComplete || !selectIsSignedIn(getState());
+    return {
+      shouldRetry: shouldRetry && selectIsSignedIn(getState()),
+      retryAfterMs,
+    };
   };
 }
 

@@ -5,6 +5,7 @@ import type { Unsubscribe } from '../../services/types';
 import { DatabaseClosedError } from '../../storage/Database';
 import { exchangeRecords } from '../../sync/exchangeRecords';
 import { LiveUpdates } from '../../sync/LiveUpdates';
+import type { SyncResult } from '../../sync/SyncScheduler';
 import { selectIsSignedIn, selectUser } from '../account/accountSlice';
 import { contentFetched, selectContentEtag } from '../content/contentSlice';
 import { historyLoaded } from '../records/recordsSlice';
@@ -29,8 +30,8 @@ export function requestSync(): AppThunk<Promise<void>> {
   };
 }
 
-/** One run for the scheduler. Resolves to false if it should be retried. */
-export function runSync(): AppThunk<Promise<boolean>> {
+/** One run for the sync scheduler. */
+export function runSync(): AppThunk<Promise<SyncResult>> {
   return async (
     dispatch,
     getState,
@@ -38,7 +39,7 @@ export function runSync(): AppThunk<Promise<boolean>> {
   ) => {
     const user = selectUser(getState());
     if (!user) {
-      return true;
+      return { shouldRetry: false };
     }
     dispatch(syncStarted());
     try {
@@ -55,7 +56,7 @@ export function runSync(): AppThunk<Promise<boolean>> {
       await dispatch(refreshContent());
       await dispatch(renewTokenDaily());
       dispatch(syncSucceeded(services.clock.getNow().toISOString()));
-      return true;
+      return { shouldRetry: false };
     } catch (error) {
       dispatch(syncFailed());
       if (!(
@@ -63,8 +64,11 @@ export function runSync(): AppThunk<Promise<boolean>> {
       )) {
         services.crashReporter.reportError(error);
       }
-      // Only a new sign-in helps after the token was rejected.
-      return !selectIsSignedIn(getState());
+      return {
+        // Only a new sign-in helps after the token was rejected.
+        shouldRetry: selectIsSignedIn(getState()),
+        retryAfterMs: error instanceof ApiError ? error.retryAfterMs : 0,
+      };
     }
   };
 }
@@ -177,7 +181,6 @@ export function watchSyncTriggers(): AppThunk<Unsubscribe> {
     return () => {
       unsubscribeNetwork();
       unsubscribeLifecycle();
-      syncScheduler.stop();
     };
   };
 }

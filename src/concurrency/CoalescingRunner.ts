@@ -1,4 +1,4 @@
-import { createSerialQueue } from '../storage/serialQueue';
+import { createSerialQueue } from './serialQueue';
 
 /** Runs one task serially. All requests made during a run share the next run. */
 export class CoalescingRunner {
