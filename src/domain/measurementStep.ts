@@ -47,6 +47,11 @@ function createCountdown(startedAtMs: number, durationMs: number): Countdown {
   return { endsAtMs: startedAtMs + durationMs, durationMs };
 }
 
+function createRepeatPause(peak: BpReading): StepOf<'repeatPause'> {
+  const countdown = createCountdown(Date.parse(peak.takenAt), REPEAT_DELAY_MS);
+  return { name: 'repeatPause', countdown, reading: peak };
+}
+
 export function getRemainingSeconds(
   { endsAtMs, durationMs }: Countdown,
   nowMs: number,
@@ -83,13 +88,8 @@ export function getMeasurementStep(
 
   const peak = findReadingToRepeat(readings);
   if (peak) {
-    const countdown = createCountdown(
-      Date.parse(peak.takenAt),
-      REPEAT_DELAY_MS,
-    );
-    return nowMs < countdown.endsAtMs
-      ? { name: 'repeatPause', countdown, reading: peak }
-      : createEntryStep('repeat');
+    const step = createRepeatPause(peak);
+    return nowMs < step.countdown.endsAtMs ? step : createEntryStep('repeat');
   }
 
   if (readings.length >= READINGS_PER_SESSION) {
@@ -117,6 +117,40 @@ export function getMeasurementStep(
   return nowMs < countdown.endsAtMs
     ? { name: 'rest', countdown }
     : createEntryStep('regular');
+}
+
+/**
+ * Returns the last countdown to end of those whose end the user has not seen in
+ * `flow`: its own, also during a correction, and the wait to repeat
+ * `pendingPeak`, which may have been entered outside the flow.
+ */
+export function findCountdownStep(
+  flow: MeasurementFlow | null,
+  readings: readonly BpReading[],
+  otherReadings: readonly BpReading[],
+  pendingPeak: BpReading | undefined,
+): CountdownStep | null {
+  const steps: CountdownStep[] = [];
+  if (flow && !flow.isClosed) {
+    const step = getMeasurementStep(
+      { ...flow, correction: null },
+      readings,
+      otherReadings,
+    );
+    if ('countdown' in step) {
+      steps.push(step);
+    }
+  }
+  if (pendingPeak) {
+    const step = createRepeatPause(pendingPeak);
+    if (!flow || flow.lastEventAtMs < step.countdown.endsAtMs) {
+      steps.push(step);
+    }
+  }
+  steps.sort(
+    (first, second) => first.countdown.endsAtMs - second.countdown.endsAtMs,
+  );
+  return steps.at(-1) ?? null;
 }
 
 export type ExitWarning = 'unsavedDraft' | 'incomplete' | 'repeatPending';

@@ -1,15 +1,11 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { getTrailingRange } from '../../domain/localTime';
 import {
   findPendingRepeat,
   findUrgentAdvice,
-  RECENT_DAY_COUNT,
 } from '../../domain/measurementAdviceHistory';
-import { selectNowMs, selectToday } from '../clock/clockSlice';
-import {
-  selectLatestRecords,
-  selectRecordsInRange,
-} from '../records/recordSelectors';
+import { selectNowMs } from '../clock/clockSlice';
+import { selectLatestRecords } from '../records/recordSelectors';
+import { selectRecentSessions } from '../sessions/sessionSelectors';
 import type { RootState } from '../types';
 import { selectFlowSession } from './measurementSelectors';
 
@@ -35,14 +31,9 @@ export const selectPendingRepeat = createSelector(
   { memoize: lruMemoize },
 );
 
-function selectTrailingSessions(state: RootState) {
-  const { from, to } = getTrailingRange(selectToday(state), RECENT_DAY_COUNT);
-  return selectRecordsInRange(state, 'measurementSessions', from, to);
-}
-
 /** Returns the sessions of the last `RECENT_DAY_COUNT` days, without the flow's own. */
 export const selectComparisonSessions = createSelector(
-  [selectTrailingSessions, selectFlowSession],
+  [selectRecentSessions, selectFlowSession],
   (sessions, flowSession) =>
     sessions.filter(({ id }) => id !== flowSession?.id),
 );

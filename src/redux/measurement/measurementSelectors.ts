@@ -14,26 +14,31 @@ import type { RootState } from '../types';
 import { selectMeasurementFlow } from './measurementFlowSlice';
 
 // A slot or a change of time zone can date a session on a neighbouring day.
-const RECENT_DAY_RADIUS = 2;
+const DAY_RADIUS = 2;
 
-function selectRecentSessions(state: RootState) {
+function selectSessionsAroundToday(state: RootState) {
   const today = selectToday(state);
   return selectRecordsInRange(
     state,
     'measurementSessions',
-    addDays(today, -RECENT_DAY_RADIUS),
-    addDays(today, RECENT_DAY_RADIUS),
+    addDays(today, -DAY_RADIUS),
+    addDays(today, DAY_RADIUS),
   );
 }
 
 /** The flow's session record exists from its first saved reading on. */
 export const selectFlowSession = createSelector(
-  [selectMeasurementFlow, selectRecentSessions],
+  [selectMeasurementFlow, selectSessionsAroundToday],
   (flow, sessions) => sessions.find(({ id }) => id === flow?.sessionId),
 );
 
-const selectOtherReadings = createSelector(
-  [selectFlowSession, selectRecentSessions],
+export const selectFlowReadings = createSelector(
+  [selectFlowSession],
+  session => session?.readings ?? [],
+);
+
+export const selectOtherReadings = createSelector(
+  [selectFlowSession, selectSessionsAroundToday],
   (flowSession, sessions) =>
     sessions
       .filter(session => session !== flowSession)
@@ -41,26 +46,9 @@ const selectOtherReadings = createSelector(
 );
 
 export const selectMeasurementStep = createSelector(
-  [selectMeasurementFlow, selectFlowSession, selectOtherReadings],
-  (flow, flowSession, otherReadings) =>
-    flow &&
-    getMeasurementStep(flow, flowSession?.readings ?? [], otherReadings),
-);
-
-/** Returns the countdown whose end the user has not seen, also during a correction. */
-export const selectCountdownStep = createSelector(
-  [selectMeasurementFlow, selectFlowSession, selectOtherReadings],
-  (flow, flowSession, otherReadings) => {
-    if (!flow || flow.isClosed) {
-      return null;
-    }
-    const step = getMeasurementStep(
-      { ...flow, correction: null },
-      flowSession?.readings ?? [],
-      otherReadings,
-    );
-    return 'countdown' in step ? step : null;
-  },
+  [selectMeasurementFlow, selectFlowReadings, selectOtherReadings],
+  (flow, readings, otherReadings) =>
+    flow && getMeasurementStep(flow, readings, otherReadings),
 );
 
 export function selectHasSessions(state: RootState): boolean {

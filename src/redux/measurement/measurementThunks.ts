@@ -7,8 +7,9 @@ import { createSession, upsertReading } from '../../domain/measurementSession';
 import { isFinalStep } from '../../domain/measurementStep';
 import type { ReadingInput } from '../../domain/readingDraft';
 import { createRandomId } from '../../domain/recordIds';
-import { selectLatestRecords, selectProfile } from '../records/recordSelectors';
+import { selectProfile } from '../records/recordSelectors';
 import { updateRecord, writeRecords } from '../records/recordThunks';
+import { selectLastUsedArm } from '../sessions/sessionSelectors';
 import type { AppThunk, RootState } from '../types';
 import {
   measurementEventReceived,
@@ -45,12 +46,7 @@ export function openMeasurement(): AppThunk {
       dispatch(sendMeasurementEvent({ type: 'resumed' }));
       return;
     }
-    const [lastSession] = selectLatestRecords(
-      getState(),
-      'measurementSessions',
-      1,
-    );
-    const arm = lastSession?.readings.at(-1)?.arm ?? 'left';
+    const arm = selectLastUsedArm(getState());
     dispatch(
       measurementStarted(createMeasurementFlow(createRandomId(), arm, nowMs)),
     );

@@ -5,7 +5,7 @@ import { HORIZON_DAY_COUNT } from '../../reminders/planReminders';
 import type { ReminderInput } from '../../reminders/types';
 import { selectNowMs, selectTimeZone, selectToday } from '../clock/clockSlice';
 import { selectDoses } from '../doses/doseSelectors';
-import { selectCountdownStep } from '../measurement/measurementSelectors';
+import { selectCountdownStep } from '../measurement/countdownSelectors';
 import { selectRefillDate } from '../medication/stockSelectors';
 import { selectActiveStrategies } from '../medicationReview/medicationReviewSelectors';
 import { selectLanguage } from '../preferences/preferencesSlice';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { BpReading } from '../../domain/records';
 import { useAppSelector } from '../../redux/hooks';
-import { selectFlowSession } from '../../redux/measurement/measurementSelectors';
+import { selectFlowReadings } from '../../redux/measurement/measurementSelectors';
 import { useSendEvent } from './useSendEvent';
 
 interface CorrectionProps {
@@ -16,7 +16,7 @@ interface CorrectionProps {
 export function useCorrectionProps(): (reading: BpReading) => CorrectionProps {
   const { t } = useTranslation(['measurement', 'bloodPressure']);
   const sendEvent = useSendEvent();
-  const readings = useAppSelector(selectFlowSession)?.readings ?? [];
+  const readings = useAppSelector(selectFlowReadings);
 
   return reading => {
     const readingIndex = readings.findIndex(({ id }) => id === reading.id);

@@ -10,11 +10,8 @@ import {
 } from '../../../domain/measurementTimes';
 import { getProtocolWeekStartDate } from '../../../domain/protocolWeek';
 import { selectLocalNow } from '../../clock/clockSlice';
-import {
-  selectAllRecords,
-  selectLatestRecords,
-  selectProfile,
-} from '../../records/recordSelectors';
+import { selectHasSessions } from '../../measurement/measurementSelectors';
+import { selectAllRecords, selectProfile } from '../../records/recordSelectors';
 import { selectReminderState } from '../../reminders/remindersSlice';
 import type { RootState } from '../../types';
 
@@ -50,8 +47,7 @@ export function selectSetupFacts(
   return {
     doseTimeBeforeMeasurement: doseTime,
     hasDoseBeforeMeasurement: doseTime !== null,
-    hasMeasurements:
-      selectLatestRecords(state, 'measurementSessions', 1).length > 0,
+    hasMeasurements: selectHasSessions(state),
     hasNotificationPermission: permission === 'granted',
     isExactAlarmDenied: obstacles.includes('exactAlarmDenied'),
     medicationCount: medications.length,
