@@ -104,12 +104,13 @@ export function compareWithAverage(
 export function acknowledgeLateRepeat(
   previous: SessionDraft,
   edited: SessionDraft,
+  otherReadings: readonly BpReading[],
   now: Date,
 ): SessionDraft {
   const isLate = now.getTime() - Date.parse(edited.startedAt) > HOUR_MS;
   return isLate &&
-    !findVeryHighRepeat(previous.readings, []) &&
-    findVeryHighRepeat(edited.readings, [])
+    !findVeryHighRepeat(previous.readings, otherReadings) &&
+    findVeryHighRepeat(edited.readings, otherReadings)
     ? { ...edited, adviceAcknowledgedAt: now.toISOString() }
     : edited;
 }

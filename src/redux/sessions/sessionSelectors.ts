@@ -8,17 +8,19 @@ import {
 } from '../records/recordSelectors';
 import type { RootState } from '../types';
 
-/** Returns the sessions from the day before `date` to the day after it. */
-export function selectSessionsAround(
+/** Returns the readings of the other sessions dated within a day of `session`. */
+export function selectNeighborReadings(
   state: RootState,
-  date: MeasurementSession['date'],
+  { id, date }: Pick<MeasurementSession, 'id' | 'date'>,
 ) {
   return selectRecordsInRange(
     state,
     'measurementSessions',
     addDays(date, -1),
     addDays(date, 1),
-  );
+  )
+    .filter(session => session.id !== id)
+    .flatMap(session => session.readings);
 }
 
 export function selectRecentSessions(state: RootState) {

@@ -87,3 +87,20 @@ it('gives no urgent advice when an old session is corrected to a very high repea
     findUrgentAdvice(selectAllRecords(store.getState(), 'measurementSessions')),
   ).toBeUndefined();
 });
+
+it('gives no urgent advice when an old session is corrected to repeat the peak of another', async () => {
+  const peakSession = buildSession({ time: '07:00', readings: [{ sys: 185 }] });
+  const session = buildSession({ time: '07:20' });
+  const { store } = await createTestStore({
+    records: { measurementSessions: [peakSession, session] },
+  });
+  await store.dispatch(
+    saveSessionReading(session.id, session.readings[0].id, {
+      ...INPUT,
+      sys: 186,
+    }),
+  );
+  expect(
+    findUrgentAdvice(selectAllRecords(store.getState(), 'measurementSessions')),
+  ).toBeUndefined();
+});

@@ -16,6 +16,7 @@ import { sendMeasurementEvent } from '../measurement/measurementThunks';
 import { selectProfile } from '../records/recordSelectors';
 import { saveRecord, updateRecord } from '../records/recordThunks';
 import type { AppThunk } from '../types';
+import { selectNeighborReadings } from './sessionSelectors';
 
 type WriteThunk = AppThunk<Promise<unknown>>;
 
@@ -54,7 +55,7 @@ export function saveSessionReading(
   readingId: string,
   input: ReadingInput,
 ): WriteThunk {
-  return (dispatch, _getState, { services: { clock } }) =>
+  return (dispatch, getState, { services: { clock } }) =>
     dispatch(
       updateRecord('measurementSessions', sessionId, session => {
         const takenAtMs = getNextReadingTimeMs(
@@ -73,7 +74,12 @@ export function saveSessionReading(
           readingIndex === -1
             ? insertReading(session, session.readings.length, reading)
             : upsertReading(session, readingIndex, reading);
-        return acknowledgeLateRepeat(session, edited, clock.getNow());
+        return acknowledgeLateRepeat(
+          session,
+          edited,
+          selectNeighborReadings(getState(), session),
+          clock.getNow(),
+        );
       }),
     );
 }

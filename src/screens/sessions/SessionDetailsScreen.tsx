@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { CategoryBadge } from '../../components/bloodPressure/CategoryBadge';
 import { CategoryScale } from '../../components/bloodPressure/CategoryScale';
 import { PressureValue } from '../../components/bloodPressure/PressureValue';
@@ -22,7 +23,7 @@ import type { ScreenProps } from '../../navigation/routeParams';
 import { selectNowMs } from '../../redux/clock/clockSlice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectRecordById } from '../../redux/records/recordSelectors';
-import { selectSessionsAround } from '../../redux/sessions/sessionSelectors';
+import { selectNeighborReadings } from '../../redux/sessions/sessionSelectors';
 import { changeSessionStart } from '../../redux/sessions/sessionThunks';
 import { spacing } from '../../theme/metrics';
 import { MissingSession } from './MissingSession';
@@ -41,11 +42,10 @@ function SessionDetails({ session, onDelete }: SessionDetailsProps) {
   const dispatch = useAppDispatch();
   const nowMs = useAppSelector(selectNowMs);
   const { id, avgSys: sys, avgDia: dia, readings } = session;
-  const otherReadings = useAppSelector(state =>
-    selectSessionsAround(state, session.date),
-  )
-    .filter(other => other.id !== id)
-    .flatMap(other => other.readings);
+  const otherReadings = useAppSelector(
+    state => selectNeighborReadings(state, session),
+    shallowEqual,
+  );
   const alert = findVeryHighAlert(readings, otherReadings, nowMs);
   const start = getSessionStart(session);
   const startText = useRecordedTimeText(start);
