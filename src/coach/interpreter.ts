@@ -42,6 +42,7 @@ export interface Turn {
 }
 
 export interface ScriptRun {
+  script: CoachScript;
   turns: Turn[];
   /** The turn that waits for input; undefined once the script has ended. */
   pendingTurn?: Turn;
@@ -95,10 +96,10 @@ export function runScript(
         answers: { ...scope.answers, [step.id]: answer.value },
       };
     } else if (step.input) {
-      return { turns, pendingTurn: turn, answerValues: scope.answers };
+      return { script, turns, pendingTurn: turn, answerValues: scope.answers };
     }
   }
-  return { turns, answerValues: scope.answers };
+  return { script, turns, answerValues: scope.answers };
 }
 
 /** Returns the quick replies of `turn` whose conditions hold. */
@@ -106,6 +107,19 @@ export function listAvailableReplies({ step, scope }: Turn) {
   return listReplies(step)
     .map((reply, replyIndex) => ({ reply, replyIndex }))
     .filter(({ reply }) => evaluateConditions(reply.when, scope));
+}
+
+/** Returns whether an available reply of `turn`, such as "Thanks", leads to no further step. */
+export function hasClosingReply(script: CoachScript, turn: Turn): boolean {
+  const { step, scope } = turn;
+  return listAvailableReplies(turn).some(
+    ({ reply: { value = null } }) =>
+      value !== null &&
+      !findNextStep(script, step, {
+        ...scope,
+        answers: { ...scope.answers, [step.id]: value },
+      }),
+  );
 }
 
 function isAnswerAccepted(turn: Turn, answer: Answer): boolean {
@@ -146,10 +160,10 @@ export interface Progress {
 }
 
 /** Returns undefined for a script that does not number its questions. */
-export function getProgress(
-  script: CoachScript,
-  { turns }: ScriptRun,
-): Progress | undefined {
+export function getProgress({
+  script,
+  turns,
+}: ScriptRun): Progress | undefined {
   const current = turns.flatMap(({ step }) => step.progress ?? []).at(-1);
   const total = Math.max(...script.steps.map(step => step.progress ?? 0));
   return current === undefined ? undefined : { current, total };

@@ -32,6 +32,17 @@ describe('week result in the chat', () => {
     expect(screen.getByText(/next week from 5 February/)).toBeOnTheScreen();
   });
 
+  it('offers no "Not now" beside "Thanks"', async () => {
+    await renderResult();
+    expect(screen.getByRole('button', { name: 'Thanks' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Not now' })).toBeNull();
+  });
+
+  it('offers "Not now" once when the next week is due', async () => {
+    await renderResult({ ...CLOSED_WEEK_RECORDS, measurementSessions: [] });
+    expect(screen.getAllByRole('button', { name: 'Not now' })).toHaveLength(1);
+  });
+
   it('follows a later edit in the stored card', async () => {
     const app = await renderResult();
     await pressButtons('Thanks');

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   type Answer,
-  listAvailableReplies,
+  hasClosingReply,
   type ScriptRun,
 } from '../../coach/interpreter';
 import type { CoachAction, CoachReply, ScriptId } from '../../coach/script';
@@ -14,8 +14,7 @@ import {
   submitAnswer,
   undoLastAnswer,
 } from '../../redux/coach/conversationThunks';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectLanguage } from '../../redux/preferences/preferencesSlice';
+import { useAppDispatch } from '../../redux/hooks';
 import { spacing } from '../../theme/metrics';
 import { AnswerInput } from './AnswerInput';
 import { useCoachActions } from './useCoachActions';
@@ -29,7 +28,6 @@ interface ScriptControlsProps {
 export function ScriptControls({ scriptId, run }: ScriptControlsProps) {
   const { t } = useTranslation('coach');
   const dispatch = useAppDispatch();
-  const language = useAppSelector(selectLanguage);
   const actionHandlers = useCoachActions();
   const { pendingTurn, turns } = run;
 
@@ -64,11 +62,9 @@ export function ScriptControls({ scriptId, run }: ScriptControlsProps) {
   const hasAnswers = turns.some(turn => turn.answer);
   const isMenu = scriptId === 'menu';
   const exitLabel = t(isMenu ? 'anotherTopic' : 'notNow');
-  const hasExitReply = listAvailableReplies(pendingTurn).some(
-    ({ reply }) => reply.label[language] === exitLabel,
-  );
-  const canLeave =
-    scriptId !== 'onboarding' && !hasExitReply && (hasAnswers || !isMenu);
+  const canLeave = isMenu
+    ? hasAnswers
+    : scriptId !== 'onboarding' && !hasClosingReply(run.script, pendingTurn);
 
   function handleReply(
     { value = null, action }: CoachReply,

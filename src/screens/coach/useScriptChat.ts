@@ -44,7 +44,7 @@ export function useScriptChat(scriptId: ScriptId) {
   }));
 
   const title = script?.title[language];
-  const progress = script && run && getProgress(script, run);
+  const progress = run && getProgress(run);
   const subtitle =
     title && progress ? t('progress', { title, ...progress }) : title;
 
