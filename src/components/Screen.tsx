@@ -23,6 +23,15 @@ interface ScreenProps {
   children?: ReactNode;
 }
 
+/** Also the `contentContainerStyle` of a list in a screen that is not `scrollable`. */
+export const SCREEN_CONTENT_STYLE: ViewStyle = {
+  flexGrow: 1,
+  gap: spacing.md,
+  paddingHorizontal: size.screenPadding,
+  paddingTop: spacing.xs,
+  paddingBottom: spacing.lg,
+};
+
 export function Screen({
   header,
   footer,
@@ -63,7 +72,7 @@ export function Screen({
             // iOS number pads have no key that closes them.
             keyboardDismissMode={Platform.select({ ios: 'on-drag' })}
             style={styles.fill}
-            contentContainerStyle={[styles.content, contentStyle]}
+            contentContainerStyle={[SCREEN_CONTENT_STYLE, contentStyle]}
           >
             {children}
           </ScrollView>
@@ -78,13 +87,6 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: size.screenPadding,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
-  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: size.screenPadding,

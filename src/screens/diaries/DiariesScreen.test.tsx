@@ -1,7 +1,9 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { pressButton, pressControl } from '../../../test/actions/controls';
 import { buildProfile } from '../../../test/factories/profile';
 import { buildSession } from '../../../test/factories/measurementSession';
+import { buildNights } from '../../../test/factories/sleepTherapy';
 import { renderApp } from '../../../test/renderApp';
 import type { TestRecords } from '../../../test/TestDevice';
 import { saveRecord } from '../../redux/records/recordThunks';
@@ -30,6 +32,44 @@ it.each(['Blood pressure', 'Blood sugar', 'Sleep', 'Medication'])(
 it('hides the blood sugar diary without diabetes', async () => {
   await openDiaries();
   expect(screen.queryByRole('tab', { name: 'Blood sugar' })).toBeNull();
+});
+
+describe('with large text on a small phone', () => {
+  const initialWindow = Dimensions.get('window');
+
+  beforeEach(() => {
+    Dimensions.set({
+      window: { width: 320, height: 568, scale: 2, fontScale: 2 },
+    });
+  });
+
+  afterEach(() => act(() => Dimensions.set({ window: initialWindow })));
+
+  it('keeps the selector mounted when the diary changes', async () => {
+    await openDiaries();
+    const sleepTab = screen.getByRole('tab', { name: 'Sleep' });
+    await pressControl('tab', 'Sleep');
+    expect(sleepTab).toBeOnTheScreen();
+    expect(sleepTab).toBeSelected();
+  });
+
+  it('replaces the entries when the diary changes', async () => {
+    await openDiaries({
+      measurementSessions: [buildSession()],
+      sleepEntries: buildNights('2027-01-11', 1, 90),
+    });
+    await pressControl('tab', 'Sleep');
+    expect(screen.getByLabelText(/^Monday, .* 90%$/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^128 over 80/)).toBeNull();
+  });
+});
+
+it('lists earlier nights under their week', async () => {
+  await openDiaries({ sleepEntries: buildNights('2027-01-09', 4, 90) });
+  await pressControl('tab', 'Sleep');
+  expect(screen.getAllByRole('heading', { name: /January/ })).toEqual([
+    screen.getByText('4–10 January'),
+  ]);
 });
 
 it('lists a session under its day', async () => {

@@ -1,10 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
-import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -14,20 +12,18 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/records/recordSelectors';
 import { radius, size, spacing } from '../../theme/metrics';
 import { AddMeasurementButton } from './AddMeasurementButton';
-import { BloodPressureDiary } from './BloodPressureDiary';
-import type { DiaryProps } from './DayGroupedList';
-import { GlucoseDiary } from './GlucoseDiary';
-import { MedicationDiary } from './MedicationDiary';
-import { SleepDiary } from './SleepDiary';
+import { bloodPressureDiary } from './bloodPressureDiary';
+import type { Diary } from './diary';
+import { DiaryList } from './DiaryList';
+import { glucoseDiary } from './glucoseDiary';
+import { medicationDiary } from './medicationDiary';
+import { sleepDiary } from './sleepDiary';
 
-const DIARIES: Record<
-  DiaryName,
-  { icon: IconName; Content: ComponentType<DiaryProps> }
-> = {
-  bloodPressure: { icon: 'heart-pulse', Content: BloodPressureDiary },
-  glucose: { icon: 'water-outline', Content: GlucoseDiary },
-  sleep: { icon: 'sleep', Content: SleepDiary },
-  medication: { icon: 'pill', Content: MedicationDiary },
+const DIARIES: Record<DiaryName, Diary> = {
+  bloodPressure: bloodPressureDiary,
+  glucose: glucoseDiary,
+  sleep: sleepDiary,
+  medication: medicationDiary,
 };
 
 const DIARY_NAMES = Object.keys(DIARIES) as DiaryName[];
@@ -67,18 +63,18 @@ function ReportButton() {
   );
 }
 
-function AddEntryButton({ diary }: { diary: DiaryName }) {
+function AddEntryButton({ diaryName }: { diaryName: DiaryName }) {
   const { t } = useTranslation('diaries');
   const navigation = useNavigation();
-  if (diary === 'bloodPressure') {
+  if (diaryName === 'bloodPressure') {
     return <AddMeasurementButton />;
   }
   return (
     <IconButton
       variant="primary"
       icon="plus"
-      label={t(`${diary}.add`)}
-      onPress={() => navigation.navigate(ENTRY_ROUTES[diary])}
+      label={t(`${diaryName}.add`)}
+      onPress={() => navigation.navigate(ENTRY_ROUTES[diaryName])}
     />
   );
 }
@@ -96,7 +92,7 @@ export function DiariesScreen({
   );
   const selectedName =
     visibleNames.find(name => name === route.params?.diary) ?? 'bloodPressure';
-  const { Content } = DIARIES[selectedName];
+  const diary = DIARIES[selectedName];
   const { height, fontScale } = useWindowDimensions();
   const isHeaderFixed = height / fontScale >= MIN_FIXED_HEADER_HEIGHT;
   const header = (
@@ -106,7 +102,7 @@ export function DiariesScreen({
         actions={
           <>
             <ReportButton />
-            <AddEntryButton diary={selectedName} />
+            <AddEntryButton diaryName={selectedName} />
           </>
         }
       />
@@ -120,7 +116,7 @@ export function DiariesScreen({
           icon: hasDiabetes ? DIARIES[name].icon : undefined,
         }))}
         value={selectedName}
-        onChange={diary => navigation.setParams({ diary })}
+        onChange={name => navigation.setParams({ diary: name })}
         style={styles.selector}
       />
     </>
@@ -128,7 +124,12 @@ export function DiariesScreen({
 
   return (
     <Screen scrollable={false} header={isHeaderFixed && header}>
-      <Content screenHeader={isHeaderFixed ? undefined : header} />
+      {isHeaderFixed ? (
+        <DiaryList key={selectedName} diary={diary} />
+      ) : (
+        // No key: remounting the header would lose the screen reader's focus.
+        <DiaryList diary={diary} screenHeader={header} />
+      )}
     </Screen>
   );
 }

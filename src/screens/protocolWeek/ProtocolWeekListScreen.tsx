@@ -3,14 +3,13 @@ import { FlatList } from 'react-native';
 import { EmptyDiaryIllustration } from '../../assets/illustrations/EmptyDiaryIllustration';
 import { ActionButton } from '../../components/ActionButton';
 import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
+import { Screen, SCREEN_CONTENT_STYLE } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAppSelector } from '../../redux/hooks';
 import {
   selectLatestProtocolWeek,
   selectWeekStartDates,
 } from '../../redux/protocolWeek/protocolWeekSelectors';
-import { diaryStyles } from '../diaries/diaryStyles';
 import { useStartWeek } from './useStartWeek';
 import { WeekListItem } from './WeekListItem';
 
@@ -40,7 +39,7 @@ export function ProtocolWeekListScreen() {
         data={startDates}
         keyExtractor={startDate => startDate}
         windowSize={5}
-        contentContainerStyle={diaryStyles.content}
+        contentContainerStyle={SCREEN_CONTENT_STYLE}
         renderItem={({ item }) => <WeekListItem startDate={item} />}
         ListEmptyComponent={
           <EmptyState

@@ -9,7 +9,7 @@ import { Typography } from '../../components/Typography';
 import type { SleepEntry } from '../../domain/records';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { size } from '../../theme/metrics';
-import { useNightName, useSleepEntryValues } from '../sleep/useSleepText';
+import { useNightName, useSleepEntryValues } from './useSleepText';
 
 export const SleepRow = memo(function SleepRowContent({
   entry,

@@ -19,7 +19,7 @@ import {
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../redux/hooks';
 import { selectSleepWindow } from '../../redux/sleepTherapy/sleepTherapySelectors';
-import { useSleepEntryValues } from '../sleep/useSleepText';
+import { useSleepEntryValues } from './useSleepText';
 
 const MINUTES_PER_HOUR = 60;
 const DOMAIN_MARGIN_MINUTES = 15;

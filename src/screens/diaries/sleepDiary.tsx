@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { EmptyDiaryIllustration } from '../../assets/illustrations/EmptyDiaryIllustration';
+import { EmptyState } from '../../components/EmptyState';
+import type { SleepEntry } from '../../domain/records';
+import { SleepOverview } from '../sleep/SleepOverview';
+import { SleepRow } from '../sleep/SleepRow';
+import { selectRecordPage, type Diary } from './diary';
+
+function SleepEmptyState() {
+  const { t } = useTranslation(['diaries', 'sleep']);
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      illustration={<EmptyDiaryIllustration emblem="moon" />}
+      title={t('sleep.empty')}
+      message={t('sleep.emptyHint')}
+      action={{
+        label: t('sleep:addLastNight'),
+        onPress: () => navigation.navigate('SleepEntry'),
+      }}
+    />
+  );
+}
+
+export const sleepDiary: Diary<SleepEntry> = {
+  icon: 'sleep',
+  // A date has one entry at most.
+  groupPeriod: 'week',
+  selectPage: (state, entryLimit) =>
+    selectRecordPage(state, 'sleepEntries', entryLimit),
+  getDate: entry => entry.date,
+  renderOverview: entries => (entries.length > 0 ? <SleepOverview /> : null),
+  renderEntry: entry => <SleepRow entry={entry} />,
+  emptyState: <SleepEmptyState />,
+};
