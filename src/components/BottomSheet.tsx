@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -10,9 +11,11 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { radius, size, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
+import { ActionButton } from './ActionButton';
 import { IconButton } from './IconButton';
 import { ToastHost } from './toast';
 import { Typography } from './Typography';
@@ -20,6 +23,11 @@ import { Typography } from './Typography';
 interface BottomSheetProps {
   visible: boolean;
   title: string;
+  /**
+   * Asks for confirmation before `onClose`. The question replaces the content,
+   * because iOS cannot reliably present or dismiss two modals at once.
+   */
+  hasUnsavedChanges?: boolean;
   onClose(): void;
   footer?: ReactNode;
   children?: ReactNode;
@@ -28,6 +36,7 @@ interface BottomSheetProps {
 export function BottomSheet({
   visible,
   title,
+  hasUnsavedChanges = false,
   onClose,
   footer,
   children,
@@ -36,6 +45,31 @@ export function BottomSheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  useAnnouncement(isConfirmingDiscard ? t('discard.title') : null);
+  if (isConfirmingDiscard && !visible) {
+    setIsConfirmingDiscard(false);
+  }
+
+  function requestClose() {
+    if (isConfirmingDiscard) {
+      setIsConfirmingDiscard(false);
+    } else if (hasUnsavedChanges) {
+      Keyboard.dismiss();
+      setIsConfirmingDiscard(true);
+    } else {
+      onClose();
+    }
+  }
+
+  const currentFooter = isConfirmingDiscard ? (
+    <DiscardActions
+      onConfirm={onClose}
+      onCancel={() => setIsConfirmingDiscard(false)}
+    />
+  ) : (
+    footer
+  );
 
   return (
     <Modal
@@ -44,7 +78,7 @@ export function BottomSheet({
       navigationBarTranslucent
       visible={visible}
       animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -55,11 +89,11 @@ export function BottomSheet({
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={requestClose}
           style={[styles.backdrop, { minHeight: insets.top + spacing.lg }]}
         />
         <View
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={requestClose}
           style={[
             styles.sheet,
             {
@@ -75,9 +109,13 @@ export function BottomSheet({
               maxFontSizeMultiplier={1.3}
               style={styles.title}
             >
-              {title}
+              {isConfirmingDiscard ? t('discard.title') : title}
             </Typography>
-            <IconButton icon="close" label={t('close')} onPress={onClose} />
+            <IconButton
+              icon="close"
+              label={t('close')}
+              onPress={requestClose}
+            />
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -86,14 +124,45 @@ export function BottomSheet({
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
           >
-            {children}
+            {isConfirmingDiscard && (
+              <Typography color="textMuted">{t('discard.message')}</Typography>
+            )}
+            {/* Hidden rather than unmounted, so that the children keep their state. */}
+            <View style={isConfirmingDiscard ? styles.hidden : styles.children}>
+              {children}
+            </View>
           </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {currentFooter ? (
+            <View style={styles.footer}>{currentFooter}</View>
+          ) : null}
         </View>
       </KeyboardAvoidingView>
       {/* A modal covers the root host. */}
       {visible && <ToastHost />}
     </Modal>
+  );
+}
+
+interface DiscardActionsProps {
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+function DiscardActions({ onConfirm, onCancel }: DiscardActionsProps) {
+  const { t } = useTranslation('common');
+  return (
+    <>
+      <ActionButton
+        variant="danger"
+        label={t('discard.confirm')}
+        onPress={onConfirm}
+      />
+      <ActionButton
+        variant="secondary"
+        label={t('discard.cancel')}
+        onPress={onCancel}
+      />
+    </>
   );
 }
 
@@ -115,11 +184,12 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: {
-    gap: spacing.md,
     paddingHorizontal: size.screenPadding,
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
+  children: { gap: spacing.md },
+  hidden: { display: 'none' },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: size.screenPadding,

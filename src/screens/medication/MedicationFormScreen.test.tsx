@@ -1,5 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
-import { fillField, pressButton } from '../../../test/actions/controls';
+import { act, screen } from '@testing-library/react-native';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../test/actions/controls';
 import {
   addTime,
   renderMedicationScreen,
@@ -24,8 +28,8 @@ describe('adding a medication', () => {
     await pressButton('Change 20:00');
     await pressButton(/^Increase/);
     await pressButton('Done');
-    await userEvent.press(screen.getByRole('radio', { name: 'Certain days' }));
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Friday' }));
+    await pressControl('radio', 'Certain days');
+    await pressControl('checkbox', 'Friday');
     await pressButton(/^End/);
     await answerDateTimePicker('2027-03-01');
     await pressButton(/Remind me to refill/);
@@ -149,6 +153,14 @@ describe('adding a medication', () => {
     await renderMedicationScreen();
     await fillField('Name', 'Ramipril');
     await pressButton('Back');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('asks before discarding a typed stock', async () => {
+    await renderMedicationScreen();
+    await pressButton(/Remind me to refill/);
+    await fillField('Tablets left', '46');
+    await pressButton('Close');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 

@@ -1,5 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import { fillField, pressButton } from '../../../test/actions/controls';
+import { screen } from '@testing-library/react-native';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../test/actions/controls';
 import { renderMedicationScreen } from '../../../test/actions/medicationScreens';
 import { buildDoseEvents } from '../../../test/factories/doseEvent';
 import { buildMedication } from '../../../test/factories/medication';
@@ -29,7 +33,7 @@ it('marks a stock that lasts under a week', async () => {
 it('adds a pack to the remaining stock', async () => {
   await renderList(stocked);
   await pressButton('New pack of Ramipril');
-  await userEvent.press(screen.getByRole('radio', { name: '100' }));
+  await pressControl('radio', '100');
   await pressButton('Add to supply');
   expect(await screen.findByText(/^103 tablets left/)).toBeOnTheScreen();
   expect(screen.queryByText('Running low')).toBeNull();
@@ -41,6 +45,14 @@ it('rejects a pack that exceeds the stock limit', async () => {
   await fillField('Tablets in the pack', '9997');
   await pressButton('Add to supply');
   expect(screen.getByText(/9999 tablets at most/)).toBeOnTheScreen();
+});
+
+it('asks before discarding a typed pack size', async () => {
+  await renderList(stocked);
+  await pressButton('New pack of Ramipril');
+  await fillField('Tablets in the pack', '98');
+  await pressButton('Close');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('keeps the count when an untouched form is saved', async () => {

@@ -28,7 +28,7 @@ export function NewPackSheet({
   const { t } = useTranslation('medication');
   const formatter = useFormatter();
   const getErrorText = useErrorText();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createPackSchema(stockQuantity)),
     defaultValues: { packSize: '' },
   });
@@ -39,6 +39,7 @@ export function NewPackSheet({
     <BottomSheet
       visible
       title={t('pack.title')}
+      hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       footer={
         <ActionButton label={t('pack.confirm')} onPress={() => submitForm()} />
@@ -47,7 +48,7 @@ export function NewPackSheet({
       <TextField
         ref={field.ref}
         label={t('pack.size')}
-        inputMode="decimal"
+        inputMode="numeric"
         value={field.value}
         error={getErrorText(fieldState.error)}
         onChangeText={field.onChange}

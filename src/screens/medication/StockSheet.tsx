@@ -28,7 +28,7 @@ export function StockSheet({ quantity, onSubmit, onClose }: StockSheetProps) {
       ? String(value)
       : formatNumber(value, 1);
 
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(stockFormSchema),
     defaultValues: { quantity: quantity === null ? '' : formatInput(quantity) },
   });
@@ -39,6 +39,7 @@ export function StockSheet({ quantity, onSubmit, onClose }: StockSheetProps) {
     <BottomSheet
       visible
       title={t('stock.title')}
+      hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       footer={
         <>

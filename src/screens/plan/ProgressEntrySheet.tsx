@@ -50,7 +50,7 @@ export function ProgressEntrySheet({
       ?.value;
   const countedValue = findValue('healthStore');
   const { dailyMaximum } = GOAL_UNITS[goal.unit];
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createEntrySchema(dailyMaximum)),
     defaultValues: { value: String(findValue('manual') || '') },
   });
@@ -64,6 +64,7 @@ export function ProgressEntrySheet({
     <BottomSheet
       visible
       title={formatRelativeDate(date, today)}
+      hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       footer={
         <ActionButton

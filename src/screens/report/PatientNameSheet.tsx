@@ -28,7 +28,11 @@ export function PatientNameSheet({
       visible={visible}
       title={t('name.title')}
       footer={renderFooter(name.trim())}
-      onClose={onClose}
+      hasUnsavedChanges={name.trim() !== savedName}
+      onClose={() => {
+        setEditedName(null);
+        onClose();
+      }}
     >
       <TextField
         label={t('name.label')}
