@@ -58,11 +58,20 @@ it.each([
 
 it('does not count the days before a goal was added', () => {
   const goal = buildGoal('lowSalt', { createdAt: '2027-01-14T23:30:00.000Z' });
-  expect(summarizeGoal(goal, [], context).week).toMatchObject({
+  const progress = [buildGoalProgress(goal, '2027-01-15', 1)];
+  expect(summarizeGoal(goal, progress, context).week).toMatchObject({
     isOnTrack: true,
     isFullWeek: false,
   });
 });
+
+it.each(['steps', 'lowSalt'] as const)(
+  'is not on track without progress on the first day of %s',
+  kind => {
+    const goal = buildGoal(kind, { createdAt: '2027-01-15T08:00:00.000Z' });
+    expect(summarizeGoal(goal, [], context).week.isOnTrack).toBe(false);
+  },
+);
 
 it('rates a past day by the target it had', () => {
   const progress = [

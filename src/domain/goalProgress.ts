@@ -1,5 +1,4 @@
 import {
-  countDaysBetween,
   getCalendarWeek,
   listDates,
   toLocalDateTime,
@@ -10,7 +9,7 @@ import type { Goal, GoalProgress, ProgressSource } from './records';
 import { sumValues } from './statistics';
 
 /** A daily goal's week is achieved with this many of its seven days. */
-export const REQUIRED_DAY_COUNT = 5;
+const REQUIRED_DAY_COUNT = 5;
 const DAYS_PER_WEEK = 7;
 
 export interface GoalDay {
@@ -34,11 +33,16 @@ export interface GoalWeekResult {
   value: number;
   /** The `value` that achieves the week. */
   requiredValue: number;
-  /** False if the goal was added after the week's Monday. */
+  /** False if the goal was added or resumed after the week's Monday. */
   isFullWeek: boolean;
   isAchieved: boolean;
-  /** Whether `value` reaches the share of `requiredValue` for the days that have ended. */
+  /** Whether `value` is above 0 and reaches the share of `requiredValue` for the days that have ended. */
   isOnTrack: boolean;
+}
+
+/** Returns the date on which `goal` was added or last resumed. */
+export function getGoalStartDate(goal: Goal, timeZone: string): LocalDate {
+  return toLocalDateTime(new Date(goal.createdAt), timeZone).date;
 }
 
 /** Of a manual and a health store entry on one date, the larger counts: both describe the same steps. */
@@ -79,13 +83,13 @@ export function getGoalWeekResult(
 ): GoalWeekResult {
   const range = getCalendarWeek(date);
   const days = listGoalDays(goal, progress, range, today);
-  const startDate = toLocalDateTime(new Date(goal.createdAt), timeZone).date;
+  const startDate = getGoalStartDate(goal, timeZone);
   const isFullWeek = startDate <= range.from;
   const endedDayCount = days.filter(
     day => startDate <= day.date && day.date < today,
   ).length;
   const lastEntryDay = days.filter(day => day.source).at(-1);
-  const hasEnded = countDaysBetween(range.to, today) > 0;
+  const hasEnded = range.to < today;
   const weeklyTarget =
     hasEnded && lastEntryDay ? lastEntryDay.target : goal.target;
 
@@ -94,6 +98,9 @@ export function getGoalWeekResult(
     ? days.filter(isDayAchieved).length
     : sumValues(days.map(day => day.value));
   const requiredValue = isDaily ? REQUIRED_DAY_COUNT : weeklyTarget;
+  const expectedValue = Math.floor(
+    (requiredValue * endedDayCount) / DAYS_PER_WEEK,
+  );
   return {
     range,
     days,
@@ -101,8 +108,7 @@ export function getGoalWeekResult(
     requiredValue,
     isFullWeek,
     isAchieved: value >= requiredValue,
-    isOnTrack:
-      value >= Math.floor((requiredValue * endedDayCount) / DAYS_PER_WEEK),
+    isOnTrack: value > 0 && value >= expectedValue,
   };
 }
 

@@ -2,12 +2,16 @@ import { createTestStore } from '../../../test/createTestStore';
 import { buildGoal, buildGoalProgress } from '../../../test/factories/goal';
 import { TEST_LOGIN } from '../../../test/TestDevice';
 import { STEP_GOAL_ID } from '../../domain/goalIds';
+import { selectGoalWeekResult } from '../coach/facts/goalFacts';
 import { selectAllRecords } from '../records/recordSelectors';
 import { selectGoals, selectGoalSummary } from './goalSelectors';
 import {
   createInitialStepGoal,
   deleteGoal,
   logGoalProgress,
+  setGoalStatus,
+  setGoalTarget,
+  undoStatusChange,
 } from './goalThunks';
 
 it('does not recreate a deleted step goal', async () => {
@@ -70,3 +74,54 @@ it('deletes a goal with all of its progress and no other', async () => {
   expect(selectGoals(state)).toEqual([lowSalt]);
   expect(selectAllRecords(state, 'goalProgress')).toEqual([otherProgress]);
 });
+
+describe('a change of status', () => {
+  it('does not rate the paused days after resuming', async () => {
+    const goal = buildGoal('lowSalt', { status: 'paused' });
+    const { store } = await createTestStore({ records: { goals: [goal] } });
+
+    await store.dispatch(setGoalStatus(goal.id, 'active'));
+
+    const [resumedGoal] = selectGoals(store.getState());
+    expect(
+      selectGoalWeekResult(store.getState(), resumedGoal!, '2027-01-04'),
+    ).toMatchObject({ isFullWeek: false });
+  });
+
+  it('keeps the start date when a pause is undone', async () => {
+    const goal = buildGoal('lowSalt');
+    const { store } = await createTestStore({ records: { goals: [goal] } });
+    await store.dispatch(setGoalStatus(goal.id, 'paused'));
+
+    await store.dispatch(undoStatusChange(goal));
+
+    expect(selectGoals(store.getState())).toMatchObject([
+      { status: 'active', createdAt: '2027-01-01T09:00:00.000Z' },
+    ]);
+  });
+});
+
+it.each([
+  ['walk', 10, [20, 20, 10]],
+  ['activeMinutes', 90, [150, 90, 90]],
+] as const)(
+  'applies a new target of %s to the running period only',
+  async (kind, target, expectedTargets) => {
+    const goal = buildGoal(kind);
+    // Sunday, Monday and today.
+    const goalProgress = ['2027-01-10', '2027-01-11', '2027-01-12'].map(date =>
+      buildGoalProgress(goal, date, 10),
+    );
+    const { store } = await createTestStore({
+      records: { goals: [goal], goalProgress },
+    });
+
+    await store.dispatch(setGoalTarget(goal, target));
+
+    expect(
+      selectAllRecords(store.getState(), 'goalProgress').map(
+        entry => entry.target,
+      ),
+    ).toEqual(expectedTargets);
+  },
+);

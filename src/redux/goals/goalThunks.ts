@@ -7,12 +7,15 @@ import {
   type KnownGoal,
 } from '../../domain/goalCatalog';
 import { createGoalProgressId, STEP_GOAL_ID } from '../../domain/goalIds';
-import type { LocalDate } from '../../domain/localTime';
-import type { GoalStatus } from '../../domain/records';
+import { getCalendarWeek, type LocalDate } from '../../domain/localTime';
+import type { Goal, GoalStatus } from '../../domain/records';
 import { buildSavedEntry } from '../../storage/recordEdits';
 import { selectToday } from '../clock/clockSlice';
 import { refreshClock } from '../clock/clockThunks';
-import { selectAllRecords } from '../records/recordSelectors';
+import {
+  selectAllRecords,
+  selectRecordsInRange,
+} from '../records/recordSelectors';
 import {
   deleteRecord,
   deleteRecords,
@@ -52,15 +55,61 @@ export function addGoal(kind: GoalKind, target: number) {
   return saveRecord('goals', createGoalDraft(kind, target));
 }
 
-export function setGoalTarget(goal: KnownGoal, target: number) {
-  return updateRecord('goals', goal.id, current => ({
-    ...current,
-    target: clampTarget(goal.kind, target),
-  }));
+/** Also updates the entries of the running day or week, whose stored target rates it once it has ended. */
+export function setGoalTarget(
+  goal: KnownGoal,
+  requestedTarget: number,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const target = clampTarget(goal.kind, requestedTarget);
+    await dispatch(
+      updateRecord('goals', goal.id, current => ({ ...current, target })),
+    );
+    const today = selectToday(getState());
+    const from = goal.period === 'daily' ? today : getCalendarWeek(today).from;
+    const entryIds = selectRecordsInRange(
+      getState(),
+      'goalProgress',
+      from,
+      today,
+    )
+      .filter(entry => entry.goalId === goal.id && entry.target !== target)
+      .map(({ id }) => id);
+    await dispatch(
+      writeRecords('goalProgress', readRecord =>
+        entryIds
+          .flatMap(id => readRecord(id) ?? [])
+          .map(entry => ({ ...entry, target })),
+      ),
+    );
+  };
 }
 
-export function setGoalStatus(goalId: string, status: GoalStatus) {
-  return updateRecord('goals', goalId, current => ({ ...current, status }));
+/** Resuming resets `createdAt`, from which weeks are rated, so that the pause does not count as missed. */
+export function setGoalStatus(
+  goalId: string,
+  status: GoalStatus,
+): AppThunk<Promise<Goal>> {
+  return (dispatch, _getState, { services }) =>
+    dispatch(
+      updateRecord('goals', goalId, current => ({
+        ...current,
+        status,
+        createdAt:
+          status === 'active' && current.status !== 'active'
+            ? services.clock.getNow().toISOString()
+            : current.createdAt,
+      })),
+    );
+}
+
+/** `previous` is the goal before `setGoalStatus`. */
+export function undoStatusChange(previous: Goal) {
+  return updateRecord('goals', previous.id, current => ({
+    ...current,
+    status: previous.status,
+    createdAt: previous.createdAt,
+  }));
 }
 
 /** Deletes the progress first: left behind, it would reappear when the same kind is added again. */

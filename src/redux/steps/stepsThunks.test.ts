@@ -1,25 +1,11 @@
 import { createTestStore } from '../../../test/createTestStore';
+import { buildGoal, buildGoalProgress } from '../../../test/factories/goal';
 import { TEST_LOGIN, type TestDevice } from '../../../test/TestDevice';
-import { createGoalProgressId, STEP_GOAL_ID } from '../../domain/goalIds';
-import type { RecordOf } from '../../domain/records';
 import { selectAllRecords } from '../records/recordSelectors';
 import { selectStepsStatus } from './stepsSelectors';
 import { requestStepsPermission } from './stepsThunks';
 
-const TIMESTAMPS = {
-  createdAt: '2027-01-10T09:00:00.000Z',
-  updatedAt: '2027-01-10T09:00:00.000Z',
-};
-const STEP_GOAL: RecordOf<'goals'> = {
-  ...TIMESTAMPS,
-  id: STEP_GOAL_ID,
-  kind: 'steps',
-  area: 'exercise',
-  target: 6000,
-  unit: 'steps',
-  period: 'daily',
-  status: 'active',
-};
+const STEP_GOAL = buildGoal('steps', { createdAt: '2027-01-10T09:00:00.000Z' });
 
 async function createDevice(
   dailySteps: Record<string, number>,
@@ -83,14 +69,10 @@ test('keeps a higher total that another phone has synced meanwhile', async () =>
   const device = await createDevice({ '2027-01-12': 100 });
   device.server.putRecords(TEST_LOGIN.email, 'goalProgress', [
     {
-      ...TIMESTAMPS,
+      ...buildGoalProgress(STEP_GOAL, '2027-01-12', 9000, {
+        source: 'healthStore',
+      }),
       updatedAt: '2027-01-12T09:00:00.000Z',
-      id: createGoalProgressId(STEP_GOAL_ID, '2027-01-12', 'healthStore'),
-      goalId: STEP_GOAL_ID,
-      date: '2027-01-12',
-      value: 9000,
-      source: 'healthStore',
-      target: 6000,
     },
   ]);
   device.services.clock.setNow('2027-01-12T18:00:00Z');

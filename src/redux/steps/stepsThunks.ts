@@ -1,11 +1,11 @@
 import { createGoalProgressId, STEP_GOAL_ID } from '../../domain/goalIds';
+import { getGoalStartDate } from '../../domain/goalProgress';
 import {
   getTrailingRange,
-  toLocalDateTime,
   type DateRange,
   type LocalDate,
 } from '../../domain/localTime';
-import type { RecordDraft, RecordOf } from '../../domain/records';
+import type { Goal, GoalProgress, RecordDraft } from '../../domain/records';
 import type { Unsubscribe } from '../../services/types';
 import { DatabaseClosedError } from '../../storage/Database';
 import { selectTimeZone, selectToday } from '../clock/clockSlice';
@@ -25,8 +25,6 @@ import {
 /** These days are always read again, since a watch can deliver its steps late. */
 const RECENT_DAY_COUNT = 7;
 
-type Goal = RecordOf<'goals'>;
-
 /** Returns the active step goal, unless a sync may be about to deliver another phone's totals. */
 function selectImportGoal(state: RootState): Goal | undefined {
   if (!selectHasFirstSyncEnded(state) || selectSyncState(state).isSyncing) {
@@ -38,20 +36,17 @@ function selectImportGoal(state: RootState): Goal | undefined {
 
 function selectImportRange(state: RootState, goal: Goal): DateRange {
   const recent = getTrailingRange(selectToday(state), RECENT_DAY_COUNT);
-  const creationDate = toLocalDateTime(
-    new Date(goal.createdAt),
-    selectTimeZone(state),
-  ).date;
-  const resumeDate = state.steps.lastImportedDate ?? creationDate;
+  const startDate = getGoalStartDate(goal, selectTimeZone(state));
+  const resumeDate = state.steps.lastImportedDate ?? startDate;
   const from = resumeDate < recent.from ? resumeDate : recent.from;
-  return { from: from < creationDate ? creationDate : from, to: recent.to };
+  return { from: from < startDate ? startDate : from, to: recent.to };
 }
 
 /** A total only rises, so a phone that was left at home cannot erase another's steps. */
 function buildRaisedProgress(
   goal: Goal,
   dailySteps: [LocalDate, number][],
-  readRecord: (id: string) => RecordOf<'goalProgress'> | undefined,
+  readRecord: (id: string) => GoalProgress | undefined,
   today: LocalDate,
 ): RecordDraft<'goalProgress'>[] {
   return dailySteps.flatMap(([date, value]) => {
@@ -104,7 +99,7 @@ function importSteps(
 }
 
 /** Reads the permission and the daily totals, and saves those that have risen. */
-export function refreshSteps(): AppThunk<Promise<void>> {
+function refreshSteps(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { stepsSource } }) => {
     const permission = await stepsSource.getPermission();
     if (permission !== 'granted') {

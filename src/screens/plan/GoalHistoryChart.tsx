@@ -25,23 +25,22 @@ export function GoalHistoryChart({ goal }: { goal: KnownGoal }) {
   const { tone } = getGoalAppearance(goal.kind);
   const isDaily = goal.period === 'daily';
   const values = days.filter(day => day.source).map(day => day.value);
-  const figure = isDaily ? calculateRoundedMean(values) : sumValues(values);
+  const summaryValue = isDaily
+    ? calculateRoundedMean(values)
+    : sumValues(values);
   const limits = isDaily ? [goal.target] : [];
   const { increment } = GOAL_UNITS[goal.unit];
-  const maxValue =
-    increment *
-    Math.ceil(
-      Math.max(
-        increment,
-        ...values,
-        ...limits.map(limit => limit * TARGET_HEADROOM_RATIO),
-      ) / increment,
-    );
+  const highestValue = Math.max(
+    increment,
+    ...values,
+    ...limits.map(limit => limit * TARGET_HEADROOM_RATIO),
+  );
+  const maxValue = increment * Math.ceil(highestValue / increment);
 
   return (
     <ChartCard
       title={t(isDaily ? 'chart.average' : 'chart.total')}
-      value={figure === null ? '–' : formatNumber(figure)}
+      value={summaryValue === null ? '–' : formatNumber(summaryValue)}
       dayCount={dayCount}
       onDayCountChange={setDayCount}
     >

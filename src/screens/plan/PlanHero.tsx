@@ -11,13 +11,15 @@ const MIN_WIDTH_FOR_ICON = 390;
 export function PlanHero({ summaries }: { summaries: GoalSummary[] }) {
   const { t } = useTranslation('plan');
   const { width, fontScale } = useWindowDimensions();
+  const onTrackCount = summaries.filter(({ week }) => week.isOnTrack).length;
   return (
     <HeroCard
       overline={t('hero.overline')}
-      title={t('hero.title', {
-        count: summaries.length,
-        onTrackCount: summaries.filter(({ week }) => week.isOnTrack).length,
-      })}
+      title={
+        onTrackCount === 0
+          ? t('hero.encouragement')
+          : t('hero.title', { count: summaries.length, onTrackCount })
+      }
     >
       {width / fontScale >= MIN_WIDTH_FOR_ICON && (
         <View style={styles.icon}>

@@ -11,7 +11,7 @@ async function renderPlan(...kinds: GoalKind[]) {
   ];
   const app = await renderApp({ records: { goals } });
   await pressControl('tab', 'Plan');
-  return { app };
+  return app;
 }
 
 it('adds a suggestion with an adjusted target', async () => {
@@ -23,26 +23,48 @@ it('adds a suggestion with an adjusted target', async () => {
   expect(await screen.findByText('0 of 4 days this week')).toBeOnTheScreen();
 });
 
-it('logs in one tap and undoes it', async () => {
+it('logs in one tap', async () => {
   await renderPlan('fruitVegetables');
   await pressButton('Add 1 portion: Fruit and vegetables');
   expect(screen.getByText('1 of 5 portions today')).toBeOnTheScreen();
+});
+
+it('undoes a logged entry', async () => {
+  await renderPlan('fruitVegetables');
+  await pressButton('Add 1 portion: Fruit and vegetables');
   await pressButton('Undo');
   expect(screen.getByText('0 of 5 portions today')).toBeOnTheScreen();
 });
 
-it('corrects a past day and refuses a value above the maximum', async () => {
-  await renderPlan('activeMinutes');
-  await pressButton(/Active minutes.*this week/);
-  await pressButton(/Yesterday/);
-  await userEvent.type(screen.getByLabelText('Minutes'), '4500');
-  await pressButton('Save');
-  expect(
-    screen.getByText('Enter a whole number from 0 to 720.'),
-  ).toBeOnTheScreen();
-  await userEvent.paste(screen.getByLabelText('Minutes'), '45');
-  await pressButton('Save');
-  expect(screen.getByText('45 of 150 minutes this week')).toBeOnTheScreen();
+it('counts a goal as on track only after its first entry', async () => {
+  await renderPlan('lowSalt');
+  expect(screen.getByText('Every bit counts')).toBeOnTheScreen();
+  await pressButton('Mark today as done: Low-salt days');
+  expect(screen.getByText('1 of 1 goal on track')).toBeOnTheScreen();
+});
+
+describe('the entry of a past day', () => {
+  async function enterMinutesForYesterday(minutes: string) {
+    await renderPlan('activeMinutes');
+    await pressButton(/Active minutes.*this week/);
+    await pressButton(/Yesterday/);
+    await userEvent.type(screen.getByLabelText('Minutes'), minutes);
+    await pressButton('Save');
+  }
+
+  it('refuses a value above the maximum', async () => {
+    await enterMinutesForYesterday('4500');
+    expect(
+      screen.getByText('Enter a whole number from 0 to 720.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('saves the correction of a refused value', async () => {
+    await enterMinutesForYesterday('4500');
+    await userEvent.paste(screen.getByLabelText('Minutes'), '45');
+    await pressButton('Save');
+    expect(screen.getByText('45 of 150 minutes this week')).toBeOnTheScreen();
+  });
 });
 
 it('lists a goal on Home only while it is active', async () => {
@@ -55,7 +77,7 @@ it('lists a goal on Home only while it is active', async () => {
 });
 
 it('logs the breathing exercise when it ends', async () => {
-  const { app } = await renderPlan('breathing');
+  const app = await renderPlan('breathing');
   await pressButton('Start breathing exercise: Slow breathing');
   await pressButton('Start');
   app.services.clock.setNow('2027-01-12T07:36:00+01:00');

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useUndoToast } from '../../hooks/useUndoToast';
 import type { KnownGoal } from '../../domain/goalCatalog';
 import type { LocalDate } from '../../domain/localTime';
 import { useSaveAction } from '../../hooks/useSaveAction';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import {
   logGoalProgress,
   setGoalProgress,

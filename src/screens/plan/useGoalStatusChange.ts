@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useUndoToast } from '../../hooks/useUndoToast';
 import type { Goal, GoalStatus } from '../../domain/records';
 import { useSaveAction } from '../../hooks/useSaveAction';
-import { setGoalStatus } from '../../redux/goals/goalThunks';
+import { useUndoToast } from '../../hooks/useUndoToast';
+import { setGoalStatus, undoStatusChange } from '../../redux/goals/goalThunks';
 import { useAppDispatch } from '../../redux/hooks';
 
 /** Returns a function that saves a status and offers undo. */
@@ -13,7 +13,7 @@ export function useGoalStatusChange(goal: Goal) {
   return useSaveAction(async (status: GoalStatus) => {
     await dispatch(setGoalStatus(goal.id, status));
     displayUndoToast(t(`details.changed.${status}`), () =>
-      dispatch(setGoalStatus(goal.id, goal.status)),
+      dispatch(undoStatusChange(goal)),
     );
   }).save;
 }
