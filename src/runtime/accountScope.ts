@@ -12,7 +12,7 @@ import {
 } from '../redux/records/recordsSlice';
 import { createRootReducer } from '../redux/rootReducer';
 import { createSlicePersister } from '../redux/slicePersister';
-import { countPendingEntries, runSync } from '../redux/sync/syncThunks';
+import { runSync } from '../redux/sync/syncThunks';
 import type { AccountSwitcher, AppStore, ThunkContext } from '../redux/types';
 import type { ReminderEvent } from '../services/reminderScheduler';
 import type { Services } from '../services/types';
@@ -77,10 +77,9 @@ export async function openAccountScope({
       onAccountDeleted: () =>
         isOpen && accountSwitcher.eraseDeletedAccount().catch(reportError),
     }),
-    recordStore: new RecordStore(database, update => {
-      store.dispatch(recordsUpdated(update));
-      store.dispatch(countPendingEntries());
-    }),
+    recordStore: new RecordStore(database, update =>
+      store.dispatch(recordsUpdated(update)),
+    ),
     syncScheduler: new SyncScheduler(services.clock, () =>
       store.dispatch(runSync()),
     ),

@@ -10,6 +10,7 @@ import {
   parsePartition,
   serializePartition,
   type RecordEntry,
+  type SyncStatus,
 } from './storedFormat';
 
 export interface RecordChange {
@@ -20,8 +21,8 @@ export interface RecordChange {
 
 export interface RecordStoreUpdate {
   changes: RecordChange[];
-  pendingCount: number;
-  rejectedKeys: string[];
+  pendingEntries: RecordEntry[];
+  rejectedEntries: RecordEntry[];
   unreadableKeys: string[];
 }
 
@@ -71,9 +72,13 @@ export class RecordStore {
   }
 
   listPendingEntries(): RecordEntry[] {
-    return [...this.unsyncedEntries.values()].filter(
-      entry => entry.syncStatus === 'pending',
-    );
+    return this.listUnsyncedEntries('pending');
+  }
+
+  listEntriesByPartition(): RecordEntry[][] {
+    return [...this.partitions.values()].map(partition => [
+      ...partition.values(),
+    ]);
   }
 
   /**
@@ -104,6 +109,12 @@ export class RecordStore {
       }
       return entries;
     });
+  }
+
+  private listUnsyncedEntries(syncStatus: SyncStatus): RecordEntry[] {
+    return [...this.unsyncedEntries.values()].filter(
+      entry => entry.syncStatus === syncStatus,
+    );
   }
 
   private listUnloadedKeys(firstMonth: string): string[] {
@@ -200,13 +211,10 @@ export class RecordStore {
   }
 
   private publishChanges(changes: RecordChange[]): void {
-    const rejectedKeys = [...this.unsyncedEntries.values()]
-      .filter(entry => entry.syncStatus === 'rejected')
-      .map(getEntryKey);
     this.onUpdate({
       changes: changes.filter(change => change.previous !== change.next),
-      pendingCount: this.unsyncedEntries.size - rejectedKeys.length,
-      rejectedKeys,
+      pendingEntries: this.listPendingEntries(),
+      rejectedEntries: this.listUnsyncedEntries('rejected'),
       unreadableKeys: [...this.unreadableKeys],
     });
   }

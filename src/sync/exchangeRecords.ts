@@ -18,13 +18,17 @@ export async function exchangeRecords(
   store: RecordStore,
   api: Pick<ApiClient, 'exchangeChanges'>,
   userId: string,
-  onPageReceived?: (recordCount: number) => void,
+  onPageReceived: (entries: RecordEntry[]) => void,
 ): Promise<void> {
   let cursor = await readCursor(store, userId);
   if (cursor === null) {
+    // The cursor may name an unreadable partition that is not loaded yet.
+    await store.loadHistory();
+    cursor = await readCursor(store, userId);
+  }
+  if (cursor === null) {
     // Without a cursor the server cannot report a restored backup, so it may
     // lack any record. Repeated after a crash, until a cursor is stored.
-    await store.loadHistory();
     await markAllPending(store);
   }
   let batchSize = MAX_BATCH_SIZE;
@@ -42,7 +46,7 @@ export async function exchangeRecords(
         await writeCursor(store, userId, response.cursor);
       }
       ({ cursor, hasMore } = response);
-      onPageReceived?.(received.length);
+      onPageReceived(received);
     } catch (error) {
       if (!(error instanceof ApiError)) {
         throw error;

@@ -3,6 +3,7 @@ import { saveRecord } from '../../src/redux/records/recordThunks';
 import { requestSync } from '../../src/redux/sync/syncThunks';
 import { createTestStore } from '../createTestStore';
 import { buildSession } from '../factories/measurementSession';
+import { listRequestChanges } from '../fakes/FakeSyncLog';
 import { TEST_LOGIN } from '../TestDevice';
 
 const OLD_SESSION = buildSession({ date: '2023-05-02' });
@@ -48,6 +49,23 @@ describe('a sync after a launch in the background', () => {
     await syncInForeground(device);
 
     expect(listSessions(device)).toEqual([]);
+  });
+
+  it('sends nothing again because of an unreadable old month', async () => {
+    const device = await createDevice();
+    const { log, user } = device.server.getAccount(TEST_LOGIN.email);
+    device.services.storage
+      .getEntries(`ebbwell-${user.id}`)
+      .set('records/doseEvents/2023-05', '{"broken');
+    await device.restart();
+    await syncInForeground(device);
+    const exchangeChanges = jest.spyOn(log, 'exchangeChanges');
+
+    await restartAndSyncInBackground(device);
+
+    const requests = exchangeChanges.mock.calls.map(([request]) => request);
+    expect(requests).not.toEqual([]);
+    expect(requests.flatMap(listRequestChanges)).toEqual([]);
   });
 
   it("leaves an unread month's pending edit to the next foreground sync", async () => {

@@ -1,8 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CollectionName } from '../../domain/records';
+import { getEntryKey, type RecordEntry } from '../../storage/storedFormat';
+import { countDiaryEntries } from '../../sync/diaryEntries';
 import { recordsUpdated } from '../records/recordsSlice';
 
-type PendingCounts = Partial<Record<CollectionName, number>>;
+type CollectionCounts = Partial<Record<CollectionName, number>>;
 
 interface SyncState {
   isOnline: boolean;
@@ -12,10 +14,13 @@ interface SyncState {
   isContentStale: boolean;
   /** Null until the content is cached and the first pull has ended. */
   lastSyncedAt: string | null;
-  /** Records that the current run has pulled. */
-  receivedCount: number;
+  /** Counts the current run only. */
+  receivedDiaryEntryCount: number;
+  /** Pending records and tombstones of every collection. */
   pendingCount: number;
-  pendingCounts: PendingCounts;
+  pendingCounts: CollectionCounts;
+  pendingDiaryEntryCount: number;
+  rejectedDiaryEntryCount: number;
   /** `<collection>/<id>` of each record that the server refused. */
   rejectedKeys: string[];
 }
@@ -26,11 +31,21 @@ const initialState: SyncState = {
   hasLastSyncFailed: false,
   isContentStale: true,
   lastSyncedAt: null,
-  receivedCount: 0,
+  receivedDiaryEntryCount: 0,
   pendingCount: 0,
   pendingCounts: {},
+  pendingDiaryEntryCount: 0,
+  rejectedDiaryEntryCount: 0,
   rejectedKeys: [],
 };
+
+function countByCollection(entries: RecordEntry[]): CollectionCounts {
+  const counts: CollectionCounts = {};
+  for (const { collection } of entries) {
+    counts[collection] = (counts[collection] ?? 0) + 1;
+  }
+  return counts;
+}
 
 export const syncSlice = createSlice({
   name: 'sync',
@@ -45,15 +60,12 @@ export const syncSlice = createSlice({
     contentFetchStarted(state) {
       state.isContentStale = false;
     },
-    pendingEntriesCounted(state, action: PayloadAction<PendingCounts>) {
-      state.pendingCounts = action.payload;
-    },
     syncStarted(state) {
       state.isSyncing = true;
-      state.receivedCount = 0;
+      state.receivedDiaryEntryCount = 0;
     },
     syncPageReceived(state, action: PayloadAction<number>) {
-      state.receivedCount += action.payload;
+      state.receivedDiaryEntryCount += action.payload;
     },
     syncSucceeded(state, action: PayloadAction<string>) {
       state.isSyncing = false;
@@ -67,8 +79,12 @@ export const syncSlice = createSlice({
   },
   extraReducers: builder => {
     builder.addCase(recordsUpdated, (state, { payload }) => {
-      state.pendingCount = payload.pendingCount;
-      state.rejectedKeys = payload.rejectedKeys;
+      const { pendingEntries, rejectedEntries } = payload;
+      state.pendingCount = pendingEntries.length;
+      state.pendingCounts = countByCollection(pendingEntries);
+      state.pendingDiaryEntryCount = countDiaryEntries(pendingEntries);
+      state.rejectedDiaryEntryCount = countDiaryEntries(rejectedEntries);
+      state.rejectedKeys = rejectedEntries.map(getEntryKey);
     });
   },
   selectors: {
@@ -81,7 +97,6 @@ export const {
   connectivityChanged,
   contentFetchStarted,
   contentInvalidated,
-  pendingEntriesCounted,
   syncFailed,
   syncPageReceived,
   syncStarted,

@@ -1,8 +1,8 @@
-import { shallowEqual } from 'react-redux';
 import { ApiError } from '../../api/apiError';
 import type { CollectionName } from '../../domain/records';
 import type { Unsubscribe } from '../../services/types';
 import { DatabaseClosedError } from '../../storage/Database';
+import { countDiaryEntries } from '../../sync/diaryEntries';
 import { exchangeRecords } from '../../sync/exchangeRecords';
 import { LiveUpdates } from '../../sync/LiveUpdates';
 import type { SyncResult } from '../../sync/SyncScheduler';
@@ -14,7 +14,6 @@ import {
   connectivityChanged,
   contentFetchStarted,
   contentInvalidated,
-  pendingEntriesCounted,
   selectSyncState,
   syncFailed,
   syncPageReceived,
@@ -48,8 +47,8 @@ export function runSync(): AppThunk<Promise<SyncResult>> {
         await recordStore.loadHistory();
         dispatch(historyLoaded());
       }
-      await exchangeRecords(recordStore, api, user.id, recordCount =>
-        dispatch(syncPageReceived(recordCount)),
+      await exchangeRecords(recordStore, api, user.id, entries =>
+        dispatch(syncPageReceived(countDiaryEntries(entries))),
       );
       // Not awaited: a slow or failed upload must not affect this run.
       feedbackScheduler.runNow();
@@ -69,18 +68,6 @@ export function runSync(): AppThunk<Promise<SyncResult>> {
         shouldRetry: selectIsSignedIn(getState()),
         retryAfterMs: error instanceof ApiError ? error.retryAfterMs : 0,
       };
-    }
-  };
-}
-
-export function countPendingEntries(): AppThunk {
-  return (dispatch, getState, { recordStore }) => {
-    const counts: Partial<Record<CollectionName, number>> = {};
-    for (const { collection } of recordStore.listPendingEntries()) {
-      counts[collection] = (counts[collection] ?? 0) + 1;
-    }
-    if (!shallowEqual(counts, selectSyncState(getState()).pendingCounts)) {
-      dispatch(pendingEntriesCounted(counts));
     }
   };
 }

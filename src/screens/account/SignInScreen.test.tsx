@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressButton } from '../../../test/actions/controls';
-import { renderApp, type RenderedApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/renderApp';
 import { TEST_LOGIN } from '../../../test/TestDevice';
 import { selectIsSignedIn } from '../../redux/account/accountSlice';
 
@@ -75,7 +75,7 @@ describe('password reset', () => {
     return app;
   }
 
-  async function submitResetCode(app: RenderedApp, code: string) {
+  async function submitResetCode(code: string) {
     await fillField('Code from the e-mail', code);
     await fillField('New password', 'calm morning tide');
     await pressButton('Save and sign in');
@@ -84,7 +84,7 @@ describe('password reset', () => {
   it('sets the new password with a pasted code', async () => {
     const app = await requestResetCode();
 
-    await submitResetCode(app, ' 123 456 ');
+    await submitResetCode(' 123 456 ');
 
     expect(app.server.getAccount(TEST_LOGIN.email).password).toBe(
       'calm morning tide',
@@ -92,9 +92,9 @@ describe('password reset', () => {
   });
 
   it('explains an invalid code', async () => {
-    const app = await requestResetCode();
+    await requestResetCode();
 
-    await submitResetCode(app, '654321');
+    await submitResetCode('654321');
 
     expect(
       screen.getByText(/^This code is wrong or has expired/),

@@ -15,12 +15,13 @@ interface SignOutSheetProps {
 export function SignOutSheet({ visible, onClose }: SignOutSheetProps) {
   const { t } = useTranslation('profile');
   const dispatch = useAppDispatch();
-  const { pendingCount, rejectedKeys } = useAppSelector(selectSyncState);
+  const sync = useAppSelector(selectSyncState);
   const { save: confirmSignOut, isSaving: isSigningOut } = useSaveAction(() =>
     dispatch(signOut()),
   );
-  const unsyncedCount = pendingCount + rejectedKeys.length;
-  const hasUnsyncedRecords = unsyncedCount > 0;
+  const hasUnsyncedRecords = sync.pendingCount + sync.rejectedKeys.length > 0;
+  const diaryEntryCount =
+    sync.pendingDiaryEntryCount + sync.rejectedDiaryEntryCount;
   const unsentFeedbackCount = useAppSelector(selectFeedbackQueue).length;
   const hasUnsentData = hasUnsyncedRecords || unsentFeedbackCount > 0;
 
@@ -41,7 +42,11 @@ export function SignOutSheet({ visible, onClose }: SignOutSheetProps) {
       {hasUnsyncedRecords && (
         <Notice
           kind="warning"
-          message={t('signOut.unsynced', { count: unsyncedCount })}
+          message={
+            diaryEntryCount > 0
+              ? t('signOut.unsynced', { count: diaryEntryCount })
+              : t('signOut.unsyncedChanges')
+          }
         />
       )}
       {unsentFeedbackCount > 0 && (

@@ -12,7 +12,7 @@ interface BackupStatus {
 
 export function useBackupStatus(): BackupStatus {
   const { t } = useTranslation('profile');
-  const { isSyncing, pendingCount, rejectedKeys } =
+  const { isSyncing, pendingCount, pendingDiaryEntryCount, rejectedKeys } =
     useAppSelector(selectSyncState);
 
   if (rejectedKeys.length > 0) {
@@ -23,10 +23,12 @@ export function useBackupStatus(): BackupStatus {
     };
   }
   if (pendingCount > 0) {
+    const pendingLabel =
+      pendingDiaryEntryCount > 0
+        ? t('backup.pending', { count: pendingDiaryEntryCount })
+        : t('backup.pendingChanges');
     return {
-      label: isSyncing
-        ? t('backup.syncing')
-        : t('backup.pending', { count: pendingCount }),
+      label: isSyncing ? t('backup.syncing') : pendingLabel,
       icon: 'cloud-upload-outline',
       tone: 'blue',
     };
