@@ -51,6 +51,24 @@ export function getMedicationStatus(
   return endDate !== null && endDate < today ? 'ended' : 'current';
 }
 
+export function isMedicationStopped(
+  medications: readonly MedicationDraft[],
+  medicationId: string,
+): boolean {
+  return medications.some(
+    medication =>
+      medication.id === medicationId && !getCurrentSchedule(medication).active,
+  );
+}
+
+/** Returns "Ramipril 5 mg", or the name alone if `doseText` is empty. */
+export function formatMedicationLabel({
+  name,
+  doseText,
+}: Pick<MedicationSchedule, 'name' | 'doseText'>): string {
+  return `${name} ${doseText}`.trim();
+}
+
 export function isScheduledOnDate(
   { weekdays, startDate, endDate }: ScheduleDays,
   date: LocalDate,

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ActiveStrategies } from '../domain/adherenceReview';
 import type { Dose } from '../domain/doses';
+import type { Snoozes } from '../domain/doseSnooze';
 import type { DateRange, LocalDate } from '../domain/localTime';
 import type { CountdownStep } from '../domain/measurementStep';
 import type {
@@ -33,7 +34,7 @@ export interface ReminderInput {
   sleepTherapy: SleepTherapy | undefined;
   /** All weeks of `sleepTherapy`, including future ones. */
   therapyWeeks: readonly TherapyWeek[];
-  snoozes: Record<string, string>;
+  snoozes: Snoozes;
   /** The last scheduled instant of each reminder with `isTriggerStored`, by id. */
   storedTriggers: Record<string, number>;
   showsMedicationNames: boolean;

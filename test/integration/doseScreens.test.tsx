@@ -1,5 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { deleteMedication } from '../../src/redux/medication/medicationThunks';
+import {
+  deleteMedication,
+  stopStoredMedication,
+} from '../../src/redux/medication/medicationThunks';
 import { pressButton, pressControl } from '../actions/controls';
 import { openMedicationDiary } from '../actions/doses';
 import { buildProfile } from '../factories/profile';
@@ -96,6 +99,35 @@ describe('medication diary', () => {
     expect(await screen.findByText('Reminder at 08:20')).toBeOnTheScreen();
     await pressButton('Undo');
     expect(await screen.findByText('Due now')).toBeOnTheScreen();
+  });
+
+  it('restores the earlier snooze when a second one is undone', async () => {
+    const { app } = await renderAt('08:05', records);
+    await openMedicationDiary();
+    await pressButton(/^Later/);
+    await app.advanceTime(5 * 60_000);
+    await pressButton(/^Later/);
+    await pressButton('Undo');
+    expect(await screen.findByText('Reminder at 08:20')).toBeOnTheScreen();
+  });
+
+  it('names the time at which a shortened snooze fires', async () => {
+    await renderAt('10:43', records);
+    await openMedicationDiary();
+    await pressButton(/^Later/);
+    expect(
+      await screen.findByText('Next reminder at 10:55.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Reminder at 10:55')).toBeOnTheScreen();
+  });
+
+  it('promises no reminder after the medication is stopped', async () => {
+    const { app } = await renderAt('08:05');
+    await openMedicationDiary();
+    await pressButton(/^Later/);
+    await act(() => app.store.dispatch(stopStoredMedication(ramipril.id)));
+    expect(screen.getByText('Due now')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Later/ })).toBeNull();
   });
 
   it('describes the selected range and column of the chart', async () => {

@@ -1,6 +1,9 @@
 import { toMedicationInput } from '../../src/domain/medication';
 import { answerDoses } from '../../src/redux/doses/doseThunks';
-import { updateMedication } from '../../src/redux/medication/medicationThunks';
+import {
+  stopStoredMedication,
+  updateMedication,
+} from '../../src/redux/medication/medicationThunks';
 import { nameVisibilityChosen } from '../../src/redux/reminders/remindersSlice';
 import { requestSync } from '../../src/redux/sync/syncThunks';
 import { buildDoseEvents } from '../factories/doseEvent';
@@ -132,6 +135,16 @@ describe('dose reminders', () => {
       date: TODAY,
       doseIds: [listDoses(device, TODAY)[1]?.id],
     });
+  });
+
+  test('stopping a medication ends the reminders of its due dose', async () => {
+    const medication = buildMedication();
+    const device = await createReminderDevice({ medications: [medication] });
+    await runUntil(device, `${TODAY}T08:05+01:00`);
+    await device.store.dispatch(stopStoredMedication(medication.id));
+    await device.advanceTime(0);
+    expect(listDisplayedIds(device)).toEqual([]);
+    expect(listTriggerTimes(device, TODAY_DOSES)).toEqual([]);
   });
 
   test('an overdue trigger stays until its dose is missed', async () => {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { isDoseImminent, type DoseGroup } from '../../domain/doses';
+import { formatMedicationLabel } from '../../domain/medication';
 import { selectNowMs } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { spacing } from '../../theme/metrics';
@@ -22,9 +23,7 @@ export function CompactDoseRow({ doses }: Pick<DoseGroup, 'doses'>) {
   const isImminent = useAppSelector(state =>
     isDoseImminent(dose, selectNowMs(state)),
   );
-  const titles = doses.map(({ name, doseText }) =>
-    `${name} ${doseText}`.trim(),
-  );
+  const titles = doses.map(formatMedicationLabel);
   const statusText = formatStatus(dose);
   const hasBadge = status === 'missed' || status === 'skipped';
 

@@ -1,22 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { getMissedAtMs, isDoseDue, type Dose } from '../../domain/doses';
+import { getSnoozeTriggerAtMs, SNOOZE_MS } from '../../domain/doseSnooze';
 import { toLocalDateTime } from '../../domain/localTime';
 import type { DoseAnswer } from '../../domain/records';
 import { useSaveAction } from '../../hooks/useSaveAction';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import { selectNowMs } from '../../redux/clock/clockSlice';
-import {
-  answerDoses,
-  cancelSnoozes,
-  undoDoseAnswers,
-} from '../../redux/doses/doseThunks';
+import { answerDoses, undoDoseAnswers } from '../../redux/doses/doseThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectReminderState } from '../../redux/reminders/remindersSlice';
-import { snoozeDoses } from '../../redux/reminders/snoozeThunks';
-import { SNOOZE_MS } from '../../reminders/kinds/doseReminders';
+import { selectSnoozes } from '../../redux/reminders/remindersSlice';
+import {
+  restoreSnoozes,
+  snoozeDoses,
+} from '../../redux/reminders/snoozeThunks';
 import { useServices } from '../../services/ServicesContext';
 import { displayToast } from '../toast';
+import { useCanRemind } from './useCanRemind';
 import { useDoseText } from './useDoseText';
-import { useUndoToast } from '../../hooks/useUndoToast';
 
 /** Taken, Skip and Later for the pending `doses`, each with undo. */
 export function useDoseAnswers(doses: readonly Dose[]) {
@@ -26,10 +26,8 @@ export function useDoseAnswers(doses: readonly Dose[]) {
   const { formatNames } = useDoseText();
   const displayUndoToast = useUndoToast();
   const nowMs = useAppSelector(selectNowMs);
-  const canRemind = useAppSelector(state => {
-    const { isEnabled, access } = selectReminderState(state);
-    return isEnabled && access.permission !== 'denied';
-  });
+  const snoozes = useAppSelector(selectSnoozes);
+  const canRemind = useCanRemind();
 
   const { save: saveAnswer } = useSaveAction(async (answer: DoseAnswer) => {
     const events = await dispatch(answerDoses(doses, answer));
@@ -44,20 +42,24 @@ export function useDoseAnswers(doses: readonly Dose[]) {
 
   const { save: saveSnooze } = useSaveAction(async () => {
     const doseIds = doses.map(({ id }) => id);
-    const remindAt = new Date(clock.getNow().getTime() + SNOOZE_MS);
+    const snoozeEndMs = clock.getNow().getTime() + SNOOZE_MS;
+    const triggerAt = new Date(
+      Math.min(...doses.map(dose => getSnoozeTriggerAtMs(dose, snoozeEndMs))),
+    );
     await dispatch(snoozeDoses(doseIds));
-    const { time } = toLocalDateTime(remindAt, clock.getTimeZone());
+    const { time } = toLocalDateTime(triggerAt, clock.getTimeZone());
     displayUndoToast(t('toast.snoozed', { time }), () =>
-      dispatch(cancelSnoozes(doseIds)),
+      dispatch(restoreSnoozes(doseIds, snoozes)),
     );
   });
 
   // Later must not promise a reminder that will not fire.
-  const canSnooze =
-    canRemind &&
-    doses.every(
-      dose => isDoseDue(dose, nowMs) && nowMs + SNOOZE_MS < getMissedAtMs(dose),
-    );
+  const canSnooze = doses.every(
+    dose =>
+      canRemind(dose) &&
+      isDoseDue(dose, nowMs) &&
+      nowMs + SNOOZE_MS < getMissedAtMs(dose),
+  );
 
   return { saveAnswer, saveSnooze, canSnooze };
 }

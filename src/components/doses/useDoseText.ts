@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { isDoseDue, type Dose } from '../../domain/doses';
+import { findSnoozeTriggerAtMs } from '../../domain/doseSnooze';
 import { toLocalDateTime } from '../../domain/localTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import { selectNowMs, selectTimeZone } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { selectSnoozes } from '../../redux/reminders/remindersSlice';
+import { useCanRemind } from './useCanRemind';
 
 export function useDoseText() {
   const { t } = useTranslation('doses');
@@ -12,6 +14,7 @@ export function useDoseText() {
   const nowMs = useAppSelector(selectNowMs);
   const timeZone = useAppSelector(selectTimeZone);
   const snoozes = useAppSelector(selectSnoozes);
+  const canRemind = useCanRemind();
 
   function formatNames(doses: readonly Dose[]): string {
     return formatter.formatList(doses.map(({ name }) => name));
@@ -28,12 +31,12 @@ export function useDoseText() {
       .join(' · ');
   }
 
-  /** Returns null unless a snooze of `dose` is still running. */
-  function formatSnooze({ id }: Dose): string | null {
-    const remindAt = snoozes[id];
-    return remindAt && Date.parse(remindAt) > nowMs
+  /** Returns null unless a snooze of `dose` is still to fire. */
+  function formatSnooze(dose: Dose): string | null {
+    const triggerAtMs = findSnoozeTriggerAtMs(dose, snoozes);
+    return canRemind(dose) && triggerAtMs !== null && triggerAtMs > nowMs
       ? t('status.snoozed', {
-          time: toLocalDateTime(new Date(remindAt), timeZone).time,
+          time: toLocalDateTime(new Date(triggerAtMs), timeZone).time,
         })
       : null;
   }

@@ -6,7 +6,6 @@ import {
   saveRecord,
   writeRecords,
 } from '../records/recordThunks';
-import { selectSnoozes, snoozesChanged } from '../reminders/remindersSlice';
 import type { AppThunk } from '../types';
 
 /**
@@ -46,14 +45,4 @@ export function correctDose(
 
 export function undoDoseAnswers(doseIds: string[]): AppThunk<Promise<void>> {
   return deleteRecords('doseEvents', doseIds);
-}
-
-export function cancelSnoozes(doseIds: string[]): AppThunk<Promise<void>> {
-  return (dispatch, getState, { flushSlices }) => {
-    const otherSnoozes = Object.entries(selectSnoozes(getState())).filter(
-      ([doseId]) => !doseIds.includes(doseId),
-    );
-    dispatch(snoozesChanged(Object.fromEntries(otherSnoozes)));
-    return flushSlices();
-  };
 }

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Snoozes } from '../../domain/doseSnooze';
 import type {
   NotificationPermission,
   ReminderObstacle,
@@ -15,8 +16,7 @@ interface RemindersState {
   isEnabled: boolean;
   /** Null until the user has answered; names stay hidden until then. */
   showsMedicationNames: boolean | null;
-  /** The instant at which each snoozed dose is reminded again, by dose id. */
-  snoozes: Record<string, string>;
+  snoozes: Snoozes;
   /** The last scheduled instant of each reminder that must not repeat, by id. */
   storedTriggers: Record<string, number>;
   access: ReminderAccess;
@@ -46,7 +46,7 @@ export const remindersSlice = createSlice({
     nameVisibilityChosen(state, action: PayloadAction<boolean>) {
       state.showsMedicationNames = action.payload;
     },
-    snoozesChanged(state, action: PayloadAction<Record<string, string>>) {
+    snoozesChanged(state, action: PayloadAction<Snoozes>) {
       state.snoozes = action.payload;
     },
     storedTriggersChanged(

@@ -1,5 +1,5 @@
+import { SNOOZE_MS, type Snoozes } from '../../domain/doseSnooze';
 import { DAY_MS } from '../../domain/localTime';
-import { SNOOZE_MS } from '../../reminders/kinds/doseReminders';
 import type { AppThunk } from '../types';
 import { selectSnoozes, snoozesChanged } from './remindersSlice';
 
@@ -7,7 +7,7 @@ import { selectSnoozes, snoozesChanged } from './remindersSlice';
 export function snoozeDoses(doseIds: string[]): AppThunk<Promise<void>> {
   return (dispatch, getState, { flushSlices, services }) => {
     const nowMs = services.clock.getNow().getTime();
-    const remindAt = new Date(nowMs + SNOOZE_MS).toISOString();
+    const snoozeEnd = new Date(nowMs + SNOOZE_MS).toISOString();
     const recentSnoozes = Object.entries(selectSnoozes(getState())).filter(
       ([, instant]) => Date.parse(instant) > nowMs - DAY_MS,
     );
@@ -15,9 +15,28 @@ export function snoozeDoses(doseIds: string[]): AppThunk<Promise<void>> {
       snoozesChanged(
         Object.fromEntries([
           ...recentSnoozes,
-          ...doseIds.map(doseId => [doseId, remindAt]),
+          ...doseIds.map(doseId => [doseId, snoozeEnd]),
         ]),
       ),
+    );
+    return flushSlices();
+  };
+}
+
+/** Resets the snoozes of `doseIds` to their state in `previousSnoozes`. */
+export function restoreSnoozes(
+  doseIds: string[],
+  previousSnoozes: Snoozes,
+): AppThunk<Promise<void>> {
+  return (dispatch, getState, { flushSlices }) => {
+    const otherSnoozes = Object.entries(selectSnoozes(getState())).filter(
+      ([doseId]) => !doseIds.includes(doseId),
+    );
+    const restoredSnoozes = Object.entries(previousSnoozes).filter(([doseId]) =>
+      doseIds.includes(doseId),
+    );
+    dispatch(
+      snoozesChanged(Object.fromEntries([...otherSnoozes, ...restoredSnoozes])),
     );
     return flushSlices();
   };

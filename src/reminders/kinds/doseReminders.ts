@@ -1,48 +1,41 @@
-import { getMissedAtMs, type Dose } from '../../domain/doses';
+import { getMissedAtMs, isDosePending, type Dose } from '../../domain/doses';
+import { findSnoozeTriggerAtMs } from '../../domain/doseSnooze';
 import { MINUTE_MS } from '../../domain/localTime';
+import {
+  formatMedicationLabel,
+  isMedicationStopped,
+} from '../../domain/medication';
 import type { PlannedReminder, ReminderInput } from '../types';
 
 const FOLLOW_UP_INTERVAL_MS = 30 * MINUTE_MS;
 const FOLLOW_UP_COUNTS = { none: 0, once: 1, repeated: Infinity };
-export const SNOOZE_MS = 15 * MINUTE_MS;
-/** The interval between a shortened snooze's trigger and the dose's expiry. */
-const SNOOZE_MARGIN_MS = 5 * MINUTE_MS;
 
 /** Pending doses that share their time and their snooze. */
 interface DoseBatch {
   doses: [Dose, ...Dose[]];
-  snoozeEndMs: number | null;
+  snoozeTriggerAtMs: number | null;
 }
 
-function getSnoozeEndMs(dose: Dose, { snoozes }: ReminderInput): number | null {
-  const snoozeEnd = snoozes[dose.id];
-  if (snoozeEnd === undefined || snoozeEnd <= dose.scheduledAt) {
-    return null;
-  }
-  // iOS drops the milliseconds, and an early notification would count as stale.
-  return Math.ceil(Date.parse(snoozeEnd) / 1000) * 1000;
-}
-
-/** A snooze that starts less than two margins before `missedAtMs` ends halfway to it. */
-function getSnoozeTriggerAtMs(snoozeEndMs: number, missedAtMs: number): number {
-  const remainingSeconds = (missedAtMs - (snoozeEndMs - SNOOZE_MS)) / 1000;
-  const marginMs = Math.min(
-    SNOOZE_MARGIN_MS,
-    Math.ceil(remainingSeconds / 2) * 1000,
+function listBatches({
+  doses,
+  medications,
+  snoozes,
+}: ReminderInput): DoseBatch[] {
+  // A dose that was due when its medication was stopped stays pending.
+  const remindedDoses = doses.filter(
+    dose =>
+      isDosePending(dose) &&
+      !isMedicationStopped(medications, dose.medicationId),
   );
-  return Math.min(snoozeEndMs, missedAtMs - marginMs);
-}
-
-function listBatches(input: ReminderInput): DoseBatch[] {
   const batches = new Map<string, DoseBatch>();
-  for (const dose of input.doses.filter(({ status }) => status === 'pending')) {
-    const snoozeEndMs = getSnoozeEndMs(dose, input);
-    const key = `${dose.scheduledAt}/${snoozeEndMs}`;
+  for (const dose of remindedDoses) {
+    const snoozeTriggerAtMs = findSnoozeTriggerAtMs(dose, snoozes);
+    const key = `${dose.scheduledAt}/${snoozeTriggerAtMs}`;
     const batch = batches.get(key);
     if (batch) {
       batch.doses.push(dose);
     } else {
-      batches.set(key, { doses: [dose], snoozeEndMs });
+      batches.set(key, { doses: [dose], snoozeTriggerAtMs });
     }
   }
   return [...batches.values()];
@@ -56,8 +49,9 @@ function describeDoses(
     return t('dose.hiddenNames', { count: doses.length });
   }
   return formatter.formatList(
-    doses.map(({ name, doseText, quantity }) => {
-      const label = `${name} ${doseText}`.trim();
+    doses.map(dose => {
+      const { quantity } = dose;
+      const label = formatMedicationLabel(dose);
       return quantity === null || quantity === 1
         ? label
         : `${formatter.formatQuantity(quantity)} × ${label}`;
@@ -66,7 +60,7 @@ function describeDoses(
 }
 
 function listBatchReminders(
-  { doses, snoozeEndMs }: DoseBatch,
+  { doses, snoozeTriggerAtMs }: DoseBatch,
   input: ReminderInput,
 ): PlannedReminder[] {
   const { t, profile } = input;
@@ -97,12 +91,12 @@ function listBatchReminders(
     getText: getInitialText,
   };
   const first =
-    snoozeEndMs === null
+    snoozeTriggerAtMs === null
       ? initial
       : {
           ...initial,
-          id: `${initial.id}/snooze/${snoozeEndMs}`,
-          triggerAtMs: getSnoozeTriggerAtMs(snoozeEndMs, missedAtMs),
+          id: `${initial.id}/snooze/${snoozeTriggerAtMs}`,
+          triggerAtMs: snoozeTriggerAtMs,
           getText: getFollowUpText,
         };
   const followUpCount = Math.min(

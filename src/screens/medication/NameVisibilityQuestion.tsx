@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { CoachBubble } from '../../components/CoachBubble';
 import { Typography } from '../../components/Typography';
+import { formatMedicationLabel } from '../../domain/medication';
 import type { MedicationInput } from '../../domain/medicationInput';
 import { spacing } from '../../theme/metrics';
 
@@ -13,7 +14,7 @@ export function NameVisibilityQuestion({ input }: { input: MedicationInput }) {
   const examples = [
     {
       label: t('nameVisibility.withName'),
-      body: `${input.name} ${input.doseText}`.trim(),
+      body: formatMedicationLabel(input),
     },
     {
       label: t('nameVisibility.withoutName'),
