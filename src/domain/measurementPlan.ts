@@ -1,4 +1,10 @@
-import { getIsoWeekday, isDateInRange, type LocalDate } from './localTime';
+import {
+  addDays,
+  getIsoWeekday,
+  isDateInRange,
+  listDates,
+  type LocalDate,
+} from './localTime';
 import { getProtocolWeekRange, type ProtocolSlotName } from './protocolWeek';
 import type { Profile } from './records';
 
@@ -24,4 +30,15 @@ export function listPlannedSlots(
     WEEKDAYS_BY_FREQUENCY[frequency].includes(getIsoWeekday(date))
     ? ['morning', 'evening']
     : [];
+}
+
+/** Returns the first date after `date` with measurements planned between protocol weeks. */
+export function findNextRoutineDate(
+  date: LocalDate,
+  frequency: MeasurementFrequency,
+): LocalDate | undefined {
+  return listDates({ from: addDays(date, 1), to: addDays(date, 7) }).find(
+    candidate =>
+      WEEKDAYS_BY_FREQUENCY[frequency].includes(getIsoWeekday(candidate)),
+  );
 }

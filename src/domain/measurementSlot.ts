@@ -35,6 +35,19 @@ export function getPreferredMinute(
   return toMinuteOfDay(eveningTime) + (isAfterMidnight ? MINUTES_PER_DAY : 0);
 }
 
+/** Returns when the user measures in `slot` of `date`; an evening time after midnight is on the next date. */
+export function getPreferredDateTime(
+  date: LocalDate,
+  slot: 'morning' | 'evening',
+  times: MeasurementTimes,
+): LocalDateTime {
+  const isAfterMidnight = getPreferredMinute(slot, times) >= MINUTES_PER_DAY;
+  return {
+    date: isAfterMidnight ? addDays(date, 1) : date,
+    time: times[`${slot}Time`],
+  };
+}
+
 function findPreferredSlot(
   { date, time }: LocalDateTime,
   times: MeasurementTimes,

@@ -23,7 +23,7 @@ export const SLOT_NAMES = ['morning', 'evening'] as const;
 export type ProtocolSlotName = (typeof SLOT_NAMES)[number];
 export type ProtocolWeekStatus = 'active' | 'completed' | 'incomplete';
 
-interface SlotPosition {
+export interface SlotPosition {
   date: LocalDate;
   slot: ProtocolSlotName;
 }

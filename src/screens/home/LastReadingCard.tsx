@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { getSessionTime } from '../../components/sessionDisplay';
 import { Typography } from '../../components/Typography';
 import { formatBloodPressure } from '../../domain/bloodPressure';
+import { getCalendarDate } from '../../domain/bloodPressureStatistics';
 import { useFormatter } from '../../hooks/useFormatter';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
@@ -60,7 +61,7 @@ export function LastReadingCard({ style }: { style: StyleProp<ViewStyle> }) {
         <CategoryBadge {...pressure} />
       </View>
       <Typography variant="caption" color="textMuted">
-        {`${formatRelativeDate(session.date, today)} · ${getSessionTime(session)}`}
+        {`${formatRelativeDate(getCalendarDate(session), today)} · ${getSessionTime(session)}`}
       </Typography>
     </Card>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { BloodPressureSummary } from '../../components/bloodPressure/BloodPressureSummary';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Touchable } from '../../components/Touchable';
@@ -13,7 +14,6 @@ import {
 } from '../../redux/protocolWeek/protocolWeekSelectors';
 import { spacing } from '../../theme/metrics';
 import { useStartWeek } from '../protocolWeek/useStartWeek';
-import { BloodPressureSummary } from './BloodPressureSummary';
 
 /** Shown between weeks: the last week's average, and a way to start the next early. */
 export function ProtocolWeekCard() {

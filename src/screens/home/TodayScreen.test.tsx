@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { pressButton } from '../../../test/actions/controls';
 import { buildSession } from '../../../test/factories/measurementSession';
 import { buildMedication } from '../../../test/factories/medication';
+import { buildProfile } from '../../../test/factories/profile';
 import { buildProtocolWeek } from '../../../test/factories/protocolWeek';
 import { renderApp } from '../../../test/renderApp';
 import type { MeasurementSession } from '../../domain/records';
@@ -46,6 +47,30 @@ it('shows a low last reading as low', async () => {
   expect(screen.getByText('Low')).toBeOnTheScreen();
 });
 
+it('dates a last reading from after midnight on its calendar day', async () => {
+  await renderWeek('2027-01-09', [
+    buildSession({
+      date: '2027-01-11',
+      slot: 'evening',
+      startedAt: '2027-01-11T23:30:00.000Z',
+    }),
+  ]);
+  expect(screen.getByText('Today · 00:30')).toBeOnTheScreen();
+});
+
+it('names an evening time after midnight as tomorrow', async () => {
+  await renderApp({
+    now: '2027-01-12T15:00:00+01:00',
+    records: {
+      profiles: [buildProfile({ eveningTime: '00:30' })],
+      protocolWeeks: [buildProtocolWeek('2027-01-09')],
+    },
+  });
+  expect(
+    screen.getByRole('heading', { name: 'Next: tomorrow at 00:30' }),
+  ).toBeOnTheScreen();
+});
+
 it('marks the average of an incomplete week as provisional', async () => {
   await renderWeek('2027-01-02', [buildSession({ date: '2027-01-04' })]);
   expect(
@@ -58,6 +83,14 @@ it('starts a measurement week on request', async () => {
   await pressButton(/Start a measurement week/);
   expect(
     await screen.findByText('Measurement week · day 1 of 7'),
+  ).toBeOnTheScreen();
+});
+
+it('confirms the start date of a requested week', async () => {
+  await renderApp({ now: '2027-01-12T15:00:00+01:00' });
+  await pressButton(/Start a measurement week/);
+  expect(
+    await screen.findByText('Your measurement week starts on 13 January.'),
   ).toBeOnTheScreen();
 });
 

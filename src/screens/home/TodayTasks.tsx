@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { CompactDoseRow } from '../../components/doses/CompactDoseRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeading } from '../../components/SectionHeading';
+import type { MeasurementTimes } from '../../domain/measurementSlot';
 import { selectNowMs, selectTimeZone } from '../../redux/clock/clockSlice';
 import { selectCurrentDoses } from '../../redux/doses/doseSelectors';
 import { selectGoalTasks } from '../../redux/goals/goalSelectors';
@@ -10,8 +11,30 @@ import { selectProfile } from '../../redux/records/recordSelectors';
 import { GoalRow } from '../plan/GoalRow';
 import { CompletionCard } from './CompletionCard';
 import { MeasurementTaskRow } from './MeasurementTaskRow';
-import { listTasks } from './tasks';
+import { listTasks, type Task } from './tasks';
 import { usePlannedSlots } from './usePlannedSlots';
+
+function renderTask(task: Task, times: MeasurementTimes) {
+  if ('doses' in task) {
+    return <CompactDoseRow key={task.key} doses={task.doses} />;
+  }
+  if ('goalSummary' in task) {
+    return (
+      <GoalRow
+        key={task.key}
+        summary={task.goalSummary}
+        isChecked={task.urgency === 'done'}
+      />
+    );
+  }
+  return (
+    <MeasurementTaskRow
+      key={task.key}
+      protocolSlot={task.protocolSlot}
+      times={times}
+    />
+  );
+}
 
 export function TodayTasks() {
   const { t } = useTranslation('home');
@@ -49,25 +72,7 @@ export function TodayTasks() {
         detail={t('tasks.progress', { doneCount, taskCount })}
       />
       {!hasOpenTask && <CompletionCard hasMissedTask={doneCount < taskCount} />}
-      <RowGroup>
-        {listedTasks.map(task =>
-          'doses' in task ? (
-            <CompactDoseRow key={task.key} doses={task.doses} />
-          ) : 'goalSummary' in task ? (
-            <GoalRow
-              key={task.key}
-              summary={task.goalSummary}
-              isChecked={task.urgency === 'done'}
-            />
-          ) : (
-            <MeasurementTaskRow
-              key={task.key}
-              protocolSlot={task.protocolSlot}
-              times={profile}
-            />
-          ),
-        )}
-      </RowGroup>
+      <RowGroup>{listedTasks.map(task => renderTask(task, profile))}</RowGroup>
     </>
   );
 }

@@ -7,14 +7,9 @@ import {
 } from '../../domain/doses';
 import type { KnownGoal } from '../../domain/goalCatalog';
 import type { GoalSummary } from '../../domain/goalProgress';
+import { resolveLocalTime, toLocalDateTime } from '../../domain/localTime';
 import {
-  addDays,
-  MINUTES_PER_DAY,
-  resolveLocalTime,
-  toLocalDateTime,
-} from '../../domain/localTime';
-import {
-  getPreferredMinute,
+  getPreferredDateTime,
   type MeasurementTimes,
 } from '../../domain/measurementSlot';
 import { isSlotOpen, type ProtocolSlot } from '../../domain/protocolWeek';
@@ -70,19 +65,16 @@ function createMeasurementTask(
   protocolSlot: ProtocolSlot,
   context: TaskContext,
 ): Task {
-  const { date, slot } = protocolSlot;
-  const { times, timeZone } = context;
-  const dayOffset = Math.floor(
-    getPreferredMinute(slot, times) / MINUTES_PER_DAY,
+  const { slot } = protocolSlot;
+  const { date, time } = getPreferredDateTime(
+    protocolSlot.date,
+    slot,
+    context.times,
   );
   return {
     key: slot,
     urgency: getSlotUrgency(protocolSlot, context),
-    scheduledMs: resolveLocalTime(
-      addDays(date, dayOffset),
-      times[`${slot}Time`],
-      timeZone,
-    ).getTime(),
+    scheduledMs: resolveLocalTime(date, time, context.timeZone).getTime(),
     protocolSlot,
   };
 }

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { BloodPressureSummary } from '../../components/bloodPressure/BloodPressureSummary';
 import { Card } from '../../components/Card';
 import { Typography } from '../../components/Typography';
 import type { LocalDate } from '../../domain/localTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProtocolWeek } from '../../redux/protocolWeek/protocolWeekSelectors';
-import { BloodPressureSummary } from '../home/BloodPressureSummary';
 
 export function WeekListItem({ startDate }: { startDate: LocalDate }) {
   const { t } = useTranslation('protocolWeek');

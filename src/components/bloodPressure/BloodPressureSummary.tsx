@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CategoryBadge } from '../../components/bloodPressure/CategoryBadge';
-import { Typography } from '../../components/Typography';
 import {
   formatBloodPressure,
   type SessionAverage,
 } from '../../domain/bloodPressure';
 import { spacing } from '../../theme/metrics';
+import { Typography } from '../Typography';
+import { CategoryBadge } from './CategoryBadge';
 
 interface BloodPressureSummaryProps {
   title: string;
