@@ -9,7 +9,7 @@ import { scene } from '../scene';
 
 async function openConversation(app: PreviewApp) {
   await app.pressButtons('home:coach.title');
-  await app.getControl('coach:feelUnwell').waitFor();
+  await app.getControl('bloodPressure:unwell.title').waitFor();
 }
 
 scene('onboarding', async ({ app }) => {

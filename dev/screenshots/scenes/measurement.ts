@@ -16,7 +16,7 @@ scene('a measurement in a week', async ({ app }) => {
   await saveReading(app, '1388470');
   await app.getText('measurement:result.title').waitFor();
   await app.capture('result');
-  await app.pressButtons('measurement:result.unwell');
+  await app.pressButtons('bloodPressure:unwell.title');
   await app.capture('unwell');
 });
 

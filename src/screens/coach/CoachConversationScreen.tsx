@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/ActionButton';
-import { UnwellSheet } from '../../components/bloodPressure/UnwellSheet';
+import { UnwellButton } from '../../components/bloodPressure/UnwellButton';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { ChatRecommendations } from './ChatRecommendations';
@@ -16,8 +14,6 @@ import { useScriptChat } from './useScriptChat';
 export function CoachConversationScreen({
   route,
 }: ScreenProps<'CoachConversation'>) {
-  const { t } = useTranslation('coach');
-  const [isUnwellSheetVisible, setIsUnwellSheetVisible] = useState(false);
   const history = useChatHistory();
   const scriptId = useActiveScriptId(route.params?.scriptId);
   const { items: scriptItems, run, subtitle } = useScriptChat(scriptId);
@@ -65,18 +61,9 @@ export function CoachConversationScreen({
               <ScriptUnavailableNotice />
             )}
             {/* Outside the script: urgent advice never depends on content. */}
-            <ActionButton
-              variant="text"
-              compact
-              label={t('feelUnwell')}
-              onPress={() => setIsUnwellSheetVisible(true)}
-            />
+            <UnwellButton variant="text" compact />
           </>
         }
-      />
-      <UnwellSheet
-        visible={isUnwellSheetVisible}
-        onClose={() => setIsUnwellSheetVisible(false)}
       />
     </Screen>
   );

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
@@ -7,7 +6,7 @@ import { ADVICE_VALUES } from '../../components/bloodPressure/adviceValues';
 import { CategoryBadge } from '../../components/bloodPressure/CategoryBadge';
 import { CategoryScale } from '../../components/bloodPressure/CategoryScale';
 import { PressureValue } from '../../components/bloodPressure/PressureValue';
-import { UnwellSheet } from '../../components/bloodPressure/UnwellSheet';
+import { UnwellButton } from '../../components/bloodPressure/UnwellButton';
 import { Card } from '../../components/Card';
 import { CoachBubble } from '../../components/CoachBubble';
 import { Divider } from '../../components/Divider';
@@ -33,14 +32,13 @@ import { NextDoseCard } from './NextDoseCard';
 import { ReadingStats } from './ReadingStats';
 import { TechniqueButton } from './TechniqueButton';
 import { useCorrectionProps } from './useCorrectionProps';
-import { WeekOffer } from './WeekOffer';
+import { WeekOfferBubble } from './WeekOfferBubble';
 import { WeekProgressCard } from './WeekProgressCard';
 
 export function ResultStep({ step: { readings } }: { step: StepOf<'result'> }) {
   const { t } = useTranslation(['measurement', 'bloodPressure', 'common']);
   const navigation = useNavigation();
   const getCorrectionProps = useCorrectionProps();
-  const [isUnwellSheetVisible, setIsUnwellSheetVisible] = useState(false);
   const {
     avgSys: sys,
     avgDia: dia,
@@ -73,12 +71,7 @@ export function ResultStep({ step: { readings } }: { step: StepOf<'result'> }) {
       header={<FlowHeader title={t('result.title')} stage="result" isSaved />}
       footer={
         <View style={styles.actions}>
-          <ActionButton
-            variant="secondary"
-            label={t('result.unwell')}
-            onPress={() => setIsUnwellSheetVisible(true)}
-            style={styles.secondaryAction}
-          />
+          <UnwellButton style={styles.secondaryAction} />
           <ActionButton
             label={t('common:done')}
             onPress={() => navigation.goBack()}
@@ -111,13 +104,9 @@ export function ResultStep({ step: { readings } }: { step: StepOf<'result'> }) {
         <CoachBubble key={text} hasAvatar text={text} />
       ))}
       {adviceList.includes('largeSpread') && <TechniqueButton />}
-      {adviceList.includes('repeatedHigh') && <WeekOffer />}
+      {adviceList.includes('repeatedHigh') && <WeekOfferBubble />}
       <WeekProgressCard />
       {!adviceList.includes('veryLow') && <NextDoseCard />}
-      <UnwellSheet
-        visible={isUnwellSheetVisible}
-        onClose={() => setIsUnwellSheetVisible(false)}
-      />
     </Screen>
   );
 }

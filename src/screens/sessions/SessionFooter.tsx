@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { CallButton } from '../../components/bloodPressure/CallButton';
-import { UnwellSheet } from '../../components/bloodPressure/UnwellSheet';
+import { UnwellButton } from '../../components/bloodPressure/UnwellButton';
 import type { VeryHighAlert } from '../../domain/measurementSessionAdvice';
 
 export function SessionFooter({ alert }: { alert: VeryHighAlert | undefined }) {
-  const { t } = useTranslation(['sessions', 'bloodPressure']);
+  const { t } = useTranslation('sessions');
   const navigation = useNavigation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   if (alert) {
     return (
@@ -26,17 +24,5 @@ export function SessionFooter({ alert }: { alert: VeryHighAlert | undefined }) {
       </>
     );
   }
-  return (
-    <>
-      <ActionButton
-        variant="secondary"
-        label={t('bloodPressure:unwell.title')}
-        onPress={() => setIsSheetVisible(true)}
-      />
-      <UnwellSheet
-        visible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      />
-    </>
-  );
+  return <UnwellButton />;
 }
