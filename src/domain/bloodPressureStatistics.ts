@@ -11,6 +11,7 @@ import {
   type LocalDate,
 } from './localTime';
 import type { MeasurementSession } from './records';
+import { calculatePercent } from './statistics';
 
 export interface DailyAverage {
   date: LocalDate;
@@ -55,9 +56,7 @@ function calculateBelowLimitPercent(sessions: readonly MeasurementSession[]) {
   const belowLimitCount = readings.filter(
     ({ sys, dia }) => classifyBloodPressure(sys, dia) === 'normal',
   ).length;
-  return readings.length === 0
-    ? null
-    : Math.round((100 * belowLimitCount) / readings.length);
+  return calculatePercent(belowLimitCount, readings.length);
 }
 
 /**

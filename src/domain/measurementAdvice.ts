@@ -79,7 +79,7 @@ function getPressureAdvice(readings: readonly ReadingValues[]): ResultAdvice {
   return veryLowReadings.length >= 2 ? 'veryLow' : category;
 }
 
-function isAtLeastHigh({ category }: Categorized): boolean {
+export function isAtLeastHigh({ category }: Categorized): boolean {
   return category === 'high' || category === 'veryHigh';
 }
 

@@ -8,3 +8,8 @@ export function calculateRoundedMean(values: readonly number[]): number | null {
     ? null
     : Math.round(sumValues(values) / values.length);
 }
+
+/** Returns the share in percent, rounded half up, or null if `total` is 0. */
+export function calculatePercent(part: number, total: number): number | null {
+  return total === 0 ? null : Math.round((100 * part) / total);
+}

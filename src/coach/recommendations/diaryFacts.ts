@@ -13,7 +13,7 @@ import type {
   SleepTherapy,
 } from '../../domain/records';
 import { calculateSleepStatistics } from '../../domain/sleepStatistics';
-import { calculatePercent } from './rule';
+import { calculatePercent } from '../../domain/statistics';
 
 /** Covers a running therapy and the months after one that finished or was stopped. */
 const RECENT_THERAPY_DAY_COUNT = 180;

@@ -6,8 +6,10 @@ import {
 } from '../../domain/goalProgress';
 import { addDays, getTrailingRange } from '../../domain/localTime';
 import type { Goal, GoalProgress } from '../../domain/records';
-import { calculateRoundedMean } from '../../domain/statistics';
-import { calculatePercent } from './rule';
+import {
+  calculatePercent,
+  calculateRoundedMean,
+} from '../../domain/statistics';
 
 /** Reaches the Monday of the week before last from any weekday. */
 export const GOAL_DAY_COUNT = 21;

@@ -21,7 +21,7 @@ function listPlaceholderNames(rule: RecommendationRule) {
 }
 
 /** False if a condition or placeholder has no data, or an operator is unknown. */
-export function isRuleMatched(
+function isRuleMatched(
   rule: RecommendationRule,
   facts: Partial<RuleFacts>,
 ): boolean {

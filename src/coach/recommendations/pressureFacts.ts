@@ -14,7 +14,10 @@ import {
   isDateInRange,
   type LocalDate,
 } from '../../domain/localTime';
-import { listResultAdvice } from '../../domain/measurementAdvice';
+import {
+  isAtLeastHigh,
+  listResultAdvice,
+} from '../../domain/measurementAdvice';
 import { RECENT_DAY_COUNT } from '../../domain/measurementAdviceHistory';
 import {
   MIN_READING_COUNT,
@@ -23,7 +26,7 @@ import {
 import { getWeekAdviceLevel } from '../../domain/protocolWeekAdvice';
 import { calculateWeekChange } from '../../domain/protocolWeekReview';
 import type { MeasurementSession } from '../../domain/records';
-import { calculatePercent } from './rule';
+import { calculatePercent } from '../../domain/statistics';
 
 /** Two measuring days a week need this long to show a pattern. */
 export const PRESSURE_DAY_COUNT = 28;
@@ -59,9 +62,7 @@ function calculateExtremeFacts(
       today,
       VERY_HIGH_DAY_COUNT,
     ).filter(({ readings }) => readings.some(isVeryHigh)).length,
-    highSessionCount: recentSessions.filter(
-      ({ category }) => category === 'high' || category === 'veryHigh',
-    ).length,
+    highSessionCount: recentSessions.filter(isAtLeastHigh).length,
     lowDayCount: new Set(lowDates).size,
   };
 }

@@ -9,8 +9,3 @@ export type RuleFact = Schemas['RuleFact'];
 export type RuleFacts = Record<RuleFact, ScriptValue>;
 
 export const MAX_COOLDOWN_DAYS = 90;
-
-/** Returns the rounded share, or null if `total` is 0. */
-export function calculatePercent(part: number, total: number): number | null {
-  return total === 0 ? null : Math.round((100 * part) / total);
-}

@@ -66,7 +66,7 @@ function createRangeSelector<Name extends CollectionName>(
   };
 }
 
-const selectPressureFacts = createSelector(
+const selectPressureRuleFacts = createSelector(
   [
     // A session after midnight is dated the day before its calendar date.
     createRangeSelector('measurementSessions', PRESSURE_DAY_COUNT + 1),
@@ -83,7 +83,7 @@ function selectPreviousWeek(state: RootState) {
   return week && selectPreviousCompletedWeek(state, week.range.from);
 }
 
-const selectWeekFacts = createSelector(
+const selectWeekRuleFacts = createSelector(
   [
     selectLatestClosedWeek,
     selectPreviousWeek,
@@ -95,7 +95,7 @@ const selectWeekFacts = createSelector(
 );
 
 // `selectDoses` changes every minute; past days' doses change only at the cutoff.
-const selectDoseFacts = createSelector(
+const selectDoseRuleFacts = createSelector(
   [
     (state: RootState) => selectAllRecords(state, 'medications'),
     createRangeSelector('doseEvents', RECENT_DAY_COUNT, -1),
@@ -119,7 +119,7 @@ const selectDoseFacts = createSelector(
   MEMOIZE_OPTIONS,
 );
 
-const selectGlucoseFacts = createSelector(
+const selectGlucoseRuleFacts = createSelector(
   [
     createRangeSelector('glucoseEntries', RECENT_DAY_COUNT),
     (state: RootState) => selectProfile(state)?.hasType2Diabetes,
@@ -133,7 +133,7 @@ const selectGlucoseFacts = createSelector(
   MEMOIZE_OPTIONS,
 );
 
-const selectSleepFacts = createSelector(
+const selectSleepRuleFacts = createSelector(
   [
     createRangeSelector('sleepEntries', RECENT_DAY_COUNT),
     selectLatestTherapy,
@@ -148,7 +148,7 @@ const selectSleepFacts = createSelector(
   MEMOIZE_OPTIONS,
 );
 
-const selectGoalFacts = createSelector(
+const selectGoalRuleFacts = createSelector(
   [
     selectGoals,
     createRangeSelector('goalProgress', GOAL_DAY_COUNT),
@@ -162,12 +162,12 @@ const selectGoalFacts = createSelector(
 
 export const selectRuleFacts = createSelector(
   [
-    selectPressureFacts,
-    selectWeekFacts,
-    selectDoseFacts,
-    selectGlucoseFacts,
-    selectSleepFacts,
-    selectGoalFacts,
+    selectPressureRuleFacts,
+    selectWeekRuleFacts,
+    selectDoseRuleFacts,
+    selectGlucoseRuleFacts,
+    selectSleepRuleFacts,
+    selectGoalRuleFacts,
   ],
   (pressure, week, doses, glucose, sleep, goals): RuleFacts => ({
     ...pressure,
