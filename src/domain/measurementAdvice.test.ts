@@ -1,3 +1,4 @@
+import { buildSession } from '../../test/factories/measurementSession';
 import { buildReadingAt } from '../../test/factories/reading';
 import { findVeryHighRepeat, listResultAdvice } from './measurementAdvice';
 
@@ -51,4 +52,18 @@ describe('listResultAdvice', () => {
     }));
     expect(listResultAdvice(readings)).toEqual(expected);
   });
+
+  it.each([
+    [160, 160, ['repeatedHigh']],
+    [160, 159, ['high']],
+    [159, 160, ['elevated']],
+  ])(
+    'advises on systolic %i after a recent session of %i: %j',
+    (sys, avgSys, expected) => {
+      const reading = { sys, dia: 80, pulse: 70 };
+      expect(
+        listResultAdvice([reading, reading], [buildSession({ avgSys })]),
+      ).toEqual(expected);
+    },
+  );
 });

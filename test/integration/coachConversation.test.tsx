@@ -9,6 +9,7 @@ import { createTestStore } from '../createTestStore';
 import { buildSession } from '../factories/measurementSession';
 import { buildGoal, buildGoalProgress } from '../factories/goal';
 import { renderApp } from '../renderApp';
+import type { TestRecords } from '../TestDevice';
 
 function buildMessage(text: string, createdAt: string): ChatMessage {
   return {
@@ -22,11 +23,9 @@ function buildMessage(text: string, createdAt: string): ChatMessage {
   };
 }
 
-type Records = NonNullable<Parameters<typeof renderApp>[0]>['records'];
-
 async function renderConversation(
   chatMessages: ChatMessage[] = [],
-  records?: Records,
+  records?: TestRecords,
 ) {
   const app = await renderApp({ records: { chatMessages, ...records } });
   await pressButton(/Your coach/);

@@ -33,10 +33,9 @@ import {
 } from '../factories/adherenceReview';
 import { buildGoal, buildGoalProgress } from '../factories/goal';
 import { buildSleepTherapy } from '../factories/sleepTherapy';
+import type { TestDevice } from '../TestDevice';
 
-type Device = Awaited<ReturnType<typeof createTestStore>>;
-
-function getPendingTurn({ store }: Device, scriptId: ScriptId) {
+function getPendingTurn({ store }: TestDevice, scriptId: ScriptId) {
   const state = store.getState();
   const script = selectScript(state, scriptId);
   const answers = selectConversation(state, scriptId)?.answers ?? [];
@@ -51,7 +50,7 @@ function getPendingTurn({ store }: Device, scriptId: ScriptId) {
 }
 
 async function submitValues(
-  device: Device,
+  device: TestDevice,
   scriptId: ScriptId,
   values: ScriptValue[],
 ) {

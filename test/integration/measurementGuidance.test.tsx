@@ -70,13 +70,16 @@ it('starts a week from a second high result', async () => {
 it.each([
   [128, 1],
   [78, 0],
-])('shows after systolic %i twice %i dose rows', async (sys, expectedCount) => {
-  const app = await renderApp({
-    records: { medications: [buildMedication()] },
-  });
-  await completeMeasurement(app, { sys, dia: 55 }, { sys, dia: 55 });
-  expect(screen.queryAllByText(/Ramipril/)).toHaveLength(expectedCount);
-});
+])(
+  'after two readings of systolic %i shows %i dose rows',
+  async (sys, expectedCount) => {
+    const app = await renderApp({
+      records: { medications: [buildMedication()] },
+    });
+    await completeMeasurement(app, { sys, dia: 55 }, { sys, dia: 55 });
+    expect(screen.queryAllByText(/Ramipril/)).toHaveLength(expectedCount);
+  },
+);
 
 it('advises on Home, offline, after leaving before the repeat', async () => {
   const app = await renderApp();

@@ -12,12 +12,10 @@ import {
 import { buildSleepEntry } from '../../../test/factories/sleepEntry';
 import { buildSleepTherapy } from '../../../test/factories/sleepTherapy';
 import { readShippedContent } from '../../../test/fakes/shippedContent';
-import type { TestDeviceOptions } from '../../../test/TestDevice';
+import type { TestRecords } from '../../../test/TestDevice';
 import { addDays, getTrailingRange, listDates } from '../../domain/localTime';
 import type { GlucoseContext } from '../../domain/records';
 import { selectOpenRecommendations } from './recommendationSelectors';
-
-type Records = TestDeviceOptions['records'];
 
 const YESTERDAY = '2027-01-11';
 
@@ -139,7 +137,7 @@ function buildSaltGoal(startDate: string, achievedDayCount: number) {
 }
 
 /** For each rule id: records that open it, and similar ones that don't. */
-const CASES: Record<string, [matching: Records, nonMatching: Records]> = {
+const CASES: Record<string, [TestRecords, TestRecords]> = {
   repeatedVeryHigh: [
     buildDailySessions(2, { avgSys: 180 }),
     buildDailySessions(1, { avgSys: 180 }),
@@ -220,7 +218,7 @@ const CASES: Record<string, [matching: Records, nonMatching: Records]> = {
   ],
 };
 
-async function listOpenRuleIds(records: Records) {
+async function listOpenRuleIds(records: TestRecords) {
   const { store } = await createTestStore({ records });
   return selectOpenRecommendations(store.getState()).map(
     ({ ruleId }) => ruleId,

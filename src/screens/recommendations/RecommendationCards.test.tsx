@@ -41,5 +41,6 @@ it('keeps the card if the dismissal cannot be saved', async () => {
   const { services } = await openConversation();
   services.storage.shouldFailWrites = true;
   await pressButton(`Dismiss: ${TITLE}`);
+  expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
   expect(screen.getByText(TITLE)).toBeOnTheScreen();
 });

@@ -81,11 +81,15 @@ describe('session details', () => {
     ]);
   });
 
-  it('removes a reading and restores it on undo', async () => {
+  it('recalculates the average when a reading is removed', async () => {
     const { getSessions } = await openDetails();
     await pressButtons('Remove reading 1');
     expect(getSessions()).toMatchObject([{ avgSys: 130 }]);
-    await pressButtons('Undo');
+  });
+
+  it('restores a removed reading on undo', async () => {
+    const { getSessions } = await openDetails();
+    await pressButtons('Remove reading 1', 'Undo');
     expect(getSessions()[0]?.readings).toEqual(SESSION.readings);
   });
 
@@ -119,11 +123,15 @@ describe('session details', () => {
     expect(getButton('Done')).toBeDisabled();
   });
 
-  it('deletes the session and restores it on undo', async () => {
+  it('deletes the session', async () => {
     const { getSessions } = await openDetails();
     await pressButtons(/Delete measurement/);
     expect(getSessions()).toEqual([]);
-    await pressButtons('Undo');
+  });
+
+  it('restores a deleted session on undo', async () => {
+    const { getSessions } = await openDetails();
+    await pressButtons(/Delete measurement/, 'Undo');
     expect(getSessions()).toMatchObject([{ id: SESSION.id, avgSys: 136 }]);
   });
 
