@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
 import { Notice, type NoticeKind } from '../../components/Notice';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useAppDispatch } from '../../redux/hooks';
 import { requestReminderPermission } from '../../redux/reminders/reminderThunks';
 import type {
@@ -8,7 +9,6 @@ import type {
   ReminderObstacle,
 } from '../../services/reminderScheduler';
 import { useServices } from '../../services/ServicesContext';
-import { useErrorToast } from './useErrorToast';
 
 type AccessProblem =
   Exclude<NotificationPermission, 'granted'> | ReminderObstacle;

@@ -4,6 +4,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { displayToast } from '../../components/toast';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/records/recordSelectors';
@@ -18,7 +19,6 @@ import { MeasurementSettings } from './MeasurementSettings';
 import { PhoneSettings } from './PhoneSettings';
 import { ReminderNotices } from './ReminderNotices';
 import { StrategySettings } from './StrategySettings';
-import { useErrorToast } from './useErrorToast';
 
 export function RemindersScreen() {
   const { t } = useTranslation('reminders');

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
-import { useErrorToast } from '../reminders/useErrorToast';
+import { useErrorToast } from '../../hooks/useErrorToast';
 
 /** The name, texts and settings action of this platform's health store. */
 export function useHealthStore() {

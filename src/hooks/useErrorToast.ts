@@ -1,5 +1,5 @@
-import { displayToast } from '../../components/toast';
-import { useServices } from '../../services/ServicesContext';
+import { displayToast } from '../components/toast';
+import { useServices } from '../services/ServicesContext';
 
 /** Returns a rejection handler that reports the error and shows `message`. */
 export function useErrorToast(message: string) {
