@@ -35,15 +35,12 @@ export function Moon(position: ShapeProps) {
   );
 }
 
-export function Star({
-  fill = PALETTE.paleYellow,
-  ...position
-}: FilledShapeProps) {
+export function Star(position: ShapeProps) {
   return (
     <Path
       transform={formatTransform(position)}
       d="M0-6Q1-1 6 0 1 1 0 6-1 1-6 0-1-1 0-6Z"
-      fill={fill}
+      fill={PALETTE.paleYellow}
     />
   );
 }
