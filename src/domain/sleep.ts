@@ -53,6 +53,12 @@ export function calculateAverageEfficiency(
   return calculateRoundedMean(entries.map(calculateSleepEfficiency));
 }
 
+export function calculateAverageSleepMinutes(
+  entries: readonly SleepPeriod[],
+): number | null {
+  return calculateRoundedMean(entries.map(calculateSleepMinutes));
+}
+
 /** Returns the times of `entry` as `HH:mm` in the zone of the night. */
 export function getSleepClockTimes(
   entry: Pick<SleepEntry, 'bedtime' | 'wakeTime' | 'riseTime' | 'timeZone'>,

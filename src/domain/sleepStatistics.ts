@@ -9,8 +9,7 @@ import {
 import type { SleepEntry } from './records';
 import {
   calculateAverageEfficiency,
-  calculateMinutesInBed,
-  calculateSleepMinutes,
+  calculateAverageSleepMinutes,
 } from './sleep';
 import { calculateRoundedMean } from './statistics';
 
@@ -23,8 +22,6 @@ export function calculateSleepStatistics(
 ) {
   const entries = allEntries.filter(({ date }) => isDateInRange(date, range));
   const entriesByDate = new Map(entries.map(entry => [entry.date, entry]));
-  const calculateMean = (getValue: (entry: SleepEntry) => number) =>
-    calculateRoundedMean(entries.map(getValue));
   return {
     nights: listDates(range).map(date => ({
       date,
@@ -32,9 +29,10 @@ export function calculateSleepStatistics(
     })),
     entryCount: entries.length,
     averageEfficiency: calculateAverageEfficiency(entries),
-    averageSleepMinutes: calculateMean(calculateSleepMinutes),
-    averageMinutesInBed: calculateMean(calculateMinutesInBed),
-    averageLatencyMinutes: calculateMean(entry => entry.latencyMin),
+    averageSleepMinutes: calculateAverageSleepMinutes(entries),
+    averageLatencyMinutes: calculateRoundedMean(
+      entries.map(entry => entry.latencyMin),
+    ),
   };
 }
 

@@ -9,8 +9,10 @@ import {
   type LocalTime,
 } from './localTime';
 import type { SleepEntry, SleepTherapy } from './records';
-import { calculateAverageEfficiency, calculateSleepMinutes } from './sleep';
-import { calculateRoundedMean } from './statistics';
+import {
+  calculateAverageEfficiency,
+  calculateAverageSleepMinutes,
+} from './sleep';
 
 export const BASELINE_ENTRY_COUNT = 7;
 export const THERAPY_WEEK_COUNT = 8;
@@ -60,12 +62,6 @@ export function buildSleepWindow(
   windowMinutes: number,
 ): SleepWindow {
   return { bedtime: addMinutesToTime(riseTime, -windowMinutes), riseTime };
-}
-
-export function calculateAverageSleepMinutes(
-  entries: readonly SleepEntry[],
-): number | null {
-  return calculateRoundedMean(entries.map(calculateSleepMinutes));
 }
 
 /** Returns null with fewer than `BASELINE_ENTRY_COUNT` entries. `entries` are oldest first. */

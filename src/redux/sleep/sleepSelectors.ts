@@ -27,6 +27,10 @@ export function selectSleepEntry(
   return selectRecordsInRange(state, 'sleepEntries', riseDate, riseDate)[0];
 }
 
+export function selectHasLastNightEntry(state: RootState): boolean {
+  return selectSleepEntry(state, selectLastNightDate(state)) !== undefined;
+}
+
 /**
  * Returns the saved answers of `riseDate`, else defaults from the previous night.
  * A therapy window that is new since that night provides the times. Not memoized.

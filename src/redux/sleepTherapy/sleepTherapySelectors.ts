@@ -2,7 +2,6 @@ import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import {
   getTrailingRange,
   isDateInRange,
-  toLocalDateTime,
   type LocalDate,
 } from '../../domain/localTime';
 import type { SleepEntry, SleepTherapy } from '../../domain/records';
@@ -14,7 +13,7 @@ import {
   listTherapyWeeks,
   type SleepWindow,
 } from '../../domain/sleepTherapy';
-import { selectNowMs, selectTimeZone } from '../clock/clockSlice';
+import { selectLocalNow } from '../clock/clockSlice';
 import {
   selectAllRecords,
   selectLatestRecords,
@@ -64,16 +63,10 @@ export function selectSleepWindow(
   );
 }
 
-const selectNextRiseDate = createSelector(
-  [selectLatestTherapy, selectNowMs, selectTimeZone],
-  (therapy, nowMs, timeZone) =>
-    therapy &&
-    getNextRiseDate(
-      therapy.riseTime,
-      toLocalDateTime(new Date(nowMs), timeZone),
-    ),
-  { memoize: lruMemoize },
-);
+function selectNextRiseDate(state: RootState): LocalDate | undefined {
+  const therapy = selectLatestTherapy(state);
+  return therapy && getNextRiseDate(therapy.riseTime, selectLocalNow(state));
+}
 
 export const selectTherapyProgress = createSelector(
   [
@@ -100,15 +93,6 @@ export function selectEntriesBeforeTherapy(
 ): SleepEntry[] {
   const { from, to } = getTrailingRange(startedAt, BASELINE_LOOKBACK_DAY_COUNT);
   return selectRecordsInRange(state, 'sleepEntries', from, to);
-}
-
-export function selectHasSleepEntry(
-  state: RootState,
-  riseDate: LocalDate,
-): boolean {
-  return (
-    selectRecordsInRange(state, 'sleepEntries', riseDate, riseDate).length > 0
-  );
 }
 
 export function selectIsTherapyReviewDue(state: RootState): boolean {

@@ -25,11 +25,16 @@ it('prefills the times from the previous night', async () => {
   ).toBeOnTheScreen();
 });
 
-it('refuses a future rise time and a missing rating', async () => {
+it('refuses a future rise time', async () => {
   await openForm();
   await enterSleepTime('Got up', '08:00');
   await pressButton('Save');
   expect(screen.getByText(/This time is still to come/)).toBeOnTheScreen();
+});
+
+it('refuses a missing rating', async () => {
+  await openForm();
+  await pressButton('Save');
   expect(screen.getByText('Please choose 1 to 5 stars.')).toBeOnTheScreen();
 });
 

@@ -59,8 +59,11 @@ export function SleepEntryScreen({
   const gapMinutes = draft && findUncountedAwakeMinutes(draft);
 
   function closeScreen() {
-    allowRemoval();
-    navigation.goBack();
+    // The user may have left while the write was pending.
+    if (navigation.isFocused()) {
+      allowRemoval();
+      navigation.goBack();
+    }
   }
 
   function scrollToError(fieldErrors: FieldErrors<SleepAnswers>) {

@@ -11,10 +11,7 @@ import { calculateSleepStatistics } from '../../domain/sleepStatistics';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { selectRecordsInRange } from '../../redux/records/recordSelectors';
-import {
-  selectLastNightDate,
-  selectSleepEntry,
-} from '../../redux/sleep/sleepSelectors';
+import { selectHasLastNightEntry } from '../../redux/sleep/sleepSelectors';
 import { spacing } from '../../theme/metrics';
 import { TherapyCard } from '../sleepTherapy/TherapyCard';
 import { SleepChart } from './SleepChart';
@@ -35,9 +32,7 @@ export const SleepOverview = memo(function OverviewContent() {
     () => calculateSleepStatistics(entries, range),
     [entries, range],
   );
-  const isLastNightMissing = useAppSelector(
-    state => !selectSleepEntry(state, selectLastNightDate(state)),
-  );
+  const hasLastNightEntry = useAppSelector(selectHasLastNightEntry);
   const percent = statistics.averageEfficiency;
 
   return (
@@ -52,7 +47,7 @@ export const SleepOverview = memo(function OverviewContent() {
         {/* The key clears the selected column when the range changes. */}
         <SleepChart key={range.from} range={range} statistics={statistics} />
       </ChartCard>
-      {isLastNightMissing && (
+      {!hasLastNightEntry && (
         <RowGroup>
           <ListRow
             icon="plus"

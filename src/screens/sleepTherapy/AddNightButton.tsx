@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
-import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
-import { selectHasSleepEntry } from '../../redux/sleepTherapy/sleepTherapySelectors';
+import { selectHasLastNightEntry } from '../../redux/sleep/sleepSelectors';
 
 /** Opens last night's entry, or leaves the screen if that entry exists. */
 export function AddNightButton() {
   const { t } = useTranslation(['sleepTherapy', 'common']);
   const navigation = useNavigation();
-  const date = useAppSelector(selectToday);
-  const hasEntry = useAppSelector(state => selectHasSleepEntry(state, date));
+  const hasEntry = useAppSelector(selectHasLastNightEntry);
   return hasEntry ? (
     <ActionButton
       variant="secondary"
@@ -20,7 +18,7 @@ export function AddNightButton() {
   ) : (
     <ActionButton
       label={t('addNight')}
-      onPress={() => navigation.navigate('SleepEntry', { date })}
+      onPress={() => navigation.navigate('SleepEntry')}
     />
   );
 }

@@ -10,10 +10,12 @@ import { StatRow } from '../../components/StatRow';
 import { Typography } from '../../components/Typography';
 import { EMERGENCY_NUMBER } from '../../domain/contacts';
 import type { SleepEntry } from '../../domain/records';
-import { calculateAverageEfficiency } from '../../domain/sleep';
+import {
+  calculateAverageEfficiency,
+  calculateAverageSleepMinutes,
+} from '../../domain/sleep';
 import {
   BASELINE_ENTRY_COUNT,
-  calculateAverageSleepMinutes,
   THERAPY_WEEK_COUNT,
   type TherapyProgress,
 } from '../../domain/sleepTherapy';

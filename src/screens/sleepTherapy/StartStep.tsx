@@ -5,11 +5,13 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Typography } from '../../components/Typography';
 import type { LocalTime } from '../../domain/localTime';
-import { getSleepClockTimes } from '../../domain/sleep';
+import {
+  calculateAverageSleepMinutes,
+  getSleepClockTimes,
+} from '../../domain/sleep';
 import {
   BASELINE_ENTRY_COUNT,
   buildSleepWindow,
-  calculateAverageSleepMinutes,
   calculateInitialWindow,
   MIN_WINDOW_MINUTES,
 } from '../../domain/sleepTherapy';

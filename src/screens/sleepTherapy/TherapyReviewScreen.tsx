@@ -23,10 +23,8 @@ import { useSaveAction } from '../../hooks/useSaveAction';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import {
-  selectHasSleepEntry,
-  selectTherapyProgress,
-} from '../../redux/sleepTherapy/sleepTherapySelectors';
+import { selectSleepEntry } from '../../redux/sleep/sleepSelectors';
+import { selectTherapyProgress } from '../../redux/sleepTherapy/sleepTherapySelectors';
 import { reviewTherapyWeeks } from '../../redux/sleepTherapy/sleepTherapyThunks';
 import { SafetyQuestions, SubmitAnswersButton } from './SafetyQuestions';
 import { useOutcomeText } from './useOutcomeText';
@@ -67,9 +65,7 @@ export function TherapyReviewScreen({
   const dispatch = useAppDispatch();
   const progress = useAppSelector(selectTherapyProgress);
   const today = useAppSelector(selectToday);
-  const hasEntryToday = useAppSelector(state =>
-    selectHasSleepEntry(state, today),
-  );
+  const todayEntry = useAppSelector(state => selectSleepEntry(state, today));
   const [answers, setAnswers] = useState<SafetyAnswers>({});
   const { save, isSaving } = useSaveAction(
     async (therapyId: string, weekNumber: number) => {
@@ -108,7 +104,7 @@ export function TherapyReviewScreen({
         />
       }
     >
-      {lastWeek.riseDates.to === today && !hasEntryToday && (
+      {lastWeek.riseDates.to === today && !todayEntry && (
         <Notice
           message={t('review.missingNight')}
           action={{

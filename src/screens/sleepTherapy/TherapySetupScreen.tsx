@@ -36,6 +36,14 @@ export function TherapySetupScreen({
     entryCount >= BASELINE_ENTRY_COUNT && Object.keys(answers).length > 0,
   );
 
+  function closeScreen() {
+    // The user may have left while the write was pending.
+    if (navigation.isFocused()) {
+      allowRemoval();
+      navigation.goBack();
+    }
+  }
+
   function renderStep() {
     if (step === 'lesson' && lesson) {
       return (
@@ -65,10 +73,7 @@ export function TherapySetupScreen({
           onChoicesChange={setStartChoices}
           hasDoctorApproval={hasDoctorApproval}
           onBack={() => setStep('caution')}
-          onStarted={() => {
-            allowRemoval();
-            navigation.goBack();
-          }}
+          onStarted={closeScreen}
         />
       );
     }
