@@ -8,10 +8,8 @@ import { Typography } from './Typography';
 
 interface ChipProps extends Action {
   icon?: IconName;
-  trailingIcon?: IconName;
   selected?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
-  disabled?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -20,10 +18,8 @@ export function Chip({
   label,
   onPress,
   icon,
-  trailingIcon,
   selected = false,
   role = 'button',
-  disabled = false,
   'aria-label': accessibilityLabel = label,
   style,
 }: ChipProps) {
@@ -36,14 +32,12 @@ export function Chip({
       {...(role === 'button'
         ? { 'aria-selected': selected || undefined }
         : { 'aria-checked': selected })}
-      disabled={disabled}
       onPress={() => onPress()}
       style={[
         styles.chip,
         selected
           ? { backgroundColor: colors.primary, borderColor: colors.primary }
           : { backgroundColor: colors.surface, borderColor: colors.border },
-        disabled && styles.disabled,
         style,
       ]}
     >
@@ -56,13 +50,6 @@ export function Chip({
       >
         {label}
       </Typography>
-      {trailingIcon && (
-        <Icon
-          name={trailingIcon}
-          size={18}
-          color={selected ? color : 'textMuted'}
-        />
-      )}
     </Touchable>
   );
 }
@@ -81,5 +68,4 @@ const styles = StyleSheet.create({
     borderRadius: size.minTouchTarget / 2,
   },
   label: { flexShrink: 1, fontSize: 15 },
-  disabled: { opacity: 0.5 },
 });

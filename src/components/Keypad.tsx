@@ -65,7 +65,7 @@ export function Keypad({ onDigit, onBackspace, decimalKey }: KeypadProps) {
       ))}
       <View style={styles.row}>
         {decimalKey ? (
-          renderKey(decimalKey, t('decimalSeparator'))
+          renderKey(decimalKey, t('decimalKey'))
         ) : (
           <View style={styles.spacer} />
         )}

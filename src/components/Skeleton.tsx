@@ -1,12 +1,11 @@
 import { useEffect, useState } from 'react';
-import { Animated, type DimensionValue } from 'react-native';
+import { Animated } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { radius } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 
 interface SkeletonProps {
   height: number;
-  width?: DimensionValue;
   borderRadius?: number;
 }
 
@@ -14,7 +13,6 @@ const FADE_DURATION_MS = 700;
 
 export function Skeleton({
   height,
-  width = '100%',
   borderRadius = radius.input,
 }: SkeletonProps) {
   const { colors } = useTheme();
@@ -45,7 +43,7 @@ export function Skeleton({
       aria-hidden
       style={{
         height,
-        width,
+        width: '100%',
         borderRadius,
         opacity,
         backgroundColor: colors.border,

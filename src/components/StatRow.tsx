@@ -7,22 +7,15 @@ export interface Stat {
   value: string;
 }
 
-interface StatRowProps {
-  stats: readonly Stat[];
-  align?: 'left' | 'center';
-}
-
-export function StatRow({ stats, align = 'left' }: StatRowProps) {
+export function StatRow({ stats }: { stats: readonly Stat[] }) {
   return (
     <View style={styles.row}>
       {stats.map(({ label, value }) => (
         <View key={label} accessible style={styles.stat}>
-          <Typography variant="caption" color="textMuted" align={align}>
+          <Typography variant="caption" color="textMuted">
             {label}
           </Typography>
-          <Typography variant="heading" align={align}>
-            {value}
-          </Typography>
+          <Typography variant="heading">{value}</Typography>
         </View>
       ))}
     </View>

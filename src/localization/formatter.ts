@@ -23,8 +23,6 @@ const DATE_PATTERNS = {
   dayMonthShort: { en: 'd MMM', de: 'd. MMM' },
   /** 12 */
   day: { en: 'd', de: 'd.' },
-  /** January 2027 */
-  monthYear: { en: 'MMMM yyyy', de: 'MMMM yyyy' },
   /** Tuesday, 12 January */
   weekdayDayMonth: { en: 'EEEE, d MMMM', de: 'EEEE, d. MMMM' },
   /** Tuesday */

@@ -16,7 +16,7 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  // The annotation makes a key that German lacks a type error.
+  // `satisfies` makes a key that German lacks a type error.
   resources: { en, de: de satisfies typeof en },
   lng: 'en',
   fallbackLng: 'en',
