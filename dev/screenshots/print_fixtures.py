@@ -6,7 +6,7 @@ import sys
 from collections import defaultdict
 from datetime import date, datetime
 
-from app.cli import open_transaction
+from app.database import open_transaction
 from app.members.service import save_members
 from app.sync.registry import SyncChanges
 from dev.database import DevelopmentDatabaseSettings

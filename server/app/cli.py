@@ -3,32 +3,20 @@
 import argparse
 import json
 import sys
-from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
+from collections.abc import Sequence
 from pathlib import Path
 
 from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
-from sqlmodel import Session
 
 from app.content.check import find_content_faults
 from app.content.service import load_shipped_content
-from app.database import create_database_engine
+from app.database import open_transaction
 from app.epoch.service import rotate_epoch
 from app.main import create_api
 from app.members.member_file import MemberFileError, read_member_file
 from app.members.service import save_members
 from app.settings import DatabaseSettings, MemberSettings
-
-
-@contextmanager
-def open_transaction(database_url: str) -> Iterator[Session]:
-    engine = create_database_engine(database_url)
-    try:
-        with Session(engine) as session, session.begin():
-            yield session
-    finally:
-        engine.dispose()
 
 
 def import_members(path: Path) -> None:

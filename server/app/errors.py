@@ -1,7 +1,9 @@
 """API errors and the handlers that render them. No message contains an input value."""
 
 import logging
+import math
 from collections.abc import Mapping
+from datetime import timedelta
 from http import HTTPStatus
 from typing import Any, ClassVar
 
@@ -15,6 +17,12 @@ from app.schemas import ApiModel
 
 MAX_DESCRIBED_ERROR_COUNT = 5
 HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "request_too_large"}
+DATABASE_RETRY_DELAY = timedelta(seconds=5)
+RETRY_AFTER_HEADER = {
+    "description": "The number of seconds to wait before the next request.",
+    "required": True,
+    "schema": {"type": "integer"},
+}
 
 logger = logging.getLogger(__name__)
 
@@ -31,25 +39,30 @@ class ApiError(Exception):
     headers: Mapping[str, str] | None = None
 
 
-class DatabaseUnavailableError(ApiError):
+class RetryableError(ApiError):
+    def __init__(self, retry_delay: timedelta) -> None:
+        self.headers = {"Retry-After": str(math.ceil(retry_delay.total_seconds()))}
+
+
+class DatabaseUnavailableError(RetryableError):
     status_code = 503
     code = "database_unavailable"
     message = "The database is unreachable."
 
+    def __init__(self) -> None:
+        super().__init__(DATABASE_RETRY_DELAY)
+
 
 def document_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, Any]]:
     """Build the `responses` argument of a route that raises `error_types`."""
-    return {
-        status_code: {
-            "model": ErrorResponse,
-            "description": ", ".join(
-                error_type.code
-                for error_type in error_types
-                if error_type.status_code == status_code
-            ),
-        }
-        for status_code in sorted({error_type.status_code for error_type in error_types})
-    }
+    responses: dict[int | str, dict[str, Any]] = {}
+    for error_type in sorted(error_types, key=lambda error_type: error_type.status_code):
+        codes = [item.code for item in error_types if item.status_code == error_type.status_code]
+        response: dict[str, Any] = {"model": ErrorResponse, "description": ", ".join(codes)}
+        if issubclass(error_type, RetryableError):
+            response["headers"] = {"Retry-After": RETRY_AFTER_HEADER}
+        responses[error_type.status_code] = response
+    return responses
 
 
 def build_error_response(

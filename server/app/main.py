@@ -13,7 +13,7 @@ from app.body_limit import BodyLimitMiddleware
 from app.content.cache import ContentCache
 from app.content.router import router as content_router
 from app.database import create_database_engine
-from app.errors import ErrorResponse, add_error_handlers
+from app.errors import DatabaseUnavailableError, ErrorResponse, add_error_handlers, document_errors
 from app.events.hub import EventHub
 from app.events.listener import run_listener
 from app.events.router import router as events_router
@@ -49,7 +49,10 @@ def create_api() -> FastAPI:
         openapi_url=None,
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: route.name,
-        responses={422: {"model": ErrorResponse, "description": "invalid_request"}},
+        responses={
+            422: {"model": ErrorResponse, "description": "invalid_request"},
+            **document_errors(DatabaseUnavailableError),
+        },
     )
     app.add_middleware(BodyLimitMiddleware)
     add_error_handlers(app)

@@ -42,5 +42,5 @@ def get_utc_offset_minutes(instant: datetime) -> int:
 def build_entry(
     collection: str, key_parts: tuple[object, ...], saved_at: datetime, **fields: object
 ) -> HistoryEntry:
-    stamps = {"createdAt": saved_at, "updatedAt": saved_at}
-    return HistoryEntry(collection, {"id": create_natural_id(*key_parts), **stamps, **fields})
+    timestamps = {"createdAt": saved_at, "updatedAt": saved_at}
+    return HistoryEntry(collection, {"id": create_natural_id(*key_parts), **timestamps, **fields})

@@ -24,7 +24,7 @@ ATTACHMENT_DIRECTORY = SERVER_DIRECTORY / ".attachments"
 LOCAL_ORIGIN_PATTERN = r"https?://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
 
 
-class ListenerSettings(DevelopmentDatabaseSettings):
+class DevelopmentServerSettings(DevelopmentDatabaseSettings):
     host: str = "127.0.0.1"
     port: int = 8000
 
@@ -94,14 +94,14 @@ def main() -> None:
     parser = argparse.ArgumentParser(prog="python -m dev.main")
     parser.add_argument("--reset", action="store_true", help="drop the database first")
     arguments = parser.parse_args()
-    listener = ListenerSettings()
-    settings = create_development_settings(listener.database_url)
+    server_settings = DevelopmentServerSettings()
+    settings = create_development_settings(server_settings.database_url)
     prepare_database(settings.database_url, should_reset=arguments.reset)
     members = read_seed_members()
     seed_database(settings, members)
     print_members(members)
     app = create_development_app(settings)
-    uvicorn.run(app, host=listener.host, port=listener.port, access_log=False)
+    uvicorn.run(app, host=server_settings.host, port=server_settings.port, access_log=False)
 
 
 if __name__ == "__main__":

@@ -10,8 +10,8 @@ from app.auth.errors import AlreadyRegisteredError, EmailTakenError
 from app.auth.models import User
 from app.auth.schemas import RegisterRequest
 from app.auth.service import create_user
-from app.cli import open_transaction
 from app.content.service import load_shipped_content
+from app.database import open_transaction
 from app.members.service import save_members
 from app.schemas import ApiModel
 from app.settings import SERVER_DIRECTORY, Settings

@@ -17,7 +17,7 @@ from sqlmodel import Session
 
 from app.auth.models import User
 from app.auth.service import create_sign_in
-from app.cli import open_transaction
+from app.database import open_transaction
 from app.settings import SERVER_DIRECTORY, Settings
 
 REQUEST_TIMEOUT_SECONDS = 60

@@ -9,10 +9,10 @@ from pydantic import ValidationError
 
 from app.body_limit import MAX_BODY_BYTES
 from app.cli import main
-from app.main import create_app
+from app.main import create_api, create_app
 from app.settings import SERVER_DIRECTORY, MemberSettings
 from dev.database import create_alembic_config
-from tests.support import create_settings, get_error
+from tests.support import EMAIL, PASSWORD, create_settings, get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -53,11 +53,28 @@ def test_reports_health(client: TestClient, method: str) -> None:
     assert client.request(method, "/health").status_code == 200
 
 
-def test_reports_an_unreachable_database(tmp_path: Path) -> None:
+@pytest.mark.parametrize(("method", "path"), [("GET", "/health"), ("POST", "/auth/login")])
+def test_reports_an_unreachable_database(tmp_path: Path, method: str, path: str) -> None:
     client = TestClient(
         create_app(create_settings(f"postgresql:///unused?host={tmp_path}", tmp_path))
     )
-    assert get_error(client.get("/health")) == (503, "database_unavailable")
+    response = client.request(method, path, json={"email": EMAIL, "password": PASSWORD})
+    assert get_error(response) == (503, "database_unavailable")
+    assert response.headers["Retry-After"] == "5"
+
+
+@pytest.mark.parametrize(
+    ("status_code", "exempt_paths"),
+    [("429", {"/auth/logout", "/health"}), ("503", set())],
+)
+def test_documents_retry_after(status_code: str, exempt_paths: set[str]) -> None:
+    undocumented_paths = {
+        path
+        for path, operations in create_api().openapi()["paths"].items()
+        for operation in operations.values()
+        if "Retry-After" not in operation["responses"].get(status_code, {}).get("headers", {})
+    }
+    assert undocumented_paths == exempt_paths
 
 
 def test_unknown_route_has_the_error_format(client: TestClient) -> None:

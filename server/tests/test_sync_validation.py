@@ -33,6 +33,7 @@ INVALID_VALUES: list[tuple[str, Json]] = [
     ("measurementSessions", {"readings": [READING | {"note": "\x00"}]}),
     ("measurementSessions", {"readings": [READING | {"note": "\udc00"}]}),
     ("measurementSessions", {"utcOffsetMinutes": 2**31}),
+    ("glucoseEntries", {"valueMmol": float("nan")}),
     ("protocolWeeks", {"startDate": "2027-02-30"}),
     ("medications", {"schedules": []}),
     ("medications", {"schedules": [SCHEDULE | {"name": ""}]}),
@@ -88,11 +89,21 @@ def test_refuses_a_malformed_cursor(user_client: TestClient) -> None:
     assert get_error(post_sync(user_client, cursor="yesterday")) == (422, "invalid_request")
 
 
-def test_returns_instants_in_utc_with_milliseconds(user_client: TestClient) -> None:
-    record = build_record("profiles", updatedAt="2027-01-05T08:00:00.123456+01:00")
+@pytest.mark.parametrize(
+    ("instant", "expected_instant"),
+    [
+        ("2027-01-05T08:00:00.123456+01:00", "2027-01-05T07:00:00.123Z"),
+        ("2026-12-31T23:30:00-01:00", "2027-01-01T00:30:00.000Z"),
+        ("1900-01-02T03:04:05.006999Z", "1900-01-02T03:04:05.006Z"),
+    ],
+)
+def test_returns_instants_in_utc_with_milliseconds(
+    user_client: TestClient, instant: str, expected_instant: str
+) -> None:
+    record = build_record("profiles", updatedAt=instant)
     run_sync(user_client, {"profiles": [record]})
     (profile,) = run_sync(user_client)["changes"]["profiles"]
-    assert profile["updatedAt"] == "2027-01-05T07:00:00.123Z"
+    assert profile["updatedAt"] == expected_instant
 
 
 def test_missing_token_takes_precedence_over_invalid_records(client: TestClient) -> None:

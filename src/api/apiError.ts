@@ -6,7 +6,7 @@ import type { Schemas } from '../domain/records';
 const MAX_RETRY_AFTER_MS = DAY_MS;
 
 type ErrorBody = Partial<
-  Schemas['ErrorResponse'] & Pick<Schemas['InvalidRecordsError'], 'records'>
+  Schemas['ErrorResponse'] & Pick<Schemas['InvalidRecordsResponse'], 'records'>
 >;
 
 /** A failed request. It holds no request data, so it is safe to report. */

@@ -72,7 +72,9 @@ def log_in(
 
 
 @router.post(
-    "/refresh", dependencies=[REFRESH_RATE_LIMIT], responses=document_errors(*AUTHENTICATION_ERRORS)
+    "/refresh",
+    dependencies=[REFRESH_RATE_LIMIT],
+    responses=document_errors(*AUTHENTICATION_ERRORS, RateLimitedError),
 )
 def refresh_token(
     principal: PrincipalDependency, session: SessionDependency, settings: SettingsDependency

@@ -3,16 +3,15 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, Field, StringConstraints
+from pydantic import AfterValidator, EmailStr, Field
 
+from app.fields import Text
 from app.schemas import ApiModel
 
 # EmailStr strips surrounding spaces and lowercases only the domain.
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
-NewPassword = Annotated[str, Field(min_length=10, max_length=128, repr=False)]
-# passlib and PostgreSQL both refuse NUL.
-WITHOUT_NUL = StringConstraints(pattern=r"^[^\x00]*$")
-CurrentPassword = Annotated[str, Field(max_length=128, repr=False), WITHOUT_NUL]
+NewPassword = Annotated[Text, Field(min_length=10, max_length=128, repr=False)]
+CurrentPassword = Annotated[Text, Field(max_length=128, repr=False)]
 
 
 class Language(StrEnum):
@@ -24,8 +23,8 @@ class RegisterRequest(ApiModel):
     insurance_number: str = Field(max_length=40, repr=False)
     date_of_birth: date
     email: Email
-    password: Annotated[NewPassword, WITHOUT_NUL]
-    consent_version: Annotated[str, Field(min_length=1, max_length=50), WITHOUT_NUL]
+    password: NewPassword
+    consent_version: Annotated[Text, Field(min_length=1, max_length=50)]
 
 
 class LoginRequest(ApiModel):
@@ -41,7 +40,7 @@ class ResetRequest(ApiModel):
 class ResetConfirmRequest(ApiModel):
     email: Email
     code: str = Field(pattern=r"^[0-9]{6}$", repr=False)
-    password: Annotated[NewPassword, WITHOUT_NUL]
+    password: NewPassword
 
 
 class UserResponse(ApiModel):

@@ -18,6 +18,9 @@ class TokenClaims:
     expires_at: datetime
     epoch: UUID
 
+    def is_expired(self) -> bool:
+        return self.expires_at <= datetime.now(UTC)
+
 
 def encode_token(secret: SecretStr, claims: TokenClaims) -> str:
     payload = {

@@ -72,7 +72,7 @@ def describe_error(details: ErrorDetails) -> str:
 def format_location(body: object, details: ErrorDetails) -> str:
     """Return the error's path in `body`, naming a list element by its id if it has one."""
     path, node = "body", body
-    for position, key in enumerate(details["loc"], start=1):
+    for depth, key in enumerate(details["loc"], start=1):
         if isinstance(node, list) and isinstance(key, int):
             node = node[key]
             has_id = isinstance(node, dict) and isinstance(node.get("id"), str)
@@ -80,7 +80,7 @@ def format_location(body: object, details: ErrorDetails) -> str:
         elif isinstance(node, dict) and key in node:
             path, node = f"{path}.{key}", node[key]
         # Any other key that `body` lacks is the tag of a union member.
-        elif details["type"] == "missing" and position == len(details["loc"]):
+        elif details["type"] == "missing" and depth == len(details["loc"]):
             path += f".{key}"
     return path
 

@@ -6,7 +6,7 @@ from typing import Annotated, Literal, Self
 from annotated_types import Ge, Interval, Len, MinLen
 from pydantic import Field, StringConstraints, model_validator
 
-from app.content.script_schema import CoachText, Identifier, ScriptModel
+from app.content.common_schema import CoachText, ContentModel, Identifier
 
 
 class ContentTopic(StrEnum):
@@ -39,7 +39,7 @@ class LessonPicture(StrEnum):
     WALKING = "walking"
 
 
-class ContentSource(ScriptModel):
+class ContentSource(ContentModel):
     """The page that an item's medical statements were checked against."""
 
     publisher: Annotated[str, Len(1, 100)]
@@ -47,7 +47,7 @@ class ContentSource(ScriptModel):
     url: Annotated[str, StringConstraints(pattern=r"^https?://\S+$")]
 
 
-class ItemModel(ScriptModel):
+class ItemModel(ContentModel):
     id: Identifier
     topic: ContentTopic
     order: int
@@ -55,7 +55,7 @@ class ItemModel(ScriptModel):
     sources: Annotated[list[ContentSource], MinLen(1)]
 
 
-class LessonPage(ScriptModel):
+class LessonPage(ContentModel):
     picture: LessonPicture
     heading: CoachText
     text: CoachText = Field(description="Plain text. A blank line separates paragraphs.")
@@ -66,7 +66,7 @@ class Lesson(ItemModel):
     pages: Annotated[list[LessonPage], Len(1, 10)]
 
 
-class QuizQuestion(ScriptModel):
+class QuizQuestion(ContentModel):
     text: CoachText
     options: Annotated[list[CoachText], Len(2, 4)]
     correct_index: Annotated[int, Ge(0)]
@@ -84,17 +84,17 @@ class Quiz(ItemModel):
     questions: Annotated[list[QuizQuestion], Len(1, 20)]
 
 
-class SelfTestOption(ScriptModel):
+class SelfTestOption(ContentModel):
     label: CoachText
     points: Annotated[int, Interval(ge=0, le=10)]
 
 
-class SelfTestQuestion(ScriptModel):
+class SelfTestQuestion(ContentModel):
     text: CoachText
     options: Annotated[list[SelfTestOption], Len(2, 5)]
 
 
-class SelfTestResult(ScriptModel):
+class SelfTestResult(ContentModel):
     """Applies from `minimumScore` up to the next result's."""
 
     minimum_score: Annotated[int, Ge(0)]

@@ -2,15 +2,16 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Header, Request, Response
 
-from app.auth.dependencies import AUTHENTICATION_ERRORS, authenticate_request
+from app.auth.dependencies import AUTHENTICATION_ERRORS, authenticate_claims
 from app.content.cache import ContentCache
 from app.content.schemas import ContentResponse
 from app.dependencies import SessionDependency
 from app.errors import document_errors
+from app.rate_limits.service import RateLimitedError
 from app.rate_limits.user_limits import CONTENT_RATE_LIMIT
 
 router = APIRouter(
-    tags=["content"], dependencies=[CONTENT_RATE_LIMIT, Depends(authenticate_request)]
+    tags=["content"], dependencies=[CONTENT_RATE_LIMIT, Depends(authenticate_claims)]
 )
 
 
@@ -19,7 +20,7 @@ router = APIRouter(
     response_model=ContentResponse,
     responses={
         304: {"description": "If-None-Match names the current ETag"},
-        **document_errors(*AUTHENTICATION_ERRORS),
+        **document_errors(*AUTHENTICATION_ERRORS, RateLimitedError),
     },
 )
 def get_content(

@@ -6,12 +6,11 @@ from typing import Annotated, Self
 from annotated_types import Interval, MinLen
 from pydantic import Field, model_validator
 
-from app.content.script_schema import (
-    PLACEHOLDER_PATTERN,
+from app.content.common_schema import (
     CoachOperator,
     CoachText,
+    ContentModel,
     Identifier,
-    ScriptModel,
     ScriptValue,
 )
 
@@ -91,7 +90,7 @@ class RuleFact(StrEnum):
     WEEK_SYS_CHANGE = "weekSysChange"
 
 
-class RuleCondition(ScriptModel):
+class RuleCondition(ContentModel):
     """Compares `fact` to `value`. It is false for a fact without data."""
 
     fact: RuleFact
@@ -99,7 +98,7 @@ class RuleCondition(ScriptModel):
     value: ScriptValue
 
 
-class RecommendationRule(ScriptModel):
+class RecommendationRule(ContentModel):
     """A card that is open while all of `when` hold. Texts may contain `{{fact.NAME}}`."""
 
     id: Identifier
@@ -127,7 +126,7 @@ class RecommendationRule(ScriptModel):
     def check_placeholders(self) -> Self:
         known_placeholders = {f"fact.{fact}" for fact in RuleFact}
         for text in (self.title, self.text, self.reason, self.action_label):
-            for placeholder in PLACEHOLDER_PATTERN.findall(f"{text.en}\n{text.de}"):
+            for placeholder in text.list_placeholders():
                 if placeholder not in known_placeholders:
                     raise ValueError(f"unknown placeholder '{placeholder}'")
         return self

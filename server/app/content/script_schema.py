@@ -1,32 +1,22 @@
 """The format of a coach script, and the checks that a script passes before it is served."""
 
-import re
 from collections import Counter
 from collections.abc import Iterator, Mapping
-from enum import StrEnum
 from graphlib import CycleError, TopologicalSorter
 from typing import Annotated, Literal, Self
 
 from annotated_types import Ge, Interval, MinLen
-from pydantic import ConfigDict, Field, FiniteFloat, StringConstraints, model_validator
+from pydantic import Field, model_validator
 
+from app.content.common_schema import (
+    CoachOperator,
+    CoachText,
+    ContentModel,
+    Identifier,
+    ScriptValue,
+)
 from app.content.script_vocabulary import CoachAction, CoachCard, CoachFact, CoachIcon
-from app.schemas import ApiModel
-from app.sync.fields import TimeOfDay
-
-PLACEHOLDER_PATTERN = re.compile(r"\{\{(.*?)\}\}")
-
-Identifier = Annotated[str, StringConstraints(pattern=r"^[a-z][A-Za-z0-9]{0,49}$")]
-Translation = Annotated[str, StringConstraints(min_length=1, max_length=1000)]
-ScriptValue = bool | FiniteFloat | str
-
-
-class CoachOperator(StrEnum):
-    EQUALS = "equals"
-    NOT_EQUALS = "notEquals"
-    AT_LEAST = "atLeast"
-    LESS_THAN = "lessThan"
-
+from app.fields import TimeOfDay
 
 # The steps whose answers an action reads: every path to the action must pass through them.
 REQUIRED_ANSWERS: Mapping[CoachAction, tuple[str, ...]] = {
@@ -40,19 +30,7 @@ REQUIRED_ANSWERS: Mapping[CoachAction, tuple[str, ...]] = {
 }
 
 
-class ScriptModel(ApiModel):
-    # A misspelt key would otherwise drop a branch or an action silently.
-    model_config = ConfigDict(extra="forbid")
-
-
-class CoachText(ScriptModel):
-    """Text in both languages. It may contain `{{fact.NAME}}` and `{{answer.STEP_ID}}`."""
-
-    en: Translation
-    de: Translation
-
-
-class CoachCondition(ScriptModel):
+class CoachCondition(ContentModel):
     """Compares either a fact or the answer to the step with the id `answer` to `value`."""
 
     fact: CoachFact | None = None
@@ -67,7 +45,7 @@ class CoachCondition(ScriptModel):
         return self
 
 
-class CoachReply(ScriptModel):
+class CoachReply(ContentModel):
     """A quick reply. Without `value` it only runs `action`, and the step stays open.
 
     A reply with a `description` is shown as a row, any other as a chip.
@@ -87,7 +65,7 @@ class CoachReply(ScriptModel):
         return self
 
 
-class CoachRepliesInput(ScriptModel):
+class CoachRepliesInput(ContentModel):
     type: Literal["replies"]
     replies: Annotated[list[CoachReply], MinLen(1)]
 
@@ -98,7 +76,7 @@ class CoachRepliesInput(ScriptModel):
         return self
 
 
-class CoachNumberInput(ScriptModel):
+class CoachNumberInput(ContentModel):
     """Accepts an integer from `minimum` to `maximum`."""
 
     type: Literal["number"]
@@ -117,7 +95,7 @@ class CoachNumberInput(ScriptModel):
         return self
 
 
-class CoachTimeInput(ScriptModel):
+class CoachTimeInput(ContentModel):
     """Accepts a time from `earliest` to `latest`. The range may cross midnight."""
 
     type: Literal["time"]
@@ -127,7 +105,7 @@ class CoachTimeInput(ScriptModel):
     latest: TimeOfDay
 
 
-class CoachTextInput(ScriptModel):
+class CoachTextInput(ContentModel):
     """Accepts free text. With `skipLabel` the answer is optional."""
 
     type: Literal["text"]
@@ -142,12 +120,12 @@ CoachInput = Annotated[
 ]
 
 
-class CoachBranch(ScriptModel):
+class CoachBranch(ContentModel):
     when: Annotated[list[CoachCondition], MinLen(1)]
     next: Identifier
 
 
-class CoachStep(ScriptModel):
+class CoachStep(ContentModel):
     """Shows `text` and `card`, waits for `input`, and continues.
 
     It continues at the first branch whose conditions all hold, else at `next`, else the script
@@ -174,7 +152,7 @@ class CoachStep(ScriptModel):
         return [condition for guard in guards for condition in guard.when or []]
 
 
-class CoachScript(ScriptModel):
+class CoachScript(ContentModel):
     """A conversation that starts at the first of `steps`."""
 
     id: Identifier
@@ -214,10 +192,9 @@ def find_reference_faults(steps: list[CoachStep]) -> Iterator[str]:
         for condition in step.list_conditions():
             if condition.answer and condition.answer not in input_step_ids:
                 yield f"step '{step.id}' tests unknown answer '{condition.answer}'"
-        for translation in (step.text.en, step.text.de) if step.text else ():
-            for placeholder in PLACEHOLDER_PATTERN.findall(translation):
-                if placeholder not in placeholders:
-                    yield f"step '{step.id}' has unknown placeholder '{placeholder}'"
+        for placeholder in step.text.list_placeholders() if step.text else []:
+            if placeholder not in placeholders:
+                yield f"step '{step.id}' has unknown placeholder '{placeholder}'"
 
 
 def find_graph_faults(steps: list[CoachStep]) -> Iterator[str]:

@@ -2,7 +2,6 @@
 
 import asyncio
 from contextlib import suppress
-from datetime import UTC, datetime
 from enum import IntEnum
 from typing import Annotated
 
@@ -11,11 +10,10 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketExceptio
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
-from sqlmodel import Session
 
-from app.auth.dependencies import authenticate_token
+from app.auth.dependencies import authenticate_in_separate_session
 from app.auth.errors import AccountDeletedError, InvalidTokenError
-from app.auth.tokens import decode_token
+from app.auth.tokens import TokenClaims, decode_token
 from app.events.hub import EventHub, EventType
 from app.schemas import ApiModel
 
@@ -96,15 +94,15 @@ async def send_events(websocket: WebSocket, token: str) -> None:
     # Subscribed before the lookup, so that a revocation between the two is not missed.
     with hub.open_subscription(claims.user_id) as subscription:
         socket_count = hub.count_subscriptions(claims.user_id)
-        await authenticate_socket(websocket, token)
+        await authenticate_socket(websocket, claims)
         if socket_count > MAX_SOCKETS_PER_USER:
             raise build_close_exception(CloseCode.TOO_MANY_SOCKETS)
         await websocket.send_json({"type": "ready"})
         ping_time = loop.time() + PING_INTERVAL_SECONDS
         while True:
             event_types = await subscription.wait_for_events(ping_time)
-            if EventType.REVOCATION in event_types or claims.expires_at <= datetime.now(UTC):
-                await authenticate_socket(websocket, token)
+            if EventType.REVOCATION in event_types or claims.is_expired():
+                await authenticate_socket(websocket, claims)
             for event_type in event_types:
                 if event_type is not EventType.REVOCATION:
                     await websocket.send_json({"type": event_type})
@@ -113,13 +111,8 @@ async def send_events(websocket: WebSocket, token: str) -> None:
                 ping_time = loop.time() + PING_INTERVAL_SECONDS
 
 
-async def authenticate_socket(websocket: WebSocket, token: str) -> None:
-    """Check `token`, holding a pooled connection only for the lookup."""
+async def authenticate_socket(websocket: WebSocket, claims: TokenClaims) -> None:
+    """Check `claims`, holding a pooled connection only for the lookup."""
     state = websocket.app.state
-
-    def check_token() -> None:
-        with Session(state.engine) as session:
-            authenticate_token(session, state.settings.jwt_secret, token)
-
     async with state.connection_semaphore:
-        await run_in_threadpool(check_token)
+        await run_in_threadpool(authenticate_in_separate_session, claims, state.engine)

@@ -4,8 +4,8 @@ from uuid import UUID
 from fastapi import UploadFile
 from pydantic import BeforeValidator, StringConstraints
 
+from app.fields import Instant, Text
 from app.schemas import ApiModel
-from app.sync.fields import Instant, Text
 
 
 def normalize_line_breaks(value: object) -> object:

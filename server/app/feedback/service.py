@@ -10,10 +10,10 @@ from app.auth.service import lock_user
 from app.feedback.models import Feedback
 from app.feedback.pictures import read_picture
 from app.feedback.schemas import FeedbackRequest
+from app.fields import format_instant
 from app.mail.mailer import Mail
 from app.mail.service import queue_mail
 from app.settings import Settings
-from app.sync.fields import format_instant
 
 MAIL_LIFETIME = timedelta(days=7)
 

@@ -1,6 +1,5 @@
 """Fixed-window rate limits, counted in PostgreSQL so that all workers share them."""
 
-import math
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from typing import Annotated
@@ -11,7 +10,7 @@ from sqlmodel import Session, col
 
 from app.auth.tokens import TokenClaims
 from app.dependencies import EngineDependency, SettingsDependency
-from app.errors import ApiError
+from app.errors import RetryableError
 from app.hashing import compute_hmac
 from app.rate_limits.models import AttemptCounter
 
@@ -30,13 +29,10 @@ INCREMENT_STATEMENT = text("""
 """)
 
 
-class RateLimitedError(ApiError):
+class RateLimitedError(RetryableError):
     status_code = 429
     code = "rate_limited"
     message = "Too many attempts. Retry after the number of seconds in Retry-After."
-
-    def __init__(self, retry_delay: timedelta) -> None:
-        self.headers = {"Retry-After": str(math.ceil(retry_delay.total_seconds()))}
 
 
 @dataclass(frozen=True)
@@ -72,9 +68,6 @@ class RateLimiter:
         key_hash = self._hash_key(f"{limit.name}:subject:{subject}")
         session.exec(delete(AttemptCounter).where(col(AttemptCounter.key_hash) == key_hash))
 
-    def _hash_key(self, key: str) -> bytes:
-        return compute_hmac(self.settings.insurance_number_key, key)
-
     def increment_counter(
         self,
         key: str,
@@ -96,6 +89,9 @@ class RateLimiter:
             counter = connection.execute(INCREMENT_STATEMENT, parameters).first()
         if counter and counter.attempt_count > max_attempts * self.settings.rate_limit_factor:
             raise RateLimitedError(counter.expires_at - now)
+
+    def _hash_key(self, key: str) -> bytes:
+        return compute_hmac(self.settings.insurance_number_key, key)
 
 
 RateLimiterDependency = Annotated[RateLimiter, Depends(scope="function")]

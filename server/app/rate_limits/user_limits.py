@@ -1,13 +1,11 @@
 """Per-user rate limits of the routes that a signed-in phone calls without user action."""
 
 from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 from fastapi import Depends
 
-from app.auth.dependencies import CredentialsDependency
-from app.auth.tokens import decode_token
-from app.dependencies import SettingsDependency
+from app.auth.dependencies import ClaimsDependency
 from app.rate_limits.service import RateLimiterDependency
 
 
@@ -22,17 +20,9 @@ class UserRateLimit:
     window: timedelta
     max_request_count: int
 
-    def __call__(
-        self,
-        credentials: CredentialsDependency,
-        limiter: RateLimiterDependency,
-        settings: SettingsDependency,
-    ) -> None:
-        if credentials is None:
-            return
-        claims = decode_token(settings.jwt_secret, credentials.credentials)
+    def __call__(self, claims: ClaimsDependency, limiter: RateLimiterDependency) -> None:
         # An expired or revoked token is not counted, or its holder could block the user's sync.
-        if claims.expires_at <= datetime.now(UTC):
+        if claims.is_expired():
             return
         key = f"{self.name}:subject:{claims.user_id}"
         limiter.increment_counter(key, self.window, self.max_request_count, claims)

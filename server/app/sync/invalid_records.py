@@ -10,7 +10,7 @@ from fastapi.routing import APIRoute
 from pydantic import ValidationError
 
 from app.errors import describe_validation_error
-from app.sync.schemas import InvalidRecordsError, RecordReference
+from app.sync.schemas import InvalidRecordsResponse, RecordReference
 
 
 def find_invalid_records(error: RequestValidationError) -> list[RecordReference]:
@@ -45,7 +45,7 @@ class SyncRoute(APIRoute):
                 if not records:
                     raise
                 message = describe_validation_error(error)
-            body = InvalidRecordsError(code="invalid_records", message=message, records=records)
+            body = InvalidRecordsResponse(code="invalid_records", message=message, records=records)
             return JSONResponse(body.model_dump(mode="json"), status_code=422)
 
         return handle_request

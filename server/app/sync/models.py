@@ -1,7 +1,7 @@
 """The base classes of synced records and their tables, and the tombstone table."""
 
 from datetime import datetime
-from typing import Any
+from typing import Any, ClassVar
 from uuid import UUID
 
 from sqlalchemy import BigInteger, Index, PrimaryKeyConstraint
@@ -9,14 +9,16 @@ from sqlalchemy.orm import declared_attr
 from sqlmodel import Field, SQLModel
 
 from app.columns import TIMESTAMP
+from app.fields import Instant
 from app.schemas import ApiModel
-from app.sync.fields import Instant
 
 
-class SyncRecord(SQLModel):
+# Not an SQLModel, whose __init__ would run in Python for each validated record.
+class SyncRecord(ApiModel):
     """The fields that every record has on the wire."""
 
-    model_config = ApiModel.model_config  # type: ignore[assignment]  # SQLModel narrows the type
+    # Typed as Any because SQLModel, the other base of each table, narrows the type.
+    model_config: ClassVar[Any] = ApiModel.model_config
 
     id: UUID
     created_at: Instant = Field(sa_type=TIMESTAMP)

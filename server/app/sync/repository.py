@@ -1,22 +1,25 @@
-"""Bulk SQL over the collections' tables. Interpolated names come only from the registry."""
+"""The SQL of a sync. Interpolated names come only from the registry."""
 
 from datetime import datetime
-from typing import Any, NamedTuple
+from functools import partial
+from typing import Any, NamedTuple, TypeVar
 from uuid import UUID
 
+from psycopg.types.json import Jsonb
 from pydantic import TypeAdapter
 from sqlalchemy import Connection, CursorResult, text
 
+from app.auth.errors import AccountDeletedError
 from app.sync.models import SyncRecord
 from app.sync.registry import COLLECTIONS, CollectionName
 from app.sync.schemas import Deletion
 
+ItemT = TypeVar("ItemT")
+
 DELETION_LIST_ADAPTER = TypeAdapter(list[Deletion])
 ID_LIST_ADAPTER = TypeAdapter(list[UUID])
 # psycopg adapts a list element by element in Python; one JSON parameter is several times faster.
-HAS_LISTED_ID = (
-    "id = ANY(ARRAY(SELECT CAST(value AS uuid) FROM json_array_elements_text(CAST(:ids AS json))))"
-)
+HAS_LISTED_ID = "id = ANY(ARRAY(SELECT CAST(value AS uuid) FROM jsonb_array_elements_text(:ids)))"
 
 
 class StoredChange(NamedTuple):
@@ -26,8 +29,9 @@ class StoredChange(NamedTuple):
     document: dict[str, Any]
 
 
-def encode_ids(ids: list[UUID]) -> str:
-    return ID_LIST_ADAPTER.dump_json(ids).decode()
+def encode_list(adapter: TypeAdapter[list[ItemT]], items: list[ItemT]) -> Jsonb:
+    """Wrap `items` as a jsonb parameter whose keys are the column names."""
+    return Jsonb(items, dumps=partial(adapter.dump_json, by_alias=False))
 
 
 def build_record_query(name: CollectionName) -> str:
@@ -59,6 +63,20 @@ PAGE_QUERY = text(
     )
     + " ORDER BY stamp"
 )
+LOCK_STAMP_QUERY = text("SELECT latest_stamp FROM users WHERE id = :user_id FOR NO KEY UPDATE")
+WRITE_STAMP_STATEMENT = text("UPDATE users SET latest_stamp = :stamp WHERE id = :user_id")
+
+
+def lock_latest_stamp(connection: Connection, user_id: UUID) -> int:
+    """Return the user's latest stamp, and block their other pushes until the transaction ends."""
+    stamp: int | None = connection.scalar(LOCK_STAMP_QUERY, {"user_id": user_id})
+    if stamp is None:
+        raise AccountDeletedError
+    return stamp
+
+
+def write_latest_stamp(connection: Connection, user_id: UUID, stamp: int) -> None:
+    connection.execute(WRITE_STAMP_STATEMENT, {"user_id": user_id, "stamp": stamp})
 
 
 def read_page(
@@ -69,7 +87,7 @@ def read_page(
         PAGE_QUERY,
         {"user_id": user_id, "after_stamp": after_stamp, "last_stamp": last_stamp, "limit": limit},
     )
-    return [StoredChange(*row) for row in rows]
+    return [StoredChange(*row) for row in rows.all()]
 
 
 class CollectionRepository:
@@ -91,9 +109,9 @@ class CollectionRepository:
             SELECT id, updated_at FROM tombstones
             WHERE user_id = :user_id AND collection = :collection AND {HAS_LISTED_ID}
             """,
-            ids=encode_ids(ids),
+            ids=encode_list(ID_LIST_ADAPTER, ids),
         )
-        return {row.id: row.updated_at for row in rows}
+        return {row.id: row.updated_at for row in rows.all()}
 
     def read_changes(self, ids: list[UUID]) -> list[StoredChange]:
         rows = self._execute(
@@ -102,9 +120,9 @@ class CollectionRepository:
             UNION ALL
             {TOMBSTONE_QUERY} AND collection = :collection AND {HAS_LISTED_ID}
             """,
-            ids=encode_ids(ids),
+            ids=encode_list(ID_LIST_ADAPTER, ids),
         )
-        return [StoredChange(*row) for row in rows]
+        return [StoredChange(*row) for row in rows.all()]
 
     def write_records(self, records: list[SyncRecord], previous_stamp: int) -> None:
         """Upsert `records` with consecutive stamps after `previous_stamp`."""
@@ -116,9 +134,8 @@ class CollectionRepository:
             WITH written AS (
                 INSERT INTO {self.table_name} (user_id, stamp, {column_list})
                 SELECT :user_id, :previous_stamp + ordinality, {column_list}
-                FROM jsonb_populate_recordset(
-                    CAST(NULL AS {self.table_name}), CAST(:records AS jsonb)
-                ) WITH ORDINALITY
+                FROM jsonb_populate_recordset(CAST(NULL AS {self.table_name}), :records)
+                    WITH ORDINALITY
                 ON CONFLICT (user_id, id) DO UPDATE SET stamp = excluded.stamp, {assignments}
                 RETURNING id
             )
@@ -126,7 +143,7 @@ class CollectionRepository:
             WHERE user_id = :user_id AND collection = :collection
                 AND id = ANY(ARRAY(SELECT id FROM written))
             """,
-            records=self.collection.list_adapter.dump_json(records, by_alias=False).decode(),
+            records=encode_list(self.collection.list_adapter, records),
             previous_stamp=previous_stamp,
         )
 
@@ -137,8 +154,7 @@ class CollectionRepository:
             WITH written AS (
                 INSERT INTO tombstones (user_id, stamp, collection, id, updated_at)
                 SELECT :user_id, :previous_stamp + ordinality, collection, id, updated_at
-                FROM jsonb_populate_recordset(CAST(NULL AS tombstones), CAST(:deletions AS jsonb))
-                    WITH ORDINALITY
+                FROM jsonb_populate_recordset(CAST(NULL AS tombstones), :deletions) WITH ORDINALITY
                 ON CONFLICT (user_id, collection, id)
                     DO UPDATE SET stamp = excluded.stamp, updated_at = excluded.updated_at
                 RETURNING id
@@ -146,7 +162,7 @@ class CollectionRepository:
             DELETE FROM {self.table_name}
             WHERE user_id = :user_id AND id = ANY(ARRAY(SELECT id FROM written))
             """,
-            deletions=DELETION_LIST_ADAPTER.dump_json(deletions, by_alias=False).decode(),
+            deletions=encode_list(DELETION_LIST_ADAPTER, deletions),
             previous_stamp=previous_stamp,
         )
 

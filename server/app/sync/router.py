@@ -3,10 +3,11 @@ from fastapi import APIRouter
 from app.auth.dependencies import AUTHENTICATION_ERRORS, PrincipalDependency
 from app.dependencies import SessionDependency
 from app.errors import ErrorResponse, document_errors
+from app.rate_limits.service import RateLimitedError
 from app.rate_limits.user_limits import SYNC_RATE_LIMIT
 from app.sync.cursor import CursorExpiredError
 from app.sync.invalid_records import SyncRoute
-from app.sync.schemas import InvalidRecordsError, SyncRequest, SyncResponse
+from app.sync.schemas import InvalidRecordsResponse, SyncRequest, SyncResponse
 from app.sync.service import exchange_changes
 
 router = APIRouter(tags=["sync"], route_class=SyncRoute)
@@ -17,9 +18,9 @@ router = APIRouter(tags=["sync"], route_class=SyncRoute)
     dependencies=[SYNC_RATE_LIMIT],
     response_model_exclude_unset=True,
     responses={
-        **document_errors(*AUTHENTICATION_ERRORS, CursorExpiredError),
+        **document_errors(*AUTHENTICATION_ERRORS, CursorExpiredError, RateLimitedError),
         422: {
-            "model": InvalidRecordsError | ErrorResponse,
+            "model": InvalidRecordsResponse | ErrorResponse,
             "description": "invalid_records, invalid_request",
         },
     },

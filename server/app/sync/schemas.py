@@ -4,9 +4,8 @@ from uuid import UUID
 from annotated_types import MaxLen
 from pydantic import model_validator
 
-from app.batch_limit import create_batch_size_check
+from app.fields import Instant
 from app.schemas import ApiModel
-from app.sync.fields import Instant
 from app.sync.registry import CollectionName, SyncChanges
 
 MAX_BATCH_SIZE = 500
@@ -23,7 +22,19 @@ class SyncRequest(ApiModel):
     changes: SyncChanges
     deletions: list[Deletion]
 
-    _check_batch_size = model_validator(mode="before")(create_batch_size_check(MAX_BATCH_SIZE))
+    @model_validator(mode="before")
+    @classmethod
+    def check_batch_size(cls, body: object) -> object:
+        """Refuse an oversized `body` before any of its records is validated."""
+        if isinstance(body, dict):
+            changes = body.get("changes")
+            groups = list(changes.values()) if isinstance(changes, dict) else []
+            groups.append(body.get("deletions"))
+            entry_count = sum(len(group) for group in groups if isinstance(group, list))
+            # Each unknown key of `changes` would cost a validation error of its own.
+            if max(entry_count, len(groups)) > MAX_BATCH_SIZE:
+                raise ValueError(f"changes and deletions must total at most {MAX_BATCH_SIZE}")
+        return body
 
 
 class SyncResponse(ApiModel):
@@ -38,7 +49,7 @@ class RecordReference(ApiModel):
     id: UUID
 
 
-class InvalidRecordsError(ApiModel):
+class InvalidRecordsResponse(ApiModel):
     code: Literal["invalid_records"]
     message: str
     records: list[RecordReference]

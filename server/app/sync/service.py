@@ -11,15 +11,19 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Connection, select, update
-from sqlmodel import col
+from sqlalchemy import Connection
 
-from app.auth.errors import AccountDeletedError
 from app.auth.models import User
 from app.sync.cursor import decode_cursor, encode_cursor
 from app.sync.merge import Change, merge_changes
 from app.sync.registry import COLLECTIONS, CollectionName
-from app.sync.repository import CollectionRepository, StoredChange, read_page
+from app.sync.repository import (
+    CollectionRepository,
+    StoredChange,
+    lock_latest_stamp,
+    read_page,
+    write_latest_stamp,
+)
 from app.sync.schemas import MAX_BATCH_SIZE, SyncRequest, SyncResponse
 
 
@@ -83,16 +87,8 @@ def push_changes(
 
     if stamp == start_stamp:
         return PushResult(stamp_before, stamp_before, winners)
-    connection.execute(update(User).filter_by(id=user_id).values(latest_stamp=stamp))
+    write_latest_stamp(connection, user_id, stamp)
     return PushResult(stamp_before, stamp, winners)
-
-
-def lock_latest_stamp(connection: Connection, user_id: UUID) -> int:
-    query = select(col(User.latest_stamp)).filter_by(id=user_id).with_for_update(key_share=True)
-    stamp = connection.scalar(query)
-    if stamp is None:
-        raise AccountDeletedError
-    return stamp
 
 
 def build_response(changes: Iterable[StoredChange], cursor: str, has_more: bool) -> SyncResponse:

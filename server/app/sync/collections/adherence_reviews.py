@@ -4,7 +4,7 @@ from enum import StrEnum
 from sqlmodel import Field
 
 from app.columns import TEXT
-from app.sync.fields import Text
+from app.fields import Text
 from app.sync.models import SyncRecord, SyncRow
 
 

@@ -5,8 +5,8 @@ from annotated_types import MaxLen
 from sqlmodel import Field
 
 from app.columns import DOCUMENT, TEXT
+from app.fields import Text
 from app.schemas import ApiModel
-from app.sync.fields import Text
 from app.sync.models import SyncRecord, SyncRow
 
 

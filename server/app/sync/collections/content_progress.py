@@ -1,7 +1,7 @@
 from sqlmodel import Field
 
 from app.columns import TEXT, TIMESTAMP
-from app.sync.fields import Instant, Text
+from app.fields import Instant, Text
 from app.sync.models import SyncRecord, SyncRow
 
 

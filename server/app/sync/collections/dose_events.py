@@ -6,7 +6,7 @@ from pydantic import FiniteFloat
 from sqlmodel import Field
 
 from app.columns import TEXT, TIMESTAMP
-from app.sync.fields import Instant, Text, TimeOfDay
+from app.fields import Instant, Text, TimeOfDay
 from app.sync.models import SyncRecord, SyncRow
 
 

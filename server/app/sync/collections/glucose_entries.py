@@ -3,7 +3,7 @@ from enum import StrEnum
 from sqlmodel import Field
 
 from app.columns import TEXT, TIMESTAMP
-from app.sync.fields import Instant
+from app.fields import Instant
 from app.sync.models import SyncRecord, SyncRow
 
 

@@ -8,8 +8,8 @@ from pydantic import model_validator
 from sqlmodel import Field
 
 from app.columns import DOCUMENT, TEXT, TIMESTAMP
+from app.fields import Instant, Text
 from app.schemas import ApiModel
-from app.sync.fields import Instant, Text
 from app.sync.models import SyncRecord, SyncRow
 
 Systolic = Annotated[int, Interval(ge=60, le=260)]

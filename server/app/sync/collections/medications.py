@@ -7,8 +7,8 @@ from pydantic import FailFast, FiniteFloat
 from sqlmodel import Field
 
 from app.columns import DOCUMENT
+from app.fields import Instant, Text, TimeOfDay
 from app.schemas import ApiModel
-from app.sync.fields import Instant, Text, TimeOfDay
 from app.sync.models import SyncRecord, SyncRow
 
 IsoWeekday = Annotated[int, Interval(ge=1, le=7)]

@@ -3,7 +3,7 @@ from enum import StrEnum
 from sqlmodel import Field
 
 from app.columns import TEXT
-from app.sync.fields import Text, TimeOfDay
+from app.fields import Text, TimeOfDay
 from app.sync.models import SyncRecord, SyncRow
 
 

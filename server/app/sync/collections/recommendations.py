@@ -3,7 +3,7 @@ import datetime
 from sqlmodel import Field
 
 from app.columns import TEXT
-from app.sync.fields import Text
+from app.fields import Text
 from app.sync.models import SyncRecord, SyncRow
 
 

@@ -5,7 +5,7 @@ from pydantic import model_validator
 from sqlmodel import Field
 
 from app.columns import TEXT, TIMESTAMP
-from app.sync.fields import Instant, Text
+from app.fields import Instant, Text
 from app.sync.models import SyncRecord, SyncRow
 
 MINUTES_PER_DAY = 24 * 60

@@ -4,7 +4,7 @@ from enum import StrEnum
 from sqlmodel import Field
 
 from app.columns import TEXT
-from app.sync.fields import TimeOfDay
+from app.fields import TimeOfDay
 from app.sync.models import SyncRecord, SyncRow
 
 
