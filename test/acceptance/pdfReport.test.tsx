@@ -23,7 +23,7 @@ it('PDF report', async () => {
     records: { measurementSessions },
   });
 
-  await userEvent.press(screen.getByText('Diaries'));
+  await pressControl('tab', 'Diaries');
   await pressButton('Report');
   await pressControl('radio', '30 days');
   expect(screen.getByText('30 measurements')).toBeOnTheScreen();

@@ -97,7 +97,7 @@ describe('page 1', () => {
       },
     });
 
-    expect(summary).toContain('Nüchtern im Mittel 6,4 mmol/L aus 1 Wert.');
+    expect(summary).toContain('Nüchtern im Mittel 6,4 mmol/l aus 1 Wert.');
     expect(summary).toContain('Schlaf 7 Std. pro Nacht, Effizienz 88 %');
   });
 
@@ -121,30 +121,47 @@ describe('page 1', () => {
   });
 });
 
-describe('tables', () => {
-  it('prints each of 200 rows once, under a header on every page', async () => {
+describe('a table of 200 rows', () => {
+  function createLongReport() {
     const measurementSessions = listDates(YEAR)
       .slice(0, 200)
       .map((date, index) =>
         buildSession({ date, readings: [{ note: `note-${index}` }] }),
       );
-    const { pages, text, fractions } = await createReport(
+    return createReport(
       { records: { measurementSessions } },
       { range: YEAR, includesNotes: true },
     );
+  }
+
+  it('prints each row once', async () => {
+    const { text } = await createLongReport();
 
     expect(text.match(/note-\d+/g)).toEqual(
       Array.from({ length: 200 }, (_, index) => `note-${index}`),
     );
+  });
+
+  it('has a header and a page number on every page', async () => {
+    const { pages } = await createLongReport();
+
+    expect(pages.length).toBeGreaterThan(2);
     for (const [index, page] of pages.slice(1).entries()) {
       expect(page).toContain('Date Time Session Reading Pulse Arm Category');
       expect(page).toContain(`Page ${index + 2} of ${pages.length}`);
     }
+  });
+
+  it('reports ascending progress for every page', async () => {
+    const { pages, fractions } = await createLongReport();
+
     expect(fractions.length).toBeGreaterThan(pages.length);
     expect(fractions).toEqual([...fractions].sort((a, b) => a - b));
     expect(fractions.at(-1)).toBe(1);
   });
+});
 
+describe('tables', () => {
   it('includes 23:59 on the last day and excludes the next midnight', async () => {
     const { text } = await createReport({
       records: {
@@ -236,6 +253,23 @@ describe('options', () => {
 
     expect(text).toContain('128/80');
     expect(text).not.toMatch(/Private|Ramipril|mmol|Sleep/);
+  });
+
+  it('covers the longest range without a cache-size warning', async () => {
+    const warn = jest.spyOn(console, 'warn');
+    const range = { from: '2024-01-12', to: '2027-01-11' };
+    const medication = buildMedication({
+      startDate: range.from,
+      effectiveDate: range.from,
+    });
+
+    const { text } = await createReport(
+      { records: { medications: [medication] } },
+      { range },
+    );
+
+    expect(text).toContain('0 of 1096 doses taken');
+    expect(warn).not.toHaveBeenCalled();
   });
 
   it('rejects a range beyond the limit', async () => {

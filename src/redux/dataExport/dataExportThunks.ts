@@ -24,7 +24,7 @@ function createExportSource(state: RootState): ExportSource {
         addDays(selectToday(state), 1),
       ),
     findItemTitle: itemId =>
-      selectContent(state)?.items.find(({ id }) => id === itemId)?.title[
+      selectContent(state).items.find(({ id }) => id === itemId)?.title[
         language
       ],
   };

@@ -12,11 +12,14 @@ import type { RootState } from '../types';
 
 /** More than the ranges that all mounted screens ask for at once. */
 const RANGE_CACHE_SIZE = 24;
+/** More than the dates of the longest report. */
+const DATE_CACHE_SIZE = 1200;
 
 // Hashing the dose ids dominates the cost, and ranges overlap.
 const listDateDoses = weakMapMemoize(
   (medications: Medication[], timeZone: string, date: LocalDate) =>
     listScheduledDoses(medications, { from: date, to: date }, timeZone),
+  { maxSize: DATE_CACHE_SIZE },
 );
 
 const listDoses = lruMemoize(

@@ -164,7 +164,12 @@ function buildReadingsTable(
   return createTable(
     t('pressure.readings'),
     {
-      ...{ date: 8, time: 5, slot: 6.5, reading: 6, pulse: 4, arm: 4.5 },
+      date: 8,
+      time: 5,
+      slot: 6.5,
+      reading: 6,
+      pulse: 4,
+      arm: 4.5,
       category: 6.5,
       ...(hasNotes && { note: 14 }),
     },

@@ -25,12 +25,9 @@ function buildDiaries(context: ReportContext) {
     ({ title, section }) =>
       section?.summary ?? t('sectionWithoutEntries', { title }),
   );
-  const title = context.formatList(diaries.map(diary => diary.title));
+  const heading = diaries.length > 1 ? t('bothDiaries') : diaries[0]?.title;
   return {
-    summary:
-      diaries.length === 0
-        ? null
-        : { title: diaries.length > 1 ? t('bothDiaries') : title, lines },
+    summary: heading ? { title: heading, lines } : null,
     sections: diaries.map(({ section }) => section),
   };
 }

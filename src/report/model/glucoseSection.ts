@@ -13,7 +13,6 @@ import type { ReportContext } from './reportContext';
 import type { DetailSection } from './types';
 
 const SCALE_STEPS = { mmol: 1, mgdl: 20 };
-const UNIT_SYMBOLS = { mmol: 'mmol/L', mgdl: 'mg/dL' };
 
 const SERIES_STYLES = {
   fasting: { color: 'blue', marker: 'circle' },
@@ -32,10 +31,11 @@ export function buildGlucoseSection(
   }
   const tGlucose = i18n.getFixedT(context.language, 'glucose');
   const unit = data.profile.glucoseUnit;
+  const unitSymbol = tGlucose(`unit.${unit}`);
   const formatValue = (value: number) =>
     context.formatNumber(value, GLUCOSE_FRACTION_DIGITS[unit]);
   const formatMmol = (valueMmol: number) =>
-    `${formatValue(convertToDisplayValue(valueMmol, unit))}\u00A0${UNIT_SYMBOLS[unit]}`;
+    `${formatValue(convertToDisplayValue(valueMmol, unit))}\u00A0${unitSymbol}`;
   const convertLimit = (valueMgdl: number) =>
     convertToDisplayValue(convertToMmol(valueMgdl, 'mgdl'), unit);
   const lowerLimit = convertLimit(GLUCOSE_BAND_MGDL.min);
@@ -66,7 +66,7 @@ export function buildGlucoseSection(
     title: t('glucose.title'),
     summary: `${average} ${bandCounts}`,
     chart: {
-      title: t('glucose.chart', { unit: UNIT_SYMBOLS[unit] }),
+      title: t('glucose.chart', { unit: unitSymbol }),
       kind: 'dots',
       series: GLUCOSE_CONTEXTS.map(name => ({
         ...SERIES_STYLES[name],

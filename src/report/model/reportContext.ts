@@ -1,4 +1,4 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { lruMemoize } from '@reduxjs/toolkit';
 import {
   addDays,
   countDaysBetween,
@@ -83,8 +83,8 @@ export function createReportContext(
     getPosition,
     createTable,
     dateLabels: listDateLabels(),
-    // Thousands of rows share a few hundred dates.
-    formatRowDate: weakMapMemoize((date: LocalDate) =>
+    // Formatting a date is slow, and consecutive rows share theirs.
+    formatRowDate: lruMemoize((date: LocalDate) =>
       formatter.formatDate(date, 'medium'),
     ),
     formatPercent: (percent: number | null) =>

@@ -58,8 +58,14 @@ export function buildSleepSection(
       context.createTable(
         t('sleep.nights'),
         {
-          ...{ date: 7.7, inBed: 7.3, latency: 6.8, wakeups: 7, awake: 5.5 },
-          ...{ asleep: 8, efficiency: 5.7, rating: 4.9 },
+          date: 7.7,
+          inBed: 7.3,
+          latency: 6.8,
+          wakeups: 7,
+          awake: 5.5,
+          asleep: 8,
+          efficiency: 5.7,
+          rating: 4.9,
         },
         entries.map(entry => {
           const { bedtime, riseTime } = getSleepClockTimes(entry);

@@ -16,7 +16,6 @@ import type { Typesetter } from './Typesetter';
 
 /** Inter's cap height as a share of the font size. */
 const CAP_HEIGHT_RATIO = 0.727;
-const ALIGNMENT_FACTORS = { left: 0, center: 0.5, right: 1 };
 const NO_ROTATION = degrees(0);
 
 export interface Point {
@@ -73,17 +72,18 @@ export class Canvas {
     text: string | readonly string[],
     { x, y }: Point,
     style: TextStyle,
-    alignment: keyof typeof ALIGNMENT_FACTORS = 'left',
+    alignment: 'left' | 'right' = 'left',
   ): number {
     const lines = typeof text === 'string' ? [text] : text;
     const baseline = y + (style.lineHeight + style.size * CAP_HEIGHT_RATIO) / 2;
-    const factor = ALIGNMENT_FACTORS[alignment];
     for (const [index, line] of lines.entries()) {
       if (line) {
         this.page.pushOperators(
           ...drawText(this.typesetter.encodeText(line, style), {
             x:
-              x - (factor && factor * this.typesetter.measureText(line, style)),
+              alignment === 'right'
+                ? x - this.typesetter.measureText(line, style)
+                : x,
             y: PAGE_HEIGHT - baseline - index * style.lineHeight,
             font: style.weight,
             size: style.size,

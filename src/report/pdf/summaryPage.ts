@@ -1,3 +1,4 @@
+import { LOGO_PATHS } from '../../assets/illustrations/logoPaths';
 import type { ReportModel, Table, Tile } from '../model/types';
 import type { Canvas } from './Canvas';
 import { drawChart, hasChartValues } from './chart';
@@ -10,7 +11,6 @@ import {
   MARGIN,
   TEXT_STYLES,
 } from './layout';
-import { LOGO_PATHS } from '../../assets/illustrations/logoPaths';
 import { drawSummaryTables } from './summaryTables';
 import { drawHeading } from './table';
 

@@ -26,7 +26,7 @@ async function openReport() {
       ],
     },
   });
-  await userEvent.press(screen.getByText('Diaries'));
+  await pressControl('tab', 'Diaries');
   await pressButton('Report');
   async function createWithoutName() {
     await pressButton(CREATE_LABEL);
