@@ -3,7 +3,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
-import { ROOT_DIRECTORY } from './python.mjs';
+import { ROOT_DIRECTORY } from './paths.mjs';
 
 const PLATFORMS = ['android', 'ios'];
 const FORBIDDEN_SOURCE_PATTERN =

@@ -1,16 +1,12 @@
 // Writes the licences of Inter and of package.json's `dependencies` for the app.
 // With --check it writes nothing, and fails if the file is stale.
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { parseArgs } from 'node:util';
-import { ROOT_DIRECTORY } from './python.mjs';
+import { writeGeneratedFile } from './generatedFiles.mjs';
+import { ROOT_DIRECTORY } from './paths.mjs';
 
 const OUTPUT_PATH = 'src/screens/profile/licenses.generated.ts';
 const COPYRIGHT_LINE = /^\s*Copyright (\(c\)|©|\d{4}).*$/gim;
-
-const { values: options } = parseArgs({
-  options: { check: { type: 'boolean' } },
-});
 
 /** @param {string} relativePath */
 function readText(relativePath) {
@@ -76,9 +72,4 @@ export const LICENSED_PACKAGES = [
 export const LICENSE_TERMS = ${JSON.stringify(terms, null, 2)};
 `;
 
-if (!options.check) {
-  writeFileSync(path.join(ROOT_DIRECTORY, OUTPUT_PATH), expectedText);
-} else if (readText(OUTPUT_PATH) !== expectedText) {
-  console.error(`${OUTPUT_PATH} is stale: run \`npm run generate:licenses\`.`);
-  process.exitCode = 1;
-}
+writeGeneratedFile(OUTPUT_PATH, expectedText, 'generate:licenses');

@@ -4,7 +4,7 @@ import {
   requirePythonPath,
   ROOT_DIRECTORY,
   SERVER_DIRECTORY,
-} from './python.mjs';
+} from './paths.mjs';
 
 const metroPort = process.env.RCT_METRO_PORT ?? '8081';
 const previewQuery = process.env.PORT ? `?apiPort=${process.env.PORT}` : '';
