@@ -10,6 +10,7 @@ import {
   type FakeServicesOptions,
 } from './fakes/createFakeServices';
 import { FakeApiServer } from './fakes/FakeApiServer';
+import { getReadyStore } from './getReadyStore';
 
 export const TEST_LOGIN = {
   email: 'member@example.org',
@@ -46,13 +47,7 @@ export class TestDevice {
 
   /** The current store. A sign-in, a sign-out and a restart each replace it. */
   get store(): AppStore {
-    const state = this.runtime.getState();
-    if (state.status !== 'ready') {
-      throw new Error(`Runtime status is '${state.status}', expected 'ready'`, {
-        cause: this.services.crashReporter.errors.at(-1),
-      });
-    }
-    return state.store;
+    return getReadyStore(this.runtime, this.services.crashReporter.errors);
   }
 
   async start(): Promise<void> {

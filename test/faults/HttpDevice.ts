@@ -9,6 +9,7 @@ import {
   createFakeServices,
   type FakeServices,
 } from '../fakes/createFakeServices';
+import { getReadyStore } from '../getReadyStore';
 
 /**
  * The real runtime on real timers and real HTTP. A test file that uses it needs
@@ -30,11 +31,7 @@ export class HttpDevice {
   }
 
   get store(): AppStore {
-    const state = this.runtime.getState();
-    if (state.status !== 'ready') {
-      throw new Error(`Runtime status is '${state.status}', expected 'ready'`);
-    }
-    return state.store;
+    return getReadyStore(this.runtime, this.services.crashReporter.errors);
   }
 
   get syncState() {

@@ -4,8 +4,8 @@ import { selectIsTokenExpired } from '../../src/redux/account/accountSlice';
 import { selectAllRecords } from '../../src/redux/records/recordSelectors';
 import { saveRecord, saveRecords } from '../../src/redux/records/recordThunks';
 import { COLLECTION_NAMES } from '../../src/storage/collections';
+import { buildRecordOfEachCollection } from '../buildRecordOfEachCollection';
 import { buildGlucoseEntry } from '../factories/glucoseEntry';
-import { buildRecordOfEachCollection } from './buildRecordOfEachCollection';
 import { HttpDevice } from './HttpDevice';
 import { StandInServer, type Fault } from './StandInServer';
 

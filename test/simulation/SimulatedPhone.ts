@@ -4,6 +4,7 @@ import { createRuntime, type Runtime } from '../../src/runtime/createRuntime';
 import type { KeyValueStorage, TokenStore } from '../../src/services/types';
 import { createFakeServices } from '../fakes/createFakeServices';
 import type { FakeApiServer } from '../fakes/FakeApiServer';
+import { getReadyStore } from '../getReadyStore';
 
 /** After a `timeout`, the request reaches the server with the phone's next one. */
 export type NetworkFault =
@@ -21,11 +22,7 @@ export class SimulatedPhone {
   constructor(private readonly server: FakeApiServer) {}
 
   get store(): AppStore {
-    const state = this.runtime?.getState();
-    if (state?.status !== 'ready') {
-      throw new Error(`The runtime's status is ${state?.status}.`);
-    }
-    return state.store;
+    return getReadyStore(this.runtime, this.services.crashReporter.errors);
   }
 
   get hasCrashed(): boolean {

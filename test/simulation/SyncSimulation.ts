@@ -14,9 +14,11 @@ import { selectSyncState } from '../../src/redux/sync/syncSlice';
 import { requestSync } from '../../src/redux/sync/syncThunks';
 import { COLLECTION_NAMES } from '../../src/storage/collections';
 import { DatabaseClosedError } from '../../src/storage/Database';
+import { buildRecordOfEachCollection } from '../buildRecordOfEachCollection';
 import { FakeApiServer } from '../fakes/FakeApiServer';
-import { SAMPLE_RECORDS } from './sampleRecords';
 import { SimulatedPhone, type NetworkFault } from './SimulatedPhone';
+
+const SAMPLE_RECORDS = buildRecordOfEachCollection();
 
 export type Step = { phoneIndex: number } & (
   | { type: 'save' | 'delete'; recordIndex: number }
@@ -101,7 +103,7 @@ export class SyncSimulation {
   constructor(private readonly collectionOffset: number) {}
 
   /** Runs `steps`, then lets every phone sync each account without faults. */
-  async run(steps: Step[]): Promise<void> {
+  async runSteps(steps: Step[]): Promise<void> {
     for (const phone of this.phones) {
       await phone.restart();
       await phone.store.dispatch(signIn(this.outcome.accounts[0].login));
@@ -231,10 +233,10 @@ export class SyncSimulation {
       owner: selectUser(getState())?.email,
       stepIndex: this.stepIndex,
     };
-    const draft = { ...SAMPLE_RECORDS[collection], ...markers, id };
-    const saving = dispatch(saveRecord(collection, draft));
+    const draft = { ...SAMPLE_RECORDS[collection][0], ...markers, id };
+    const savePromise = dispatch(saveRecord(collection, draft));
     if (phone.services.storage.shouldFailWrites) {
-      const result = await saving.then(
+      const result = await savePromise.then(
         () => 'confirmed',
         () => 'rejected',
       );
@@ -245,7 +247,7 @@ export class SyncSimulation {
         `${result}, ${isShown ? 'shown' : 'hidden'}`,
       );
     } else {
-      const { updatedAt } = await saving;
+      const { updatedAt } = await savePromise;
       account?.confirmedSaves.push({ collection, id, updatedAt });
     }
   }

@@ -76,7 +76,7 @@ beforeAll(async () => {
   );
   for (const [runIndex, steps] of stepLists.entries()) {
     const simulation = new SyncSimulation(runIndex);
-    await simulation.run(steps);
+    await simulation.runSteps(steps);
     simulations.push(simulation.outcome);
   }
 }, 600_000);

@@ -1,15 +1,15 @@
-import { createRandomId } from '../../src/domain/recordIds';
-import type { CollectionName, RecordDraft } from '../../src/domain/records';
-import { buildAdherenceReview } from '../factories/adherenceReview';
-import { buildProfile } from '../factories/profile';
-import { buildSession } from '../factories/measurementSession';
-import { buildDoseEvents } from '../factories/doseEvent';
-import { buildGlucoseEntry } from '../factories/glucoseEntry';
-import { buildGoal, buildGoalProgress } from '../factories/goal';
-import { buildMedication } from '../factories/medication';
-import { buildProtocolWeek } from '../factories/protocolWeek';
-import { buildSleepEntry } from '../factories/sleepEntry';
-import { buildSleepTherapy } from '../factories/sleepTherapy';
+import { createRandomId } from '../src/domain/recordIds';
+import type { CollectionName, RecordDraft } from '../src/domain/records';
+import { buildAdherenceReview } from './factories/adherenceReview';
+import { buildProfile } from './factories/profile';
+import { buildSession } from './factories/measurementSession';
+import { buildDoseEvents } from './factories/doseEvent';
+import { buildGlucoseEntry } from './factories/glucoseEntry';
+import { buildGoal, buildGoalProgress } from './factories/goal';
+import { buildMedication } from './factories/medication';
+import { buildProtocolWeek } from './factories/protocolWeek';
+import { buildSleepEntry } from './factories/sleepEntry';
+import { buildSleepTherapy } from './factories/sleepTherapy';
 
 const DATE = '2027-01-05';
 
