@@ -1,24 +1,24 @@
 import {
   findInsuranceNumberError,
-  isValidInsuranceNumber,
   normalizeInsuranceNumber,
 } from './insuranceNumber';
 
-describe('isValidInsuranceNumber', () => {
+describe('findInsuranceNumberError', () => {
   it.each(['A123456780', 'K220645122', 'T012345678'])('accepts %s', text => {
-    expect(isValidInsuranceNumber(text)).toBe(true);
+    expect(findInsuranceNumberError(text)).toBeNull();
   });
 
-  it.each(['A123456789', 'K220645129'])('rejects %s', text => {
-    expect(isValidInsuranceNumber(text)).toBe(false);
-  });
+  it.each(['A123456789', 'K220645129'])(
+    'reports a check digit error for %s',
+    text => {
+      expect(findInsuranceNumberError(text)).toBe('checkDigit');
+    },
+  );
 
   it('ignores case and spaces', () => {
-    expect(isValidInsuranceNumber(' a 123 456 780 ')).toBe(true);
+    expect(findInsuranceNumberError(' a 123 456 780 ')).toBeNull();
   });
-});
 
-describe('findInsuranceNumberError', () => {
   it.each([
     '',
     'A12345678',

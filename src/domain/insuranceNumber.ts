@@ -35,7 +35,3 @@ export function findInsuranceNumberError(
     ? null
     : 'checkDigit';
 }
-
-export function isValidInsuranceNumber(text: string): boolean {
-  return findInsuranceNumberError(text) === null;
-}

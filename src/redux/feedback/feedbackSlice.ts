@@ -34,7 +34,7 @@ export const feedbackSlice = createSlice({
       state.queue.find(({ id }) => id === feedbackId),
     selectRefusedFeedback: state =>
       state.queue.find(({ refusalCode }) => refusalCode !== null),
-    selectWaitingFeedbackCount: state =>
+    selectPendingFeedbackCount: state =>
       state.queue.filter(({ refusalCode }) => refusalCode === null).length,
   },
 });
@@ -44,5 +44,5 @@ export const {
   selectFeedbackById,
   selectFeedbackQueue,
   selectRefusedFeedback,
-  selectWaitingFeedbackCount,
+  selectPendingFeedbackCount,
 } = feedbackSlice.selectors;

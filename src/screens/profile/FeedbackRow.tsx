@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import {
   selectRefusedFeedback,
-  selectWaitingFeedbackCount,
+  selectPendingFeedbackCount,
 } from '../../redux/feedback/feedbackSlice';
 import { useAppSelector } from '../../redux/hooks';
 
@@ -11,15 +11,15 @@ export function FeedbackRow() {
   const { t } = useTranslation('feedback');
   const navigation = useNavigation();
   const refusedFeedback = useAppSelector(selectRefusedFeedback);
-  const waitingCount = useAppSelector(selectWaitingFeedbackCount);
-  const waitingText =
-    waitingCount > 0 ? t('waiting', { count: waitingCount }) : undefined;
+  const pendingCount = useAppSelector(selectPendingFeedbackCount);
+  const pendingText =
+    pendingCount > 0 ? t('waiting', { count: pendingCount }) : undefined;
 
   return (
     <ListRow
       icon={refusedFeedback ? 'message-alert-outline' : 'message-outline'}
       title={t('row')}
-      subtitle={refusedFeedback ? t('refused') : waitingText}
+      subtitle={refusedFeedback ? t('refused') : pendingText}
       onPress={() => navigation.navigate('Feedback')}
     />
   );
