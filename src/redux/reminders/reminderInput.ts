@@ -1,6 +1,9 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { addDays } from '../../domain/localTime';
 import { createFormatter } from '../../localization/formatter';
 import { i18n } from '../../localization/i18n';
+import type { Language } from '../../localization/language';
 import { HORIZON_DAY_COUNT } from '../../reminders/planReminders';
 import type { ReminderInput } from '../../reminders/types';
 import { selectNowMs, selectTimeZone, selectToday } from '../clock/clockSlice';
@@ -22,6 +25,17 @@ import {
 import { selectSyncState } from '../sync/syncSlice';
 import type { RootState } from '../types';
 import { selectReminderState } from './remindersSlice';
+
+/** More than the distinct texts of a typical plan. */
+const TEXT_CACHE_SIZE = 32;
+
+/** Most triggers of a plan repeat the same few texts, and i18next caches none. */
+function createMemoizedTranslator(language: Language): ReminderInput['t'] {
+  return lruMemoize(i18n.getFixedT(language, 'notifications'), {
+    maxSize: TEXT_CACHE_SIZE,
+    equalityCheck: shallowEqual,
+  });
+}
 
 /** Returns `null` before onboarding has ended. */
 export function buildReminderInput(state: RootState): ReminderInput | null {
@@ -53,7 +67,7 @@ export function buildReminderInput(state: RootState): ReminderInput | null {
     snoozes,
     storedTriggers,
     showsMedicationNames: showsMedicationNames === true,
-    t: i18n.getFixedT(language, 'notifications'),
+    t: createMemoizedTranslator(language),
     formatter: createFormatter(language),
     getRefillDate: medicationId => selectRefillDate(state, medicationId),
     listRecords: collection =>
