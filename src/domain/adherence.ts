@@ -21,7 +21,7 @@ export interface AdherenceSummary extends DoseCounts {
   percent: number | null;
 }
 
-export function countDoses(doses: readonly Dose[]): DoseCounts {
+function countDoses(doses: readonly Dose[]): DoseCounts {
   const countStatus = (status: DoseStatus) =>
     doses.filter(dose => dose.status === status).length;
   return {

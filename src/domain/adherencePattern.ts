@@ -1,4 +1,4 @@
-import type { Dose } from './doses';
+import { isDosePending, type Dose } from './doses';
 import { getIsoWeekday, type LocalDate, type LocalTime } from './localTime';
 
 /** The minimum fraction of the untaken doses that a pattern must cover. */
@@ -72,7 +72,7 @@ function scoreCandidate(
 export function findAdherencePattern(
   doses: readonly Dose[],
 ): AdherencePattern | null {
-  const countedDoses = doses.filter(({ status }) => status !== 'pending');
+  const countedDoses = doses.filter(dose => !isDosePending(dose));
   const untakenDoses = countedDoses.filter(isDoseUntaken);
   const [firstUntaken] = untakenDoses;
   if (!firstUntaken) {

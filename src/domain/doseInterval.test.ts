@@ -3,7 +3,7 @@ import {
   buildDoseTime,
   buildMedication,
 } from '../../test/factories/medication';
-import { findShortDoseInterval } from './doseSchedule';
+import { findShortDoseInterval } from './doseInterval';
 import { editMedication, toMedicationInput } from './medication';
 
 function findIntervalAfterEdit(

@@ -2,8 +2,7 @@ import type { ScheduledDose } from './doseSchedule';
 import { HOUR_MS } from './localTime';
 import type { DoseAnswer, DoseEvent, RecordDraft } from './records';
 
-export const MISSED_AFTER_MS = 3 * HOUR_MS;
-
+const MISSED_AFTER_MS = 3 * HOUR_MS;
 const EARLY_ANSWER_MS = 2 * HOUR_MS;
 
 export type DoseStatus = DoseAnswer | 'pending' | 'missed';
@@ -83,11 +82,17 @@ export function createDoseEvent(
   answeredAt: string,
   takenAt = answeredAt,
 ): RecordDraft<'doseEvents'> {
-  const { id, medicationId, timeId, date, time, scheduledAt } = dose;
-  const { name, doseText, quantity } = dose;
+  // Not a spread: `dose` may be a stored event, with its timestamps.
   return {
-    ...{ id, medicationId, timeId, date, time, scheduledAt },
-    ...{ name, doseText, quantity },
+    id: dose.id,
+    medicationId: dose.medicationId,
+    timeId: dose.timeId,
+    date: dose.date,
+    time: dose.time,
+    scheduledAt: dose.scheduledAt,
+    name: dose.name,
+    doseText: dose.doseText,
+    quantity: dose.quantity,
     status,
     answeredAt,
     takenAt: status === 'taken' ? takenAt : null,

@@ -105,18 +105,19 @@ export function listPassedTimes(
   );
 }
 
-/** Case and surrounding spaces don't matter; stopped medications don't count. */
+/** Case and surrounding spaces don't matter; stopped and ended medications don't count. */
 export function isDuplicateName(
   medications: readonly MedicationDraft[],
   name: string,
+  today: LocalDate,
 ): boolean {
   const normalizeName = (text: string) => text.trim().toLowerCase();
-  return medications
-    .map(getCurrentSchedule)
-    .some(
-      schedule =>
-        schedule.active && normalizeName(schedule.name) === normalizeName(name),
-    );
+  return medications.some(
+    medication =>
+      getMedicationStatus(medication, today) === 'current' &&
+      normalizeName(getCurrentSchedule(medication).name) ===
+        normalizeName(name),
+  );
 }
 
 function getEffectiveFields({ now, timeZone }: ChangeContext) {
@@ -165,6 +166,20 @@ export function createMedication(
   };
 }
 
+function appendSchedule(
+  medication: MedicationDraft,
+  changes: Partial<MedicationSchedule>,
+  context: ChangeContext,
+): MedicationDraft {
+  const { id, schedules, stock } = medication;
+  const schedule: MedicationSchedule = {
+    ...getCurrentSchedule(medication),
+    ...getEffectiveFields(context),
+    ...changes,
+  };
+  return { id, schedules: [...schedules, schedule], stock };
+}
+
 /** Appends a schedule version, unless `input` leaves it unchanged. Keeps the stock. */
 export function editMedication(
   medication: MedicationDraft,
@@ -178,30 +193,9 @@ export function editMedication(
   });
   const isScheduleUnchanged =
     JSON.stringify(content) === JSON.stringify(toScheduleContent(current));
-  return {
-    id: medication.id,
-    schedules: isScheduleUnchanged
-      ? medication.schedules
-      : [
-          ...medication.schedules,
-          { ...current, ...getEffectiveFields(context), ...content },
-        ],
-    stock: medication.stock,
-  };
-}
-
-function appendSchedule(
-  medication: MedicationDraft,
-  changes: Partial<MedicationSchedule>,
-  context: ChangeContext,
-): MedicationDraft {
-  const { id, schedules, stock } = medication;
-  const schedule: MedicationSchedule = {
-    ...getCurrentSchedule(medication),
-    ...getEffectiveFields(context),
-    ...changes,
-  };
-  return { id, schedules: [...schedules, schedule], stock };
+  return isScheduleUnchanged
+    ? medication
+    : appendSchedule(medication, content, context);
 }
 
 /** Ends the doses that are not due yet and keeps the history. */

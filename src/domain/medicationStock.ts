@@ -3,7 +3,7 @@ import { isScheduledOnDate } from './medication';
 import type { MedicationSchedule } from './records';
 
 /** What a dose takes from the stock when its time has no quantity. */
-export const DEFAULT_DOSE_QUANTITY = 1;
+const DEFAULT_DOSE_QUANTITY = 1;
 
 export const REFILL_LEAD_DAYS = 7;
 

@@ -25,6 +25,7 @@ import type { TestDevice } from '../TestDevice';
 import {
   buildMedicationAt,
   createReminderDevice,
+  getFirstPayload,
   listTriggerInstants,
   listTriggerTimes,
 } from './reminderDevice';
@@ -79,10 +80,6 @@ function getFacts(device: TestDevice) {
 
 function listReviews({ store }: TestDevice) {
   return selectAllRecords(store.getState(), 'adherenceReviews');
-}
-
-function getDoseReminderBody({ services }: TestDevice) {
-  return services.reminderScheduler.getTriggers()[0]?.payload.body;
 }
 
 describe('due state', () => {
@@ -175,7 +172,7 @@ describe('strategies', () => {
   it('adds a preset routine to the dose reminder', async () => {
     const device = await createReviewDevice();
     await saveReview(device, { strategy: 'routine', routine: 'brushingTeeth' });
-    expect(getDoseReminderBody(device)).toBe(
+    expect(getFirstPayload(device)?.body).toBe(
       'When I brush my teeth: One medication is planned for this time.',
     );
   });
@@ -193,7 +190,7 @@ describe('strategies', () => {
       routine: 'custom',
       customRoutine: 'Tea & toast',
     });
-    expect(getDoseReminderBody(device)).toBe(
+    expect(getFirstPayload(device)?.body).toBe(
       'Tea & toast: One medication is planned for this time.',
     );
   });

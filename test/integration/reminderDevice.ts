@@ -4,7 +4,7 @@ import { refreshClock } from '../../src/redux/clock/clockThunks';
 import { selectDoses } from '../../src/redux/doses/doseSelectors';
 import { createTestStore } from '../createTestStore';
 import { buildProfile } from '../factories/profile';
-import { buildDoseTime, buildMedication } from '../factories/medication';
+import { buildDoseTimes, buildMedication } from '../factories/medication';
 import type { TestDevice, TestDeviceOptions } from '../TestDevice';
 
 interface ReminderDeviceOptions extends TestDeviceOptions {
@@ -13,7 +13,7 @@ interface ReminderDeviceOptions extends TestDeviceOptions {
 }
 
 export function buildMedicationAt(...times: string[]): Medication {
-  return buildMedication({ times: times.map(time => buildDoseTime(time)) });
+  return buildMedication({ times: buildDoseTimes(...times) });
 }
 
 /** By default: one medication at 08:00, and no measurement reminders. */

@@ -5,7 +5,7 @@ import {
   remindersToggled,
   selectReminderState,
 } from '../../src/redux/reminders/remindersSlice';
-import { pressControl } from '../actions/controls';
+import { pressButton, pressControl } from '../actions/controls';
 import { changeReminderAccess } from '../actions/reminderAccess';
 import { buildAdherenceReview } from '../factories/adherenceReview';
 import { buildMedication } from '../factories/medication';
@@ -20,7 +20,7 @@ async function renderSettings(adherenceReviews: AdherenceReview[] = []) {
     now: '2027-01-12T07:45:00+01:00',
   });
   await pressControl('tab', 'Profile');
-  await pressControl('button', /Reminders.*07:30, 19:30/);
+  await pressButton(/Reminders.*07:30, 19:30/);
   return app;
 }
 
@@ -35,8 +35,8 @@ describe('Reminders screen', () => {
     ]);
     expect(screen.getByText('Feeding the cat')).toBeOnTheScreen();
 
-    await pressControl('button', 'End: Your routine');
-    await pressControl('button', 'End');
+    await pressButton('End: Your routine');
+    await pressButton('End');
 
     expect(screen.queryByText('Feeding the cat')).not.toBeOnTheScreen();
   });
@@ -44,7 +44,7 @@ describe('Reminders screen', () => {
   it('saves an evening time after midnight', async () => {
     const app = await renderSettings();
 
-    await pressControl('button', /Evening/);
+    await pressButton(/Evening/);
     await answerDateTimePicker('00:30');
 
     expect(getProfile(app)?.eveningTime).toBe('00:30');
@@ -53,7 +53,7 @@ describe('Reminders screen', () => {
   it('refuses a morning time outside the range', async () => {
     const app = await renderSettings();
 
-    await pressControl('button', /Morning/);
+    await pressButton(/Morning/);
     await answerDateTimePicker('12:00');
 
     expect(screen.getByText(/between 04:00 and 11:59/)).toBeOnTheScreen();
@@ -63,7 +63,7 @@ describe('Reminders screen', () => {
   it('saves the frequency', async () => {
     const app = await renderSettings();
 
-    await pressControl('button', /Between measurement weeks/);
+    await pressButton(/Between measurement weeks/);
     await pressControl('radio', /Every day/);
 
     expect(getProfile(app)?.measurementFrequency).toBe('daily');
@@ -106,7 +106,7 @@ describe('Reminders screen', () => {
   it('delivers a test reminder', async () => {
     const app = await renderSettings();
 
-    await pressControl('button', 'Send a test reminder');
+    await pressButton('Send a test reminder');
     await app.advanceTime(10_000);
 
     expect(app.services.reminderScheduler.getDisplayed()).toHaveLength(1);
@@ -120,9 +120,9 @@ describe('Reminders screen', () => {
       'batteryRestricted',
     ]);
 
-    await pressControl('button', 'Open notification settings');
-    await pressControl('button', 'Open phone settings');
-    await pressControl('button', 'Open battery settings');
+    await pressButton('Open notification settings');
+    await pressButton('Open phone settings');
+    await pressButton('Open battery settings');
 
     expect(app.services.reminderScheduler.openedSettings).toEqual([
       'channelBlocked',
@@ -137,7 +137,7 @@ describe('reminder notice on Home', () => {
     const app = await renderApp();
     await changeReminderAccess(app, 'denied');
 
-    await pressControl('button', 'Turn on notifications');
+    await pressButton('Turn on notifications');
 
     expect(app.services.reminderScheduler.openedSettings).toEqual([
       'permission',
@@ -148,7 +148,7 @@ describe('reminder notice on Home', () => {
     const app = await renderApp();
     await changeReminderAccess(app, 'undetermined');
 
-    await pressControl('button', 'Allow reminders');
+    await pressButton('Allow reminders');
 
     expect(await app.services.reminderScheduler.getPermission()).toBe(
       'granted',

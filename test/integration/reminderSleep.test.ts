@@ -66,15 +66,26 @@ test('an entry cancels its morning reminder', async () => {
   );
 });
 
-test('a stop ends the reminders and the window', async () => {
-  const device = await createTherapyDevice({
-    hasBedtimeReminder: true,
-    hasMorningReminder: true,
+describe('a stopped therapy', () => {
+  async function createStoppedDevice() {
+    const device = await createTherapyDevice({
+      hasBedtimeReminder: true,
+      hasMorningReminder: true,
+    });
+    await device.store.dispatch(stopTherapy(buildSleepTherapy().id, 'user'));
+    await device.advanceTime(0);
+    return device;
+  }
+
+  test('has no reminders', async () => {
+    expect(listTriggerInstants(await createStoppedDevice(), 'sleep')).toEqual(
+      [],
+    );
   });
-  await device.store.dispatch(stopTherapy(buildSleepTherapy().id, 'user'));
-  await device.advanceTime(0);
-  const state = device.store.getState();
-  expect(listTriggerInstants(device, 'sleep')).toEqual([]);
-  expect(selectSleepWindow(state, '2027-01-12')?.bedtime).toBe('23:15');
-  expect(selectSleepWindow(state, '2027-01-13')).toBeUndefined();
+
+  test('has no window after its last night', async () => {
+    const state = (await createStoppedDevice()).store.getState();
+    expect(selectSleepWindow(state, '2027-01-12')?.bedtime).toBe('23:15');
+    expect(selectSleepWindow(state, '2027-01-13')).toBeUndefined();
+  });
 });

@@ -1,5 +1,5 @@
-import { MINUTE_MS, resolveLocalTime } from '../../domain/localTime';
-import { getCurrentSchedule } from '../../domain/medication';
+import { addDays, MINUTE_MS, resolveLocalTime } from '../../domain/localTime';
+import { getMedicationStatus } from '../../domain/medication';
 import type { PlannedReminder, ReminderInput } from '../types';
 
 export const OPEN_APP_REMINDER_ID = 'openApp';
@@ -12,12 +12,10 @@ function hasRemindersAfterRange({
 }: ReminderInput): boolean {
   return (
     profile.measurementFrequency !== 'none' ||
-    medications
-      .map(getCurrentSchedule)
-      .some(
-        ({ active, endDate }) =>
-          active && (endDate === null || endDate > range.to),
-      )
+    medications.some(
+      medication =>
+        getMedicationStatus(medication, addDays(range.to, 1)) === 'current',
+    )
   );
 }
 

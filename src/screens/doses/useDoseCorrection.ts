@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useUndoToast } from '../../hooks/useUndoToast';
 import type { Dose } from '../../domain/doses';
 import type { DoseAnswer } from '../../domain/records';
 import { useSaveAction } from '../../hooks/useSaveAction';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import { correctDose, undoDoseAnswers } from '../../redux/doses/doseThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectRecordsInRange } from '../../redux/records/recordSelectors';

@@ -9,7 +9,7 @@ import type { Medication } from '../../domain/records';
 import { useFormatter } from '../../hooks/useFormatter';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
-import { formatWeekday } from './medicationText';
+import { formatWeekday } from './formatWeekday';
 
 interface MedicationRowProps {
   medication: Medication;

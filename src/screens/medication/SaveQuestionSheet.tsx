@@ -4,7 +4,7 @@ import type { Action } from '../../components/action';
 import { ActionButton } from '../../components/ActionButton';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Typography } from '../../components/Typography';
-import type { ShortDoseInterval } from '../../domain/doseSchedule';
+import type { ShortDoseInterval } from '../../domain/doseInterval';
 import type { LocalTime } from '../../domain/localTime';
 import type { MedicationInput } from '../../domain/medicationInput';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -57,8 +57,8 @@ export function SaveQuestionSheet({
     }
   }
 
-  function chooseNameVisibility(showsNames: boolean) {
-    dispatch(nameVisibilityChosen(showsNames));
+  function chooseNameVisibility(showsMedicationNames: boolean) {
+    dispatch(nameVisibilityChosen(showsMedicationNames));
     advanceQuestion();
   }
 

@@ -1,6 +1,6 @@
 import type { Control } from 'react-hook-form';
 import { Notice } from '../../components/Notice';
-import { findShortDoseInterval } from '../../domain/doseSchedule';
+import { findShortDoseInterval } from '../../domain/doseInterval';
 import type { MedicationInput } from '../../domain/medicationInput';
 import type { Medication } from '../../domain/records';
 import { useMedicationDraft } from './useMedicationDraft';

@@ -11,7 +11,7 @@ import {
 } from '../../domain/medicationInput';
 import { useFormatter } from '../../hooks/useFormatter';
 import { size, spacing } from '../../theme/metrics';
-import { formatWeekday } from './medicationText';
+import { formatWeekday } from './formatWeekday';
 import { useErrorText } from './useErrorText';
 
 const MODES = ['everyDay', 'certainDays'] as const;

@@ -1,9 +1,9 @@
-import { getMedicationStatus, isDuplicateName } from '../../domain/medication';
+import { isDuplicateName } from '../../domain/medication';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { selectAllRecords } from '../../redux/records/recordSelectors';
 
-/** Returns whether a current medication other than `medicationId` has a name. */
+/** Returns a function that tells whether another current medication has `name`. */
 export function useDuplicateCheck(medicationId: string | undefined) {
   const today = useAppSelector(selectToday);
   const medications = useAppSelector(state =>
@@ -11,11 +11,8 @@ export function useDuplicateCheck(medicationId: string | undefined) {
   );
   return (name: string): boolean =>
     isDuplicateName(
-      medications.filter(
-        medication =>
-          medication.id !== medicationId &&
-          getMedicationStatus(medication, today) === 'current',
-      ),
+      medications.filter(({ id }) => id !== medicationId),
       name,
+      today,
     );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { displayToast } from '../../components/toast';
-import { findShortDoseInterval } from '../../domain/doseSchedule';
+import { findShortDoseInterval } from '../../domain/doseInterval';
 import type { LocalTime } from '../../domain/localTime';
 import {
   editMedication,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { ShortDoseInterval } from '../../domain/doseSchedule';
+import type { ShortDoseInterval } from '../../domain/doseInterval';
 import { useFormatter } from '../../hooks/useFormatter';
 
 export function useShortIntervalText() {
