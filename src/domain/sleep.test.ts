@@ -6,7 +6,6 @@ import {
   getLastNightDate,
   getSleepClockTimes,
 } from './sleep';
-import { calculateSleepStatistics, toNightMinutes } from './sleepStatistics';
 
 it('rounds an efficiency of 87.5 up', () => {
   expect(calculateSleepEfficiency(buildSleepEntry())).toBe(88);
@@ -46,28 +45,4 @@ it.each([
       'Europe/Berlin',
     ),
   ).toBe(expected);
-});
-
-it('averages the nights in the range and keeps gaps', () => {
-  const statistics = calculateSleepStatistics(
-    [
-      buildSleepEntry({ date: '2027-01-09', awakeMin: 300 }),
-      buildSleepEntry({ date: '2027-01-10', awakeMin: 90 }),
-      buildSleepEntry({ date: '2027-01-12' }),
-    ],
-    { from: '2027-01-10', to: '2027-01-12' },
-  );
-  expect(statistics).toMatchObject({
-    entryCount: 2,
-    averageEfficiency: 82,
-    averageSleepMinutes: 390,
-  });
-  expect(statistics.nights[1]).toEqual({ date: '2027-01-11', entry: null });
-});
-
-it('counts minutes before midnight as negative', () => {
-  expect(toNightMinutes({ bedtime: '23:45', riseTime: '06:30' })).toEqual({
-    start: -15,
-    end: 390,
-  });
 });

@@ -1,8 +1,8 @@
-import { useUndoToast } from './useUndoToast';
 import type { CollectionName, RecordOf } from '../domain/records';
 import { useAppDispatch } from '../redux/hooks';
 import { deleteRecord, writeRecords } from '../redux/records/recordThunks';
 import { useSaveAction } from './useSaveAction';
+import { useUndoToast } from './useUndoToast';
 
 /** `deleteWithUndo(record, message)` resolves to whether the deletion succeeded. Undo outlives the screen. */
 export function useDeleteWithUndo<Name extends CollectionName>(

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useSaveAction } from './useSaveAction';
 import { displayToast } from '../components/toast';
+import { useSaveAction } from './useSaveAction';
 
 type UndoWrite = () => Promise<unknown>;
 

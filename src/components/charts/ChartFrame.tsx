@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
+import { findNearestIndex, getValueOffset } from '../../domain/chartScale';
 import type { DateRange } from '../../domain/localTime';
 import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
@@ -13,7 +14,6 @@ import {
   VALUE_AXIS_WIDTH,
   type PlotSize,
 } from './chartMetrics';
-import { findNearestIndex, getValueOffset } from '../../domain/chartScale';
 import { TimeAxis } from './TimeAxis';
 
 interface ChartFrameProps {

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
+import { getValueOffset, type ValueDomain } from '../../domain/chartScale';
 import type { Tone } from '../../theme/colors';
 import { useTheme } from '../../theme/useTheme';
 import type { PlotSize } from './chartMetrics';
-import { getValueOffset, type ValueDomain } from '../../domain/chartScale';
 
 export interface PlotDot {
   id: string;

@@ -1,12 +1,12 @@
 import Svg, { Rect } from 'react-native-svg';
-import type { Tone } from '../../theme/colors';
-import { useTheme } from '../../theme/useTheme';
-import type { PlotSize } from './chartMetrics';
 import {
   getColumnCenter,
   getValueOffset,
   type ValueDomain,
 } from '../../domain/chartScale';
+import type { Tone } from '../../theme/colors';
+import { useTheme } from '../../theme/useTheme';
+import type { PlotSize } from './chartMetrics';
 
 export interface ValueSpan {
   upper: number;

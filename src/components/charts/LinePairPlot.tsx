@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import Svg, { Circle, G, Polygon } from 'react-native-svg';
-import type { Tone } from '../../theme/colors';
-import { useTheme } from '../../theme/useTheme';
-import type { PlotSize } from './chartMetrics';
 import {
   getColumnCenter,
   getValueOffset,
   splitAtGaps,
   type ValueDomain,
 } from '../../domain/chartScale';
+import type { Tone } from '../../theme/colors';
+import { useTheme } from '../../theme/useTheme';
+import type { PlotSize } from './chartMetrics';
 
 const SERIES_NAMES = ['upper', 'lower'] as const;
 

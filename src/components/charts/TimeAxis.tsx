@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { getColumnCenter } from '../../domain/chartScale';
 import {
   addDays,
   countDaysBetween,
@@ -10,7 +11,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../theme/metrics';
 import { Typography } from '../Typography';
 import { AXIS_MAX_FONT_SCALE } from './chartMetrics';
-import { getColumnCenter } from '../../domain/chartScale';
 
 const DATE_LABEL_WIDTH = 68;
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ChartFrame } from '../../components/charts/ChartFrame';
-import { calculateValueScale } from '../../domain/chartScale';
 import { LinePairPlot } from '../../components/charts/LinePairPlot';
 import {
   CATEGORY_THRESHOLDS,
   formatBloodPressure,
 } from '../../domain/bloodPressure';
 import type { BloodPressureStatistics } from '../../domain/bloodPressureStatistics';
+import { calculateValueScale } from '../../domain/chartScale';
 import type { DateRange } from '../../domain/localTime';
 import { useFormatter } from '../../hooks/useFormatter';
 

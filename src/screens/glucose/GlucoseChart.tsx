@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ChartFrame } from '../../components/charts/ChartFrame';
-import { calculateValueScale } from '../../domain/chartScale';
 import { DotPlot } from '../../components/charts/DotPlot';
+import { calculateValueScale } from '../../domain/chartScale';
 import {
   convertToDisplayValue,
   convertToMmol,

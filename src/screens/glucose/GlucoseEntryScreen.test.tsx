@@ -31,14 +31,17 @@ function getEntries(app: RenderedApp) {
   return selectAllRecords(app.store.getState(), 'glucoseEntries');
 }
 
-it('confirms the unit of 55 before giving the advice for low sugar', async () => {
+it('asks for the unit of 55 before saving it', async () => {
   const app = await openForm();
   await submitGlucoseValue(app, '55');
   expect(screen.getByText(/55 only makes sense in mg\/dL/)).toBeOnTheScreen();
   expect(getEntries(app)).toEqual([]);
+});
 
-  await pressButtons('55 mg/dL');
-
+it('saves 55 in the confirmed unit and gives the advice for low sugar', async () => {
+  const app = await openForm();
+  await submitGlucoseValue(app, '55');
+  await pressButton('55 mg/dL');
   expect(await screen.findByText('Your blood sugar is low')).toBeOnTheScreen();
   expect(getEntries(app)).toMatchObject([{ valueMmol: 3.05 }]);
 });

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { ChartFrame } from '../../components/charts/ChartFrame';
-import { findNearestIndex } from '../../domain/chartScale';
 import {
   FloatingBarPlot,
   type ValueSpan,
 } from '../../components/charts/FloatingBarPlot';
+import { findNearestIndex } from '../../domain/chartScale';
 import {
   addMinutesToTime,
   type DateRange,
