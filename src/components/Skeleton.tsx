@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Animated } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { radius } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
@@ -41,13 +41,14 @@ export function Skeleton({
   return (
     <Animated.View
       aria-hidden
-      style={{
-        height,
-        width: '100%',
-        borderRadius,
-        opacity,
-        backgroundColor: colors.border,
-      }}
+      style={[
+        styles.bar,
+        { height, borderRadius, opacity, backgroundColor: colors.border },
+      ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { width: '100%' },
+});

@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 import { pressButton, pressControl } from '../../../test/actions/controls';
 import { buildProfile } from '../../../test/factories/profile';
 import { buildSession } from '../../../test/factories/measurementSession';
+import { buildMedication } from '../../../test/factories/medication';
 import { buildNights } from '../../../test/factories/sleepTherapy';
 import { renderApp } from '../../../test/renderApp';
 import type { TestRecords } from '../../../test/TestDevice';
@@ -70,6 +71,13 @@ it('lists earlier nights under their week', async () => {
   expect(screen.getAllByRole('heading', { name: /January/ })).toEqual([
     screen.getByText('4–10 January'),
   ]);
+});
+
+it('leaves pending doses out of the medication history', async () => {
+  await openDiaries({ medications: [buildMedication()] });
+  await pressControl('tab', 'Medication');
+  // The doses of 4 to 11 January are missed; today's is pending.
+  expect(screen.getAllByLabelText(/^Ramipril, 08:00 · /)).toHaveLength(8);
 });
 
 it('lists a session under its day', async () => {
