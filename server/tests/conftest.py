@@ -9,6 +9,7 @@ from sqlalchemy import Engine
 from sqlmodel import Session, SQLModel
 
 from app.auth.passwords import PASSWORD_CONTEXT
+from app.cli import main
 from app.main import create_app
 from app.members.service import save_members
 from app.settings import Settings
@@ -48,6 +49,18 @@ def engine(app: FastAPI, settings: Settings) -> Engine:
                 session.exec(table.delete())
         save_members(session, settings.insurance_number_key, MEMBER_BIRTH_DATES)
     return engine
+
+
+@pytest.fixture
+def cli_environment(settings: Settings, monkeypatch: pytest.MonkeyPatch) -> None:
+    """Point the commands of app.cli at the test database."""
+    monkeypatch.setenv("DATABASE_URL", settings.database_url)
+    monkeypatch.setenv("INSURANCE_NUMBER_KEY", settings.insurance_number_key.get_secret_value())
+
+
+@pytest.fixture
+def shipped_content(engine: Engine, cli_environment: None) -> None:
+    main(["load-content"])
 
 
 @pytest.fixture

@@ -23,6 +23,7 @@ Response = Any
 
 EMAIL = "member@example.org"
 PASSWORD = "correct password"
+NEW_PASSWORD = "another password"
 PNG_HEADER = b"\x89PNG\r\n\x1a\n\x00\x00\x00\rIHDR"
 
 
@@ -66,6 +67,19 @@ def post_registration(client: TestClient | httpx.Client, **overrides: object) ->
 
 def post_login(client: TestClient, email: str = EMAIL, password: str = PASSWORD) -> Response:
     return client.post("/auth/login", json={"email": email, "password": password})
+
+
+def post_reset(client: TestClient, email: str = EMAIL, language: str = "en") -> Response:
+    return client.post("/auth/reset", json={"email": email, "language": language})
+
+
+def post_reset_confirmation(client: TestClient, code: str, email: str = EMAIL) -> Response:
+    body = {"email": email, "code": code, "password": NEW_PASSWORD}
+    return client.post("/auth/reset/confirm", json=body)
+
+
+def delete_account(client: TestClient, password: str = PASSWORD) -> Response:
+    return client.request("DELETE", "/account", json={"password": password})
 
 
 def post_feedback(client: TestClient, picture: bytes | None = None, **overrides: str) -> Response:
@@ -118,5 +132,10 @@ def record_statements() -> Iterator[list[str]]:
         event.remove(Engine, "before_cursor_execute", record_statement)
 
 
+def freeze_clock() -> time_machine.travel:
+    return time_machine.travel(datetime.now(UTC), tick=False)
+
+
 def advance_clock(**duration: float) -> time_machine.travel:
+    """Freeze the clock at `duration`, the arguments of timedelta, from now."""
     return time_machine.travel(datetime.now(UTC) + timedelta(**duration), tick=False)

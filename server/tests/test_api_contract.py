@@ -15,21 +15,22 @@ from app.mail.service import send_queued_mail
 from tests.contract_support import on_both_servers
 from tests.support import (
     EMAIL,
-    PASSWORD,
+    NEW_PASSWORD,
     PNG_HEADER,
     Json,
-    Response,
     authorize_client,
+    delete_account,
     get_error,
     post_feedback,
     post_login,
     post_registration,
+    post_reset,
+    post_reset_confirmation,
 )
 from tests.sync_support import build_record, build_records, post_sync, run_sync
 
 pytestmark = on_both_servers
 
-NEW_PASSWORD = "another password"
 OutboxReader = Callable[[], str]
 
 
@@ -52,17 +53,8 @@ def read_outbox(
 
 @pytest.fixture
 def reset_code(user_client: TestClient, read_outbox: OutboxReader) -> str:
-    user_client.post("/auth/reset", json={"email": EMAIL, "language": "en"})
+    post_reset(user_client)
     return str(re.findall(r"\d{6}", read_outbox())[0])
-
-
-def post_reset_confirmation(client: TestClient, code: str) -> Response:
-    body = {"email": EMAIL, "code": code, "password": NEW_PASSWORD}
-    return client.post("/auth/reset/confirm", json=body)
-
-
-def delete_account(client: TestClient, password: str = PASSWORD) -> Response:
-    return client.request("DELETE", "/account", json={"password": password})
 
 
 def test_registration_normalizes_its_input(client: TestClient) -> None:
@@ -126,16 +118,18 @@ def test_logout_revokes_the_tokens_of_one_sign_in(user_client: TestClient) -> No
 
 
 def test_reset_accepts_an_unknown_email(client: TestClient) -> None:
-    assert client.post("/auth/reset", json={"email": EMAIL, "language": "de"}).status_code == 204
+    assert post_reset(client).status_code == 204
 
 
-def test_reset_replaces_the_password_and_revokes_sign_ins(
-    user_client: TestClient, reset_code: str
-) -> None:
-    assert post_reset_confirmation(user_client, reset_code).status_code == 200
+def test_reset_replaces_the_password(client: TestClient, reset_code: str) -> None:
+    assert post_reset_confirmation(client, reset_code).status_code == 200
+    assert post_login(client).status_code == 401
+    assert post_login(client, password=NEW_PASSWORD).status_code == 200
+
+
+def test_reset_revokes_sign_ins(user_client: TestClient, reset_code: str) -> None:
+    post_reset_confirmation(user_client, reset_code)
     assert get_error(post_sync(user_client)) == (401, "invalid_token")
-    assert post_login(user_client).status_code == 401
-    assert post_login(user_client, password=NEW_PASSWORD).status_code == 200
 
 
 def test_refuses_a_wrong_reset_code(client: TestClient, reset_code: str) -> None:

@@ -20,9 +20,7 @@ JSON_HEADERS = {"Content-Type": "application/json"}
 def test_openapi_file_is_current(capsys: pytest.CaptureFixture[str]) -> None:
     main(["export-openapi"])
     stored_document = json.loads((SERVER_DIRECTORY / "openapi.json").read_bytes())
-    assert json.loads(capsys.readouterr().out) == stored_document, (
-        "Run `python -m app.cli export-openapi > openapi.json`"
-    )
+    assert json.loads(capsys.readouterr().out) == stored_document, "Run `npm run generate:api`"
 
 
 def test_migrations_match_the_models(database_url: str) -> None:

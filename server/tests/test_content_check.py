@@ -8,8 +8,9 @@ from app.cli import main
 from app.content.kinds import CONTENT_KINDS
 from app.content.models import CoachScriptRow
 from app.content.schemas import ContentResponse
-from app.settings import Settings
 from tests.support import Json, execute_sql
+
+pytestmark = pytest.mark.usefixtures("shipped_content")
 
 TEXT = {"en": "Hello", "de": "Hallo"}
 UNKNOWN_ACTION_INPUT = {"type": "replies", "replies": [{"label": TEXT, "action": "fly"}]}
@@ -39,16 +40,16 @@ BROKEN_SCRIPTS = [
 ]
 
 
-@pytest.fixture(autouse=True)
-def load_content(engine: Engine, settings: Settings, monkeypatch: pytest.MonkeyPatch) -> None:
-    monkeypatch.setenv("DATABASE_URL", settings.database_url)
-    main(["load-content"])
-
-
 def insert_script(engine: Engine, body: object, published_at: datetime | None = None) -> None:
     with engine.begin() as connection:
         values = {"id": "extra", "body": body, "published_at": published_at}
         connection.execute(insert(CoachScriptRow).values(values))
+
+
+def insert_broken_row(engine: Engine, table_name: str) -> None:
+    execute_sql(
+        engine, f"INSERT INTO {table_name} (id, body, published_at) VALUES ('extra', '7', now())"
+    )
 
 
 def run_failing_check(capsys: pytest.CaptureFixture[str]) -> str:
@@ -80,14 +81,19 @@ def test_broken_script_leaves_the_served_content_unchanged(
 
 
 @pytest.mark.parametrize("table_name", TABLE_NAMES)
-def test_broken_row_of_each_kind_is_reported_and_not_served(
-    user_client: TestClient, engine: Engine, capsys: pytest.CaptureFixture[str], table_name: str
+def test_reports_a_broken_row_of_each_kind(
+    engine: Engine, capsys: pytest.CaptureFixture[str], table_name: str
+) -> None:
+    insert_broken_row(engine, table_name)
+    assert f"{table_name}, row 'extra' (published): body: " in run_failing_check(capsys)
+
+
+@pytest.mark.parametrize("table_name", TABLE_NAMES)
+def test_does_not_serve_a_broken_row_of_any_kind(
+    user_client: TestClient, engine: Engine, table_name: str
 ) -> None:
     expected_content = user_client.get("/content").json()
-    execute_sql(
-        engine, f"INSERT INTO {table_name} (id, body, published_at) VALUES ('extra', '7', now())"
-    )
-    assert f"{table_name}, row 'extra' (published): body: " in run_failing_check(capsys)
+    insert_broken_row(engine, table_name)
     assert user_client.get("/content").json() == expected_content
 
 

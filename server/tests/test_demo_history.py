@@ -19,7 +19,7 @@ def query_value(engine: Engine, statement: str) -> object:
         return connection.scalar(text(statement))
 
 
-def test_natural_id_equals_the_apps() -> None:
+def test_natural_id_matches_the_id_in_the_app() -> None:
     assert str(create_natural_id("sleepEntry", END_DATE)) == "8f171636-c436-5f64-bf18-dbaea22f2b9b"
 
 

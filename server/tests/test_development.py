@@ -41,6 +41,6 @@ def test_allows_only_local_origins(
     assert ("Access-Control-Allow-Origin" in response.headers) is is_allowed
 
 
-def test_unreachable_database_gets_advice(tmp_path: Path) -> None:
+def test_unreachable_database_exits_with_one_line_message(tmp_path: Path) -> None:
     with pytest.raises(SystemExit, match=r"^Start PostgreSQL, or set DATABASE_URL[^\n]*$"):
         prepare_database(f"postgresql:///unused?host={tmp_path}", should_reset=False)

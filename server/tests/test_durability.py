@@ -40,44 +40,54 @@ def suspend_sync(database_url: str, device: SyncDevice, changes: Json) -> Iterat
         yield sync
 
 
-def assert_recovery(device: SyncDevice, acknowledged: Json, interrupted: Json) -> None:
+def assert_recovery(
+    device: SyncDevice, acknowledged_changes: Json, interrupted_changes: Json
+) -> None:
     other_device = SyncDevice(device.client)
-    assert other_device.pull_records() == index_records(acknowledged)
-    device.exchange_changes(interrupted)
-    assert other_device.pull_records() == index_records(acknowledged) | index_records(interrupted)
+    assert other_device.pull_records() == index_records(acknowledged_changes)
+    device.exchange_changes(interrupted_changes)
+    assert other_device.pull_records() == index_records(acknowledged_changes) | index_records(
+        interrupted_changes
+    )
 
 
 def test_killed_server_loses_nothing(settings: Settings) -> None:
-    account, acknowledged, interrupted = save_account(settings), build_changes(), build_changes()
+    account, acknowledged_changes, interrupted_changes = (
+        save_account(settings),
+        build_changes(),
+        build_changes(),
+    )
     with start_server(settings) as server, server.create_client(account) as client:
         device = SyncDevice(client)
-        device.exchange_changes(acknowledged)
-        with suspend_sync(settings.database_url, device, interrupted) as sync:
+        device.exchange_changes(acknowledged_changes)
+        with suspend_sync(settings.database_url, device, interrupted_changes) as sync:
             server.process.kill()
             with pytest.raises(httpx.TransportError):
                 sync.result()
 
     with start_server(settings) as server, server.create_client(account) as client:
-        assert_recovery(SyncDevice(client, device.cursor), acknowledged, interrupted)
+        assert_recovery(
+            SyncDevice(client, device.cursor), acknowledged_changes, interrupted_changes
+        )
 
 
 def test_database_crash_loses_nothing_and_the_server_recovers(tmp_path: Path) -> None:
-    acknowledged, interrupted = build_changes(), build_changes()
+    acknowledged_changes, interrupted_changes = build_changes(), build_changes()
     with start_database_cluster() as cluster:
         migrate_database(cluster.url)
         settings = create_settings(cluster.url, tmp_path)
         account = save_account(settings)
         with start_server(settings) as server, server.create_client(account) as client:
             device = SyncDevice(client)
-            device.exchange_changes(acknowledged)
-            with suspend_sync(cluster.url, device, interrupted) as sync:
+            device.exchange_changes(acknowledged_changes)
+            with suspend_sync(cluster.url, device, interrupted_changes) as sync:
                 cluster.crash()
                 with pytest.raises(httpx.HTTPStatusError) as error:
                     sync.result()
             assert get_error(error.value.response) == (503, "database_unavailable")
 
             cluster.start()
-            assert_recovery(device, acknowledged, interrupted)
+            assert_recovery(device, acknowledged_changes, interrupted_changes)
 
 
 def test_concurrent_devices_on_two_servers_skip_nothing(settings: Settings) -> None:
@@ -103,7 +113,12 @@ def test_concurrent_devices_on_two_servers_skip_nothing(settings: Settings) -> N
         for client in (first_client, second_client):
             client.get("/health").raise_for_status()
         results = list(executor.map(push_batches, [first_server, second_server] * 3))
-        expected = {key: value for _, pushed, _ in results for key, value in pushed.items()}
-        assert len(expected) == 480
-        for cursor, pushed, received in results:
-            assert SyncDevice(first_client, cursor, received).pull_records() | pushed == expected
+        expected_records = {
+            key: value for _, pushed_records, _ in results for key, value in pushed_records.items()
+        }
+        assert len(expected_records) == 480
+        for cursor, pushed_records, received_records in results:
+            assert (
+                SyncDevice(first_client, cursor, received_records).pull_records() | pushed_records
+                == expected_records
+            )

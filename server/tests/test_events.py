@@ -10,10 +10,10 @@ from app.events import listener, router
 from app.main import create_app
 from app.settings import Settings
 from tests.support import (
-    PASSWORD,
     RecordingMailer,
     advance_clock,
     authorize_client,
+    delete_account,
     execute_sql,
     post_login,
 )
@@ -52,10 +52,6 @@ def push_record(client: TestClient) -> None:
     run_sync(client, {"protocolWeeks": [build_record("protocolWeeks")]})
 
 
-def delete_account(client: TestClient) -> None:
-    client.request("DELETE", "/account", json={"password": PASSWORD}).raise_for_status()
-
-
 def test_push_notifies_a_socket_on_another_worker(
     socket: WebSocketTestSession, user_client: TestClient
 ) -> None:
@@ -63,16 +59,24 @@ def test_push_notifies_a_socket_on_another_worker(
     assert socket.receive_json() == {"type": "records"}
 
 
-def test_idle_sync_and_push_of_another_user_send_no_event(
-    socket: WebSocketTestSession,
-    user_client: TestClient,
-    other_user_client: TestClient,
-    engine: Engine,
-) -> None:
-    run_sync(user_client)
-    push_record(other_user_client)
+def assert_no_pending_event(socket: WebSocketTestSession, engine: Engine) -> None:
+    """Events arrive in order, so a pending one would precede that of this content edit."""
     execute_sql(engine, EDIT_CONTENT)
     assert socket.receive_json() == {"type": "content"}
+
+
+def test_idle_sync_sends_no_event(
+    socket: WebSocketTestSession, user_client: TestClient, engine: Engine
+) -> None:
+    run_sync(user_client)
+    assert_no_pending_event(socket, engine)
+
+
+def test_push_of_another_user_sends_no_event(
+    socket: WebSocketTestSession, other_user_client: TestClient, engine: Engine
+) -> None:
+    push_record(other_user_client)
+    assert_no_pending_event(socket, engine)
 
 
 @pytest.mark.parametrize("table", ["coach_scripts", "content_items", "recommendation_rules"])
@@ -95,7 +99,7 @@ def test_missing_token_times_out(worker: TestClient, monkeypatch: pytest.MonkeyP
 
 
 def test_deleted_account_is_refused(user_client: TestClient, worker: TestClient) -> None:
-    delete_account(user_client)
+    delete_account(user_client).raise_for_status()
     with open_socket(worker, user_client) as socket:
         assert socket.receive()["code"] == 4410
 
@@ -103,7 +107,7 @@ def test_deleted_account_is_refused(user_client: TestClient, worker: TestClient)
 def test_deletion_closes_an_open_socket(
     socket: WebSocketTestSession, user_client: TestClient
 ) -> None:
-    delete_account(user_client)
+    delete_account(user_client).raise_for_status()
     assert socket.receive()["code"] == 4410
 
 
@@ -165,5 +169,5 @@ def test_deletion_without_a_listener_closes_after_reconnection(
     socket: WebSocketTestSession, user_client: TestClient, engine: Engine
 ) -> None:
     execute_sql(engine, TERMINATE_LISTENER)
-    delete_account(user_client)
+    delete_account(user_client).raise_for_status()
     assert socket.receive()["code"] == 4410

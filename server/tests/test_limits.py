@@ -6,11 +6,24 @@ from sqlalchemy import Engine
 
 from app.main import create_api
 from app.sync.registry import COLLECTIONS
-from tests.support import Json, advance_clock, authorize_client, execute_sql, get_error, post_login
+from tests.support import (
+    Json,
+    advance_clock,
+    authorize_client,
+    execute_sql,
+    freeze_clock,
+    get_error,
+    post_login,
+)
 from tests.sync_support import SCHEDULE, build_record, post_sync
 
 IDLE_SYNC: Json = {"cursor": None, "changes": {}, "deletions": []}
 BOUNDED_FORMATS = {"date", "date-time", "email", "uuid"}
+
+on_limited_routes = pytest.mark.parametrize(
+    ("method", "path", "limit"),
+    [("POST", "/sync", 600), ("GET", "/content", 30), ("POST", "/auth/refresh", 30)],
+)
 
 
 def find_unbounded_fields(schema: Json, path: str, components: Json) -> Iterator[str]:
@@ -67,11 +80,25 @@ def test_refusal_names_the_limit_of_a_nested_list(user_client: TestClient) -> No
     assert response.json()["message"].endswith("schedules: too_long (at most 1000)")
 
 
-@pytest.mark.parametrize(
-    ("method", "path", "limit"),
-    [("POST", "/sync", 600), ("GET", "/content", 30), ("POST", "/auth/refresh", 30)],
-)
-def test_limits_each_user_per_minute(
+def exhaust_limit(client: TestClient, engine: Engine, method: str, path: str, limit: int) -> None:
+    client.request(method, path, json=IDLE_SYNC)
+    execute_sql(engine, f"UPDATE attempt_counters SET attempt_count = {limit - 1}")
+    assert client.request(method, path, json=IDLE_SYNC).status_code == 200
+
+
+@on_limited_routes
+def test_refuses_a_request_past_the_limit(
+    user_client: TestClient, engine: Engine, method: str, path: str, limit: int
+) -> None:
+    with freeze_clock():
+        exhaust_limit(user_client, engine, method, path, limit)
+        response = user_client.request(method, path, json=IDLE_SYNC)
+    assert get_error(response) == (429, "rate_limited")
+    assert response.headers["Retry-After"] == "60"
+
+
+@on_limited_routes
+def test_limit_does_not_affect_another_user(
     user_client: TestClient,
     other_user_client: TestClient,
     engine: Engine,
@@ -79,14 +106,16 @@ def test_limits_each_user_per_minute(
     path: str,
     limit: int,
 ) -> None:
-    with advance_clock():
-        user_client.request(method, path, json=IDLE_SYNC)
-        execute_sql(engine, f"UPDATE attempt_counters SET attempt_count = {limit - 1}")
-        assert user_client.request(method, path, json=IDLE_SYNC).status_code == 200
-        response = user_client.request(method, path, json=IDLE_SYNC)
-        assert get_error(response) == (429, "rate_limited")
-        assert response.headers["Retry-After"] == "60"
+    with freeze_clock():
+        exhaust_limit(user_client, engine, method, path, limit)
         assert other_user_client.request(method, path, json=IDLE_SYNC).status_code == 200
+
+
+@on_limited_routes
+def test_limit_ends_after_a_minute(
+    user_client: TestClient, engine: Engine, method: str, path: str, limit: int
+) -> None:
+    exhaust_limit(user_client, engine, method, path, limit)
     with advance_clock(minutes=1):
         assert user_client.request(method, path, json=IDLE_SYNC).status_code == 200
 

@@ -13,7 +13,7 @@ from sqlmodel import Session
 from app.mail.mailer import Mail, SmtpMailer
 from app.mail.service import queue_mail, send_queued_mail
 from app.settings import Settings
-from tests.support import PNG_HEADER, RecordingMailer, advance_clock
+from tests.support import PNG_HEADER, RecordingMailer, advance_clock, freeze_clock
 
 MAIL = Mail("member@example.org", "Ihr Ebbwell-Code", "Gültig für 15 Minuten")
 
@@ -55,7 +55,7 @@ def test_sends_a_mail_once(engine: Engine, mailer: RecordingMailer) -> None:
 def test_retries_between_the_backoff_and_the_expiry(
     engine: Engine, mailer: RecordingMailer, seconds: int, expected_mails: list[Mail]
 ) -> None:
-    with advance_clock():
+    with freeze_clock():
         mailer.error = ConnectionRefusedError()
         send_queued_mail(engine, mailer)
         mailer.error = None

@@ -8,16 +8,13 @@ from sqlalchemy import Engine
 from app.cli import main
 from app.members.insurance_number import is_valid_insurance_number
 from app.members.member_file import MemberFileError, parse_members, read_member_file
-from app.settings import Settings
 from tests.support import count_rows, post_registration
 
 HEADER = "insurance_number,date_of_birth\n"
 
 
 @pytest.fixture
-def member_path(tmp_path: Path, settings: Settings, monkeypatch: pytest.MonkeyPatch) -> Path:
-    monkeypatch.setenv("DATABASE_URL", settings.database_url)
-    monkeypatch.setenv("INSURANCE_NUMBER_KEY", settings.insurance_number_key.get_secret_value())
+def member_path(tmp_path: Path, cli_environment: None) -> Path:
     return tmp_path / "members.csv"
 
 
@@ -41,7 +38,7 @@ def test_refuses_an_invalid_insurance_number(number: str) -> None:
         'Members, January\n\n"insurance_number";"date_of_birth"\n"A123456780";"14.03.1958"\n',
     ],
 )
-def test_reads_what_a_spreadsheet_saves(tmp_path: Path, text: str) -> None:
+def test_reads_spreadsheet_exports(tmp_path: Path, text: str) -> None:
     path = tmp_path / "members.csv"
     path.write_bytes(text.encode())
     assert read_member_file(path) == {"A123456780": date(1958, 3, 14)}

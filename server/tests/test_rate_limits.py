@@ -1,6 +1,14 @@
 from fastapi.testclient import TestClient
 
-from tests.support import EMAIL, advance_clock, get_error, post_login, post_registration
+from tests.support import (
+    advance_clock,
+    freeze_clock,
+    get_error,
+    post_login,
+    post_registration,
+    post_reset,
+    post_reset_confirmation,
+)
 
 
 def fail_logins(client: TestClient, count: int) -> None:
@@ -21,7 +29,7 @@ def test_limits_registrations_per_address(client: TestClient) -> None:
 
 
 def test_limited_login_names_the_delay(user_client: TestClient) -> None:
-    with advance_clock():
+    with freeze_clock():
         fail_logins(user_client, 10)
         response = post_login(user_client)
     assert (response.status_code, response.headers["Retry-After"]) == (429, "900")
@@ -45,12 +53,10 @@ def test_limit_does_not_affect_another_account(other_user_client: TestClient) ->
 
 
 def test_limits_reset_requests(client: TestClient) -> None:
-    body = {"email": EMAIL, "language": "en"}
-    statuses = [client.post("/auth/reset", json=body).status_code for _ in range(4)]
+    statuses = [post_reset(client).status_code for _ in range(4)]
     assert statuses == [204, 204, 204, 429]
 
 
 def test_limits_reset_confirmations(client: TestClient) -> None:
-    body = {"email": EMAIL, "code": "123456", "password": "another password"}
-    statuses = [client.post("/auth/reset/confirm", json=body).status_code for _ in range(21)]
+    statuses = [post_reset_confirmation(client, "123456").status_code for _ in range(21)]
     assert statuses == [422] * 20 + [429]

@@ -6,21 +6,17 @@ from fastapi.testclient import TestClient
 from sqlalchemy import Engine
 
 from app.cli import main
-from app.settings import Settings
 from tests.support import (
-    PASSWORD,
     authorize_client,
     count_rows,
+    delete_account,
     get_error,
     post_login,
     post_registration,
 )
 from tests.sync_support import build_record, build_records, post_sync, run_sync
 
-
-@pytest.fixture(autouse=True)
-def set_database_url(settings: Settings, monkeypatch: pytest.MonkeyPatch) -> None:
-    monkeypatch.setenv("DATABASE_URL", settings.database_url)
+pytestmark = pytest.mark.usefixtures("cli_environment")
 
 
 def run_postgres_tool(engine: Engine, *arguments: str | Path) -> None:
@@ -83,5 +79,5 @@ def test_tokens_of_the_new_epoch_report_a_deletion(user_client: TestClient) -> N
         authorize_client(user_client, response)
         for response in (user_client.post("/auth/refresh"), post_login(user_client))
     ]
-    user_client.request("DELETE", "/account", json={"password": PASSWORD})
+    delete_account(user_client)
     assert [post_sync(client).status_code for client in clients] == [410, 410]

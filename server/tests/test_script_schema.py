@@ -1,14 +1,12 @@
-from pathlib import Path
-
 import pytest
 from pydantic import ValidationError
 
+from app.content.kinds import CONTENT_DIRECTORY, SCRIPTS
 from app.content.script_schema import CoachScript
+from tests.support import Json
 
-SCRIPT_PATHS = sorted((Path(__file__).parents[1] / "content" / "scripts").glob("*.json"))
+SCRIPT_PATHS = sorted((CONTENT_DIRECTORY / SCRIPTS.directory_name).glob("*.json"))
 TEXT = {"en": "Hello", "de": "Hallo"}
-
-Json = dict[str, object]
 
 
 def parse_steps(*steps: Json) -> CoachScript:

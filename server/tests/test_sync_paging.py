@@ -13,7 +13,7 @@ from tests.sync_support import (
 )
 
 
-def get_ids(response: Json) -> list[str]:
+def list_ids(response: Json) -> list[str]:
     groups = [*response["changes"].values(), response["deletions"]]
     return [entry["id"] for group in groups for entry in group]
 
@@ -34,9 +34,9 @@ def test_pages_through_collections_and_deletions(user_client: TestClient) -> Non
     first_page = run_sync(user_client)
     second_page = run_sync(user_client, cursor=first_page["cursor"])
 
-    assert (len(get_ids(first_page)), first_page["hasMore"]) == (500, True)
-    assert (len(get_ids(second_page)), second_page["hasMore"]) == (400, False)
-    assert {*get_ids(first_page), *get_ids(second_page)} == {
+    assert (len(list_ids(first_page)), first_page["hasMore"]) == (500, True)
+    assert (len(list_ids(second_page)), second_page["hasMore"]) == (400, False)
+    assert {*list_ids(first_page), *list_ids(second_page)} == {
         entry["id"] for entry in (*weeks, *messages, *deletions)
     }
 
@@ -53,7 +53,7 @@ def test_winners_that_fill_the_response_postpone_the_page(user_client: TestClien
 
     response = run_sync(user_client, {"protocolWeeks": weeks}, cursor=cursor)
 
-    assert (len(get_ids(response)), response["hasMore"]) == (500, True)
+    assert (len(list_ids(response)), response["hasMore"]) == (500, True)
     assert run_sync(user_client, cursor=response["cursor"])["changes"] == {"profiles": [profile]}
 
 
@@ -64,7 +64,7 @@ def test_push_also_returns_changes_of_other_devices(user_client: TestClient) -> 
     assert response["changes"] == {"profiles": [profile]}
 
 
-def test_cursor_survives_a_server_clock_that_moves_back(user_client: TestClient) -> None:
+def test_cursor_stays_valid_when_the_server_clock_moves_back(user_client: TestClient) -> None:
     cursor = run_sync(user_client, {"profiles": [build_record("profiles")]})["cursor"]
     week = build_record("protocolWeeks")
     with advance_clock(hours=-1):
@@ -84,7 +84,7 @@ def test_reader_misses_nothing_during_concurrent_pushes(user_client: TestClient)
         while not is_finished:
             is_finished = all(push.done() for push in pushes)
             response = run_sync(user_client, cursor=cursor)
-            received_ids += get_ids(response)
+            received_ids += list_ids(response)
             cursor = response["cursor"]
     assert sorted(received_ids) == sorted(week["id"] for batch in batches for week in batch)
 

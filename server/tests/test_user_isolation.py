@@ -3,7 +3,7 @@ from sqlalchemy import Engine, select
 from sqlmodel import SQLModel
 
 from app.main import create_api
-from tests.support import PASSWORD, Json, post_feedback
+from tests.support import Json, delete_account, post_feedback
 from tests.sync_support import (
     EXAMPLES,
     LATER,
@@ -59,7 +59,7 @@ def test_requests_of_one_user_neither_read_nor_change_another(
     responses = [
         post_feedback(other_user_client, id=user_id, text="Replaced"),
         other_user_client.post("/auth/refresh"),
-        other_user_client.request("DELETE", "/account", json={"password": PASSWORD}),
+        delete_account(other_user_client),
     ]
 
     assert [pull["changes"] for pull in pulls] == [{}, {}, {}]
