@@ -109,9 +109,9 @@ export class PreviewApp {
       .split(/\{\{.*?\}\}/)
       .map(part => part.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&'))
       .join('.*')
-      .replace(/\s+/g, '\\s+')
-      // Accessible names lack the soft hyphens of the translations.
-      .replace(/\u00AD/g, '$&?');
+      // Large German text has soft hyphens between syllables.
+      .replace(/\p{L}(?=\p{L})/gu, '$&\u00AD?')
+      .replace(/\s+/g, '\\s+');
     return new RegExp(`^[^\\p{L}\\p{N}]*${source}`, 'u');
   }
 

@@ -7,7 +7,7 @@ export interface CaptureOutput {
   areaName: string;
 }
 
-const MAX_PAGE_COUNT = 4;
+const MAX_PAGE_COUNT = 8;
 const MIN_OVERFLOW = 24;
 const LAYOUT_DELAY_MS = 350;
 

@@ -1,4 +1,7 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Dimensions, StyleSheet, Text, type TextProps } from 'react-native';
+import { isNarrowLayout } from '../hooks/useIsNarrowLayout';
+import { hyphenateGerman } from '../localization/hyphenation';
+import { i18n } from '../localization/i18n';
 import type { ColorName } from '../theme/colors';
 import {
   DEFAULT_MAX_FONT_SCALE,
@@ -27,26 +30,41 @@ function isNumericContent(children: TextProps['children']): boolean {
     );
 }
 
+/** iOS breaks a word that is wider than its line without a hyphen. */
+function needsHyphenation(children: TextProps['children']): children is string {
+  return (
+    typeof children === 'string' &&
+    i18n.language === 'de' &&
+    isNarrowLayout(Dimensions.get('window'))
+  );
+}
+
 export function Typography({
   variant = 'body',
   color = 'text',
   align,
   style,
+  children,
   ...textProps
 }: TypographyProps) {
   const { colors } = useTheme();
+  const isHyphenated = needsHyphenation(children);
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       android_hyphenationFrequency="normal"
+      // Screen readers can speak the syllables of a hyphenated word apart.
+      aria-label={isHyphenated ? children : undefined}
       {...textProps}
       style={[
         typography[variant],
-        isNumericContent(textProps.children) && styles.tabular,
+        isNumericContent(children) && styles.tabular,
         { color: colors[color], textAlign: align },
         style,
       ]}
-    />
+    >
+      {isHyphenated ? hyphenateGerman(children) : children}
+    </Text>
   );
 }
 

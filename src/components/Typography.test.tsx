@@ -1,0 +1,31 @@
+import { render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { i18n } from '../localization/i18n';
+import { Typography } from './Typography';
+
+async function renderText(text, { language = 'de', fontScale = 2 } = {}) {
+  await i18n.changeLanguage(language);
+  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } });
+  await render(<Typography>{text}</Typography>);
+}
+
+it('hyphenates long German words at large text', async () => {
+  await renderText('Ihre Blutdruckmessung');
+  expect(
+    screen.getByText('Ihre Blut\u00ADdruck\u00ADmes\u00ADsung'),
+  ).toBeOnTheScreen();
+});
+
+it('gives screen readers the text without hyphens', async () => {
+  await renderText('Ihre Blutdruckmessung');
+  expect(screen.getByLabelText('Ihre Blutdruckmessung')).toBeOnTheScreen();
+});
+
+it.each([
+  ['an e-mail address', 'blutdruckmessung@example.org', {}],
+  ['text of normal size', 'Blutdruckmessung', { fontScale: 1 }],
+  ['English text', 'Recommendations', { language: 'en' }],
+])('does not hyphenate %s', async (_name, text, options) => {
+  await renderText(text, options);
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
