@@ -1,4 +1,5 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
+import { test } from './support/fixtures';
 import {
   finishOnboarding,
   pressButtons,
@@ -6,12 +7,13 @@ import {
   registerMember,
   signIn,
 } from './support/journeys';
+import { returnToForeground } from './support/preview';
 
 const MEMBER_INDEX = 2;
 
 test('a member sends feedback, deletes the account and registers again', async ({
-  browser,
   page,
+  secondPage,
 }) => {
   // The journey runs onboarding twice.
   test.slow();
@@ -21,7 +23,6 @@ test('a member sends feedback, deletes the account and registers again', async (
   await pressButtons(page, 'Done');
   await page.getByRole('tab', { name: 'Profile' }).click();
   await expect(page.getByText('All entries are backed up')).toBeVisible();
-  const secondPage = await (await browser.newContext()).newPage();
   await signIn(secondPage, login);
   await expect(secondPage.getByText('140/86').first()).toBeVisible();
 
@@ -50,10 +51,7 @@ test('a member sends feedback, deletes the account and registers again', async (
   });
 
   await test.step('the second phone is erased on its next contact', async () => {
-    await secondPage.evaluate(() => {
-      window.preview.setForeground(false);
-      window.preview.setForeground(true);
-    });
+    await returnToForeground(secondPage);
     await expect(secondPage.getByText('Your account is deleted')).toBeVisible();
     await secondPage.reload();
     await expect(

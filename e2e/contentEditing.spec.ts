@@ -5,6 +5,7 @@ import {
   pressButtons,
   registerMember,
 } from './support/journeys';
+import { returnToForeground } from './support/preview';
 
 const PREPEND_MENU_STEP = `
   UPDATE coach_scripts
@@ -24,17 +25,15 @@ test('a script edited by SQL shows up in the running app', async ({ page }) => {
   await finishOnboarding(page);
   await page.getByRole('tab', { name: 'Diaries' }).waitFor();
 
-  executeSql(PREPEND_MENU_STEP);
+  // Registered before the edit, whose live update already fetches the content.
   const contentResponse = page.waitForResponse(
     async response =>
       response.url().endsWith('/content') &&
       response.status() === 200 &&
       (await response.text()).includes('Winter is a good time'),
   );
-  await page.evaluate(() => {
-    window.preview.setForeground(false);
-    window.preview.setForeground(true);
-  });
+  executeSql(PREPEND_MENU_STEP);
+  await returnToForeground(page);
   await contentResponse;
   await pressButtons(page, /Your coach/);
 

@@ -1,4 +1,5 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
+import { test } from './support/fixtures';
 import {
   finishOnboarding,
   pressButtons,
@@ -8,8 +9,8 @@ import {
 } from './support/journeys';
 
 test('a first measurement survives a restart and reaches a second phone', async ({
-  browser,
   page,
+  secondPage,
 }) => {
   const login = await registerMember(page, 0);
   await finishOnboarding(page);
@@ -33,7 +34,6 @@ test('a first measurement survives a restart and reaches a second phone', async 
   await test.step('in a second browser profile', async () => {
     await page.getByRole('tab', { name: 'Profile' }).click();
     await expect(page.getByText('All entries are backed up')).toBeVisible();
-    const secondPage = await (await browser.newContext()).newPage();
     await signIn(secondPage, login);
     await expect(secondPage.getByText('140/86').first()).toBeVisible();
   });

@@ -1,4 +1,5 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
+import { test } from './support/fixtures';
 import {
   finishOnboarding,
   recordReadings,
@@ -6,13 +7,12 @@ import {
   signIn,
 } from './support/journeys';
 
-test('a reading appears on a second open phone by itself', async ({
-  browser,
+test('a reading appears on a second open phone through a live update', async ({
   page,
+  secondPage,
 }) => {
   const login = await registerMember(page, 3);
   await finishOnboarding(page);
-  const secondPage = await (await browser.newContext()).newPage();
   const readyFrame = secondPage
     .waitForEvent('websocket', socket => socket.url().endsWith('/sync/events'))
     .then(socket => socket.waitForEvent('framereceived'));

@@ -17,6 +17,13 @@ export async function setOnline(page: Page, isOnline: boolean): Promise<void> {
   await page.evaluate(value => window.preview.setOnline(value), isOnline);
 }
 
+export async function returnToForeground(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    window.preview.setForeground(false);
+    window.preview.setForeground(true);
+  });
+}
+
 /** Confirms the open picker with `value`, as `YYYY-MM-DD` or `HH:mm`. */
 export async function answerDateTimePicker(
   page: Page,
