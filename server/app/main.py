@@ -25,6 +25,9 @@ from app.mail.mailer import Mailer, SmtpMailer
 from app.settings import Settings
 from app.sync.router import router as sync_router
 
+# Above the objects of a full sync batch, which reference counting frees. The default is 700.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 
 @asynccontextmanager
 async def run_background_jobs(app: FastAPI) -> AsyncIterator[None]:
@@ -34,6 +37,7 @@ async def run_background_jobs(app: FastAPI) -> AsyncIterator[None]:
     scheduler.start()
     # Without this, a large request triggers collections that walk every imported object.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     async with run_listener(app.state.settings.database_url, app.state.event_hub):
         yield
     scheduler.shutdown()
