@@ -3,6 +3,7 @@ import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 import { parseISO } from 'date-fns/parseISO';
 import {
+  addDays,
   countDaysBetween,
   type DateRange,
   type LocalDate,
@@ -34,6 +35,7 @@ const DATE_PATTERNS = {
 export type DateStyle = keyof typeof DATE_PATTERNS;
 
 const RELATIVE_DAY_KEYS = ['yesterday', 'today', 'tomorrow'] as const;
+const REFERENCE_MONDAY = '2024-01-01';
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
@@ -45,6 +47,14 @@ export function createFormatter(language: Language) {
 
   function formatDate(date: LocalDate, style: DateStyle): string {
     return format(parseISO(date), DATE_PATTERNS[style][language], { locale });
+  }
+
+  /** `isoWeekday` runs from 1 (Monday) to 7 (Sunday). */
+  function formatWeekday(
+    isoWeekday: number,
+    style: 'weekday' | 'weekdayShort',
+  ): string {
+    return formatDate(addDays(REFERENCE_MONDAY, isoWeekday - 1), style);
   }
 
   /** Returns "Today", "Yesterday" or "Tomorrow", else the date. */
@@ -112,5 +122,6 @@ export function createFormatter(language: Language) {
     formatNumber,
     formatQuantity,
     formatRelativeDate,
+    formatWeekday,
   };
 }

@@ -2,11 +2,7 @@ import {
   convertToDisplayValue,
   getGlucoseWallClock,
 } from '../../domain/glucose';
-import {
-  addDays,
-  applyUtcOffset,
-  getCalendarWeek,
-} from '../../domain/localTime';
+import { applyUtcOffset } from '../../domain/localTime';
 import {
   calculateSleepEfficiency,
   calculateSleepMinutes,
@@ -64,27 +60,24 @@ export function listSleepRows(source: ExportSource): CsvRow[] {
 
 /** Returns one row per dose time of each schedule version. */
 export function listMedicationRows(source: ExportSource): CsvRow[] {
-  const { formatDate } = createFormatter(source.language);
+  const { formatWeekday } = createFormatter(source.language);
   return source.listRecords('medications').flatMap(({ schedules, stock }) =>
-    schedules.flatMap(schedule => {
-      const monday = getCalendarWeek(schedule.startDate).from;
-      return schedule.times.map(({ time, quantity }) => ({
+    schedules.flatMap(schedule =>
+      schedule.times.map(({ time, quantity }) => ({
         medication: { text: schedule.name },
         dose: { text: schedule.doseText },
         effectiveDate: `${schedule.effectiveDate} ${schedule.effectiveTime}`,
         time,
         quantity,
         weekdays: schedule.weekdays
-          .map(weekday =>
-            formatDate(addDays(monday, weekday - 1), 'weekdayShort'),
-          )
+          .map(weekday => formatWeekday(weekday, 'weekdayShort'))
           .join(' '),
         startDate: schedule.startDate,
         endDate: schedule.endDate,
         active: formatBoolean(schedule.active, source),
         stock: stock?.quantity ?? null,
-      }));
-    }),
+      })),
+    ),
   );
 }
 

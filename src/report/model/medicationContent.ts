@@ -5,12 +5,7 @@ import {
   summarizeAdherenceByWeek,
 } from '../../domain/adherence';
 import { isDosePending, type Dose } from '../../domain/doses';
-import {
-  addDays,
-  getCalendarWeek,
-  isDateInRange,
-  type LocalDate,
-} from '../../domain/localTime';
+import { addDays, isDateInRange, type LocalDate } from '../../domain/localTime';
 import {
   findRegimen,
   listChanges,
@@ -46,12 +41,11 @@ function formatDoseTime(
 
 function formatDosage(context: ReportContext, schedule: Dosage) {
   const { doseText, times, weekdays } = schedule;
-  const monday = getCalendarWeek(context.range.from).from;
   return [
     doseText,
     ...times.map(time => formatDoseTime(context, time)),
     ...(weekdays.length < 7 ? weekdays : []).map(weekday =>
-      context.formatDate(addDays(monday, weekday - 1), 'weekdayShort'),
+      context.formatWeekday(weekday, 'weekdayShort'),
     ),
   ]
     .filter(Boolean)

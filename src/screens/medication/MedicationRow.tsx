@@ -9,7 +9,6 @@ import type { Medication } from '../../domain/records';
 import { useFormatter } from '../../hooks/useFormatter';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
-import { formatWeekday } from './formatWeekday';
 
 interface MedicationRowProps {
   medication: Medication;
@@ -30,7 +29,7 @@ export function MedicationRow({ medication, onPress }: MedicationRowProps) {
       : t('summary.certainDays', {
           times: timeList,
           days: weekdays
-            .map(weekday => formatWeekday(formatter, weekday, 'weekdayShort'))
+            .map(weekday => formatter.formatWeekday(weekday, 'weekdayShort'))
             .join(', '),
         });
 

@@ -11,7 +11,6 @@ import {
 } from '../../domain/medicationInput';
 import { useFormatter } from '../../hooks/useFormatter';
 import { size, spacing } from '../../theme/metrics';
-import { formatWeekday } from './formatWeekday';
 import { useErrorText } from './useErrorText';
 
 const MODES = ['everyDay', 'certainDays'] as const;
@@ -60,8 +59,8 @@ export function WeekdaysField({
             <Chip
               key={weekday}
               role="checkbox"
-              label={formatWeekday(formatter, weekday, 'weekdayShort')}
-              aria-label={formatWeekday(formatter, weekday, 'weekday')}
+              label={formatter.formatWeekday(weekday, 'weekdayShort')}
+              aria-label={formatter.formatWeekday(weekday, 'weekday')}
               selected={weekdays.includes(weekday)}
               onPress={() => toggleWeekday(weekday)}
               style={styles.weekday}
