@@ -1,16 +1,19 @@
 import {
+  addDays,
   getCalendarWeek,
+  getTrailingRange,
   listDates,
   toLocalDateTime,
   type DateRange,
   type LocalDate,
 } from './localTime';
 import type { Goal, GoalProgress, ProgressSource } from './records';
-import { sumValues } from './statistics';
+import { calculateRoundedMean, sumValues } from './statistics';
 
 /** A daily goal's week is achieved with this many of its seven days. */
 const REQUIRED_DAY_COUNT = 5;
 const DAYS_PER_WEEK = 7;
+const RECENT_DAY_COUNT = 14;
 
 export interface GoalDay {
   date: LocalDate;
@@ -68,6 +71,24 @@ export function listGoalDays(
       source: entry?.source ?? null,
     };
   });
+}
+
+/** Excludes the unfinished current day. */
+export function getRecentRange(today: LocalDate): DateRange {
+  return getTrailingRange(addDays(today, -1), RECENT_DAY_COUNT);
+}
+
+/** Averages the days of `getRecentRange` that have an entry. */
+export function calculateRecentAverage(
+  goal: Goal | undefined,
+  progress: readonly GoalProgress[],
+  today: LocalDate,
+): { dayCount: number; average: number | null } {
+  const days = goal
+    ? listGoalDays(goal, progress, getRecentRange(today), today)
+    : [];
+  const values = days.filter(day => day.source).map(day => day.value);
+  return { dayCount: values.length, average: calculateRoundedMean(values) };
 }
 
 export function isDayAchieved({ value, target }: GoalDay): boolean {

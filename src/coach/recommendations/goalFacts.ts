@@ -1,33 +1,25 @@
 import { STEP_GOAL_ID } from '../../domain/goalIds';
 import {
+  calculateRecentAverage,
   getGoalWeekResult,
-  listGoalDays,
   type GoalContext,
 } from '../../domain/goalProgress';
-import { addDays, getTrailingRange } from '../../domain/localTime';
+import { addDays } from '../../domain/localTime';
 import type { Goal, GoalProgress } from '../../domain/records';
-import {
-  calculatePercent,
-  calculateRoundedMean,
-} from '../../domain/statistics';
+import { calculatePercent } from '../../domain/statistics';
 
 /** Reaches the Monday of the week before last from any weekday. */
 export const GOAL_DAY_COUNT = 21;
-const STEP_DAY_COUNT = 14;
 const PAST_WEEK_OFFSETS = [-7, -14];
 
-/** Omits days without an entry, and the unfinished current day. */
 function calculateStepFacts(
   goal: Goal | undefined,
   progress: readonly GoalProgress[],
   { today }: GoalContext,
 ) {
-  const range = getTrailingRange(addDays(today, -1), STEP_DAY_COUNT);
-  const days = goal ? listGoalDays(goal, progress, range, today) : [];
-  const stepCounts = days.filter(day => day.source).map(day => day.value);
-  const average = calculateRoundedMean(stepCounts);
+  const { dayCount, average } = calculateRecentAverage(goal, progress, today);
   return {
-    stepDayCount: stepCounts.length,
+    stepDayCount: dayCount,
     averageStepCount: average,
     stepTarget: goal?.target ?? null,
     stepTargetPercent:

@@ -2,19 +2,16 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { isKnownGoal } from '../../domain/goalCatalog';
 import { STEP_GOAL_ID } from '../../domain/goalIds';
 import {
+  calculateRecentAverage,
+  getRecentRange,
   isTaskToday,
-  listGoalDays,
   summarizeGoal,
 } from '../../domain/goalProgress';
 import {
   calculateAge,
   listGoalSuggestions,
 } from '../../domain/goalSuggestions';
-import {
-  addDays,
-  getCalendarWeek,
-  getTrailingRange,
-} from '../../domain/localTime';
+import { getCalendarWeek } from '../../domain/localTime';
 import { calculateRoundedMean } from '../../domain/statistics';
 import { selectUser } from '../account/accountSlice';
 import { selectTimeZone, selectToday } from '../clock/clockSlice';
@@ -26,7 +23,6 @@ import {
 import { selectRecentSessions } from '../sessions/sessionSelectors';
 import type { RootState } from '../types';
 
-const RECENT_DAY_COUNT = 14;
 const MEMOIZE_OPTIONS = { memoize: lruMemoize, argsMemoize: lruMemoize };
 
 export const selectGoals = createSelector(
@@ -64,25 +60,12 @@ export function selectUserAge(state: RootState): number | undefined {
   return user ? calculateAge(user.dateOfBirth, selectToday(state)) : undefined;
 }
 
-/** Averages the days that have an entry, without the unfinished current day. */
 function selectAverageStepCount(state: RootState): number | null {
   const goal = selectGoals(state).find(({ id }) => id === STEP_GOAL_ID);
-  if (!goal) {
-    return null;
-  }
   const today = selectToday(state);
-  const range = getTrailingRange(addDays(today, -1), RECENT_DAY_COUNT);
-  const progress = selectRecordsInRange(
-    state,
-    'goalProgress',
-    range.from,
-    range.to,
-  );
-  return calculateRoundedMean(
-    listGoalDays(goal, progress, range, today)
-      .filter(day => day.source)
-      .map(day => day.value),
-  );
+  const { from, to } = getRecentRange(today);
+  const progress = selectRecordsInRange(state, 'goalProgress', from, to);
+  return calculateRecentAverage(goal, progress, today).average;
 }
 
 export const selectGoalSuggestions = createSelector(
