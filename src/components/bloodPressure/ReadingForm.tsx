@@ -14,6 +14,7 @@ import {
   parseReadingDraft,
 } from '../../domain/readingValidation';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { spacing } from '../../theme/metrics';
@@ -23,7 +24,6 @@ import { Screen } from '../Screen';
 import { ReadingErrorNotice } from './ReadingErrorNotice';
 import { ReadingOptions } from './ReadingOptions';
 import { ReadingValueField } from './ReadingValueField';
-import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface ReadingFormProps {
   header: ReactNode;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useIsCompactLayout } from '../../components/bloodPressure/useIsCompactLayout';
 import { Typography } from '../../components/Typography';
 import { getOtherUnit } from '../../domain/glucose';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { useGlucoseText } from './useGlucoseText';

@@ -1,5 +1,5 @@
 import { ActionButton } from '../../components/ActionButton';
-import { useIsCompactLayout } from '../../components/bloodPressure/useIsCompactLayout';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
 /**
  * Holds the primary button's position while a countdown advances the flow by itself.

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useIsCompactLayout } from '../../components/bloodPressure/useIsCompactLayout';
 import { BreathingGuide } from '../../components/BreathingGuide';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Typography } from '../../components/Typography';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { spacing } from '../../theme/metrics';
 
 interface CountdownPanelProps {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { PostureIllustration } from '../../assets/illustrations/PostureIllustration';
 import { ActionButton } from '../../components/ActionButton';
-import { useIsCompactLayout } from '../../components/bloodPressure/useIsCompactLayout';
 import { CheckboxRow } from '../../components/CheckboxRow';
 import { CoachBubble } from '../../components/CoachBubble';
 import { RowGroup } from '../../components/RowGroup';
@@ -10,6 +9,7 @@ import { Typography } from '../../components/Typography';
 import { CHECKLIST_ITEMS } from '../../domain/measurementFlow';
 import type { StepOf } from '../../domain/measurementStep';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useAppSelector } from '../../redux/hooks';
 import {
   selectCurrentSlot,

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 const MIN_FULL_HEIGHT = 780;
 
