@@ -1,5 +1,6 @@
 import { calculateSessionAverage } from './bloodPressure';
 import { MINUTE_MS } from './localTime';
+import { RESUME_TIMEOUT_MS } from './measurementFlow';
 import {
   getLocalSlot,
   getMeasurementSlot,
@@ -104,13 +105,20 @@ export function getSessionStart(session: SessionDraft): RecordedTime {
   };
 }
 
-/** A reading added afterwards is dated one minute after the last, at most `nowMs`. */
+/**
+ * Dates an added reading `nowMs` within `RESUME_TIMEOUT_MS` of the last one, so
+ * that a repeat counts as one. Later it is dated one minute after the last.
+ */
 export function getNextReadingTimeMs(
   session: SessionDraft,
   nowMs: number,
 ): number {
-  const lastTakenAt = session.readings.at(-1)?.takenAt ?? session.startedAt;
-  return Math.min(Date.parse(lastTakenAt) + MINUTE_MS, nowMs);
+  const lastTakenAtMs = Date.parse(
+    session.readings.at(-1)?.takenAt ?? session.startedAt,
+  );
+  return nowMs - lastTakenAtMs <= RESUME_TIMEOUT_MS
+    ? nowMs
+    : lastTakenAtMs + MINUTE_MS;
 }
 
 /** Readings keep their intervals, except that none moves past `nowMs`. */

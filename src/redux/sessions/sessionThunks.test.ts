@@ -40,6 +40,48 @@ it('adds a reading once on a double tap', async () => {
   ).toMatchObject([{ readings: [{}, INPUT] }]);
 });
 
+it.each([
+  ['2027-01-12T06:30:00.000Z', '2027-01-12T06:30:00.000Z'],
+  ['2027-01-12T06:31:00.000Z', '2027-01-12T06:01:00.000Z'],
+])(
+  'dates a reading added to a 06:00Z session at %s as %s',
+  async (now, expectedTakenAt) => {
+    const session = buildSession({
+      date: '2027-01-12',
+      time: '07:00',
+      readings: [{}],
+    });
+    const { store } = await createTestStore({
+      now,
+      records: { measurementSessions: [session] },
+    });
+    await store.dispatch(
+      saveSessionReading(session.id, createRandomId(), INPUT),
+    );
+    expect(
+      selectAllRecords(store.getState(), 'measurementSessions'),
+    ).toMatchObject([{ readings: [{}, { takenAt: expectedTakenAt }] }]);
+  },
+);
+
+it('gives urgent advice for a very high reading added five minutes after a peak', async () => {
+  const session = buildSession({
+    date: '2027-01-12',
+    time: '07:00',
+    readings: [{ sys: 185 }],
+  });
+  const { store } = await createTestStore({
+    now: '2027-01-12T07:05+01:00',
+    records: { measurementSessions: [session] },
+  });
+  await store.dispatch(
+    saveSessionReading(session.id, createRandomId(), { ...INPUT, sys: 186 }),
+  );
+  expect(
+    findUrgentAdvice(selectAllRecords(store.getState(), 'measurementSessions')),
+  ).toBeDefined();
+});
+
 it('keeps the offset, date and slot when a reading is edited in another zone', async () => {
   const readingId = createRandomId();
   const session = buildSession({ readings: [{ id: readingId }] });
