@@ -66,6 +66,18 @@ test('an entry cancels its morning reminder', async () => {
   );
 });
 
+test.each([
+  ['2027-01-04', true, ['2027-02-09T17:00:00.000Z']],
+  ['2027-01-04', false, []],
+  ['2026-12-01', true, []],
+])(
+  'a therapy from %s with hasMorningReminder %s asks to open the app at %j',
+  async (startedAt, hasMorningReminder, expectedInstants) => {
+    const device = await createTherapyDevice({ startedAt, hasMorningReminder });
+    expect(listTriggerInstants(device, 'openApp')).toEqual(expectedInstants);
+  },
+);
+
 describe('a stopped therapy', () => {
   async function createStoppedDevice() {
     const device = await createTherapyDevice({

@@ -1,17 +1,16 @@
 import { addDays, MINUTE_MS, resolveLocalTime } from '../../domain/localTime';
 import { getMedicationStatus } from '../../domain/medication';
 import type { PlannedReminder, ReminderInput } from '../types';
+import { hasSleepRemindersAfterRange } from './sleepReminders';
 
 export const OPEN_APP_REMINDER_ID = 'openApp';
 const HORIZON_END_TIME = '18:00';
 
-function hasRemindersAfterRange({
-  profile,
-  medications,
-  range,
-}: ReminderInput): boolean {
+function hasRemindersAfterRange(input: ReminderInput): boolean {
+  const { profile, medications, range } = input;
   return (
     profile.measurementFrequency !== 'none' ||
+    hasSleepRemindersAfterRange(input) ||
     medications.some(
       medication =>
         getMedicationStatus(medication, addDays(range.to, 1)) === 'current',

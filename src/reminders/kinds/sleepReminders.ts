@@ -55,6 +55,18 @@ function createMorningReminder(
   };
 }
 
+export function hasSleepRemindersAfterRange({
+  sleepTherapy,
+  therapyWeeks,
+  range,
+}: ReminderInput): boolean {
+  return (
+    sleepTherapy?.stoppedOn === null &&
+    (sleepTherapy.hasBedtimeReminder || sleepTherapy.hasMorningReminder) &&
+    therapyWeeks.some(({ riseDates }) => riseDates.to > range.to)
+  );
+}
+
 export function listSleepReminders(input: ReminderInput): PlannedReminder[] {
   const { sleepTherapy, therapyWeeks, range } = input;
   if (!sleepTherapy || sleepTherapy.stoppedOn !== null) {
