@@ -76,3 +76,19 @@ it('explains a failed manual sync', async () => {
     screen.getByText(/^The sync did not work this time/),
   ).toBeOnTheScreen();
 });
+
+it('answers a manual sync during a Retry-After delay', async () => {
+  const app = await openAccountDetails();
+  app.server.failure = {
+    status: 429,
+    code: 'rate_limited',
+    retryAfterSeconds: 60,
+  };
+  await saveSession(app);
+
+  await pressButton('Sync now');
+
+  expect(
+    screen.getByText(/^Syncing is not possible right now/),
+  ).toBeOnTheScreen();
+});

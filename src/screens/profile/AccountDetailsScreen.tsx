@@ -34,9 +34,11 @@ export function AccountDetailsScreen({
 
   async function syncRecords() {
     await dispatch(requestSync());
-    if (!selectSyncState(store.getState()).hasLastSyncFailed) {
-      displayToast({ kind: 'success', message: t('account.syncSucceeded') });
-    }
+    displayToast(
+      selectSyncState(store.getState()).hasLastSyncFailed
+        ? { kind: 'error', message: t('account.syncDeferred') }
+        : { kind: 'success', message: t('account.syncSucceeded') },
+    );
   }
 
   return (
