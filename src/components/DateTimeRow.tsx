@@ -10,20 +10,17 @@ import { ListRow } from './ListRow';
 import { RowGroup } from './RowGroup';
 
 interface DateTimeRowProps {
-  /** Defaults to "Time of measurement". */
-  label?: string;
   value: RecordedTime;
   /** Never called with a future or unchanged value. A rejection keeps the sheet open. */
   onChange(value: RecordedTime): void | Promise<unknown>;
 }
 
-export function DateTimeRow({ label, value, onChange }: DateTimeRowProps) {
+export function DateTimeRow({ value, onChange }: DateTimeRowProps) {
   const { t } = useTranslation(['sessions', 'common']);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [draft, setDraft] = useState(value);
   const isInFuture = useIsInFuture(draft);
   const valueText = useRecordedTimeText(value);
-  const labelText = label ?? t('dateTime.label');
   const { save, isSaving } = useSaveAction(async () => {
     if (draft.epochMs !== value.epochMs) {
       await onChange(draft);
@@ -43,13 +40,13 @@ export function DateTimeRow({ label, value, onChange }: DateTimeRowProps) {
           icon="clock-outline"
           tone="blue"
           title={valueText}
-          subtitle={labelText}
+          subtitle={t('dateTime.label')}
           onPress={openSheet}
         />
       </RowGroup>
       <BottomSheet
         visible={isSheetVisible}
-        title={labelText}
+        title={t('dateTime.label')}
         onClose={() => setIsSheetVisible(false)}
         footer={
           <ActionButton

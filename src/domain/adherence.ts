@@ -5,6 +5,7 @@ import {
   listDates,
   type DateRange,
 } from './localTime';
+import { calculatePercent } from './statistics';
 
 export const ADHERENCE_TARGET_PERCENT = 80;
 
@@ -37,8 +38,7 @@ export function calculateAdherencePercent({
   skippedCount,
   missedCount,
 }: DoseCounts): number | null {
-  const doseCount = takenCount + skippedCount + missedCount;
-  return doseCount === 0 ? null : Math.round((takenCount * 100) / doseCount);
+  return calculatePercent(takenCount, takenCount + skippedCount + missedCount);
 }
 
 export function isAdherenceOnTarget(percent: number): boolean {

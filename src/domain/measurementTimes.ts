@@ -5,7 +5,11 @@ import {
   MORNING_START_TIME,
   type MeasurementTimes,
 } from './measurementSlot';
-import { getCurrentSchedule, type MedicationDraft } from './medication';
+import {
+  getCurrentSchedule,
+  getMedicationStatus,
+  type MedicationDraft,
+} from './medication';
 import type { MedicationSchedule } from './records';
 
 /** Both ends are inclusive. The range may cross midnight. */
@@ -43,10 +47,8 @@ export function listOngoingSchedules(
   today: LocalDate,
 ): MedicationSchedule[] {
   return medications
-    .map(getCurrentSchedule)
-    .filter(
-      ({ active, endDate }) => active && (endDate === null || today <= endDate),
-    );
+    .filter(medication => getMedicationStatus(medication, today) === 'current')
+    .map(getCurrentSchedule);
 }
 
 /** Returns the earliest morning dose time that is not after `morningTime`, or null. */

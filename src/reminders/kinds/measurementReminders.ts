@@ -1,15 +1,13 @@
 import {
-  addDays,
   HOUR_MS,
   listDates,
   MINUTE_MS,
-  MINUTES_PER_DAY,
   resolveLocalTime,
   type LocalDate,
 } from '../../domain/localTime';
 import { listPlannedSlots } from '../../domain/measurementPlan';
 import {
-  getPreferredMinute,
+  getPreferredDateTime,
   PREFERRED_TIME_TOLERANCE_MINUTES,
 } from '../../domain/measurementSlot';
 import {
@@ -26,10 +24,10 @@ function createSlotReminder(
   slot: ProtocolSlotName,
   { profile, timeZone, t }: ReminderInput,
 ): PlannedReminder {
-  const isAfterMidnight = getPreferredMinute(slot, profile) >= MINUTES_PER_DAY;
+  const preferred = getPreferredDateTime(date, slot, profile);
   const triggerAtMs = resolveLocalTime(
-    isAfterMidnight ? addDays(date, 1) : date,
-    profile[`${slot}Time`],
+    preferred.date,
+    preferred.time,
     timeZone,
   ).getTime();
   return {
