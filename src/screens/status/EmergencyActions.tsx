@@ -1,25 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/ActionButton';
 import { CallButton } from '../../components/bloodPressure/CallButton';
-import { UnwellSheet } from '../../components/bloodPressure/UnwellSheet';
+import { UnwellButton } from '../../components/bloodPressure/UnwellButton';
 
 export function EmergencyActions() {
   const { t } = useTranslation('status');
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
       <CallButton contact="emergency" />
-      <ActionButton
-        compact
-        variant="secondary"
-        label={t('emergencySymptoms')}
-        onPress={() => setIsSheetVisible(true)}
-      />
-      <UnwellSheet
-        visible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      <UnwellButton compact label={t('emergencySymptoms')} />
     </>
   );
 }
