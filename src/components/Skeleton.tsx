@@ -1,21 +1,30 @@
 import { useEffect, useState } from 'react';
-import { Animated, StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
-import { radius } from '../theme/metrics';
+import { radius, size, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
-
-interface SkeletonProps {
-  height: number;
-  borderRadius?: number;
-}
+import { RowGroup } from './RowGroup';
 
 const FADE_DURATION_MS = 700;
 
-export function Skeleton({
-  height,
-  borderRadius = radius.input,
-}: SkeletonProps) {
+function SkeletonRow() {
   const { colors } = useTheme();
+  const fill = { backgroundColor: colors.border };
+  return (
+    <View style={styles.row}>
+      <View style={[styles.tile, fill]} />
+      <View style={styles.texts}>
+        <View style={[styles.title, fill]} />
+        <View style={[styles.subtitle, fill]} />
+      </View>
+    </View>
+  );
+}
+
+/** Takes the place of list rows that are loading. */
+export function Skeleton() {
+  const { t } = useTranslation('common');
   const isMotionReduced = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(1));
 
@@ -40,15 +49,33 @@ export function Skeleton({
 
   return (
     <Animated.View
-      aria-hidden
-      style={[
-        styles.bar,
-        { height, borderRadius, opacity, backgroundColor: colors.border },
-      ]}
-    />
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={{ opacity }}
+    >
+      <RowGroup>
+        <SkeletonRow />
+        <SkeletonRow />
+        <SkeletonRow />
+      </RowGroup>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { width: '100%' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  tile: {
+    width: size.iconTile,
+    height: size.iconTile,
+    borderRadius: radius.iconTile,
+  },
+  texts: { flex: 1, gap: spacing.sm },
+  title: { width: '45%', height: 14, borderRadius: radius.pill },
+  subtitle: { width: '70%', height: 10, borderRadius: radius.pill },
 });

@@ -21,13 +21,12 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIsHistoryLoaded } from '../../redux/records/recordsSlice';
-import { radius, size, spacing } from '../../theme/metrics';
+import { size, spacing } from '../../theme/metrics';
 import type { Diary, DiaryEntry } from './diary';
 import { groupByDate, type DateGroup } from './groupByDate';
 
 const PAGE_SIZE = 60;
 const INITIAL_GROUP_COUNTS = { day: 10, week: 2 };
-const SKELETON_HEIGHT = 136;
 
 /** A week's group has the date of its Monday. */
 function getGroupDate(diary: Diary, entry: DiaryEntry): LocalDate {
@@ -113,11 +112,7 @@ export function DiaryList({ diary, screenHeader }: DiaryListProps) {
         </>
       }
       ListEmptyComponent={isHistoryLoaded ? diary.emptyState : undefined}
-      ListFooterComponent={
-        isHistoryLoaded ? undefined : (
-          <Skeleton height={SKELETON_HEIGHT} borderRadius={radius.card} />
-        )
-      }
+      ListFooterComponent={isHistoryLoaded ? undefined : <Skeleton />}
       onEndReached={loadNextPage}
       initialNumToRender={INITIAL_GROUP_COUNTS[diary.groupPeriod]}
       windowSize={7}
