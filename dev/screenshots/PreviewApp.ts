@@ -6,6 +6,7 @@ import { createAccount, type Account, type AccountOptions } from './accounts';
 import { captureVariants, type CaptureOutput } from './captureVariants';
 import { API_PORT } from './environment';
 import { findRawTranslations, findUnnamedControls } from './screenChecks';
+import { createPatternSource } from './textPattern';
 
 type Resources = typeof en;
 type Role = Parameters<Page['getByRole']>[0];
@@ -27,6 +28,8 @@ export interface StartOptions extends AccountOptions {
 const DEFAULT_NOW = '2027-01-12T07:30:00+01:00';
 const DEMO_NOW = '2027-01-10T20:05:00+01:00';
 const START_TIMEOUT_MS = 120_000;
+// The duration of an error toast in src/components/toast.tsx.
+const ERROR_TOAST_DURATION_MS = 8000;
 
 /** Runs in the page. Stores what the app stores on sign-in. */
 async function storeAccount({ token, user }: Account) {
@@ -105,13 +108,7 @@ export class PreviewApp {
     if (label instanceof RegExp) {
       return label;
     }
-    const source = this.translate(label, values)
-      .split(/\{\{.*?\}\}/)
-      .map(part => part.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&'))
-      .join('.*')
-      // Large German text has soft hyphens between syllables.
-      .replace(/\p{L}(?=\p{L})/gu, '$&\u00AD?')
-      .replace(/\s+/g, '\\s+');
+    const source = createPatternSource(this.translate(label, values));
     return new RegExp(`^[^\\p{L}\\p{N}]*${source}`, 'u');
   }
 
@@ -148,6 +145,23 @@ export class PreviewApp {
 
   async setNow(now: string): Promise<void> {
     await this.page.evaluate(value => window.preview.setNow(value), now);
+  }
+
+  /** Keeps later error toasts open, since capturing all variants can outlast them. */
+  async disableToastTimeout(): Promise<void> {
+    await this.page.evaluate(toastDurationMs => {
+      const startTimer = window.setTimeout.bind(window);
+      Object.assign(window, {
+        setTimeout: (...args: Parameters<typeof startTimer>) =>
+          args[1] === toastDurationMs ? 0 : startTimer(...args),
+      });
+    }, ERROR_TOAST_DURATION_MS);
+  }
+
+  /** Waits until the text `label` is visible, then captures the screen. */
+  async captureWithText(name: string, label: Label): Promise<void> {
+    await this.getText(label).waitFor();
+    await this.capture(name);
   }
 
   /** Checks the current screen, and saves it in every selected variant. */

@@ -83,15 +83,15 @@ export async function uploadRecords(
   }
 }
 
+/** Deletes a record as another phone would. The app learns of it through its WebSocket. */
 export async function uploadDeletion(
   { token }: Account,
-  deletion: Schemas['Deletion'],
+  collection: Schemas['Deletion']['collection'],
+  { id, updatedAt }: { id: string; updatedAt: string },
 ): Promise<void> {
-  await postJson(
-    '/sync',
-    { cursor: null, changes: {}, deletions: [deletion] },
-    token,
-  );
+  const deletedAt = new Date(Date.parse(updatedAt) + 1).toISOString();
+  const deletions = [{ collection, id, updatedAt: deletedAt }];
+  await postJson('/sync', { cursor: null, changes: {}, deletions }, token);
 }
 
 /** Returns a member of the insurer who has no account yet. */

@@ -1,7 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import type { Locator } from '@playwright/test';
 import { SERVER_DIRECTORY } from './environment';
 import type { PreviewApp } from './PreviewApp';
+import { createPatternSource } from './textPattern';
 
 const SCRIPT_DIRECTORY = path.join(SERVER_DIRECTORY, 'content/scripts');
 
@@ -16,18 +18,30 @@ for (const fileName of readdirSync(SCRIPT_DIRECTORY)) {
   });
 }
 
-/** Presses replies of the shipped coach scripts, named by their English labels. */
-export async function pressReplies(
+/** Returns a reply of the shipped coach scripts, named by its English label. */
+export function findReply(
   { page, language }: PreviewApp,
+  englishLabel: string,
+): Locator {
+  const sources = REPLY_LABELS.filter(({ en }) => en === englishLabel).map(
+    label => createPatternSource(label[language]),
+  );
+  if (sources.length === 0) {
+    throw new Error(`No coach script has the reply "${englishLabel}".`);
+  }
+  // A description can follow the label.
+  const name = new RegExp(
+    `^\\P{L}*(${sources.join('|')})(?![\\p{L}\u00AD])`,
+    'u',
+  );
+  return page.getByRole('button', { name }).last();
+}
+
+export async function pressReplies(
+  app: PreviewApp,
   ...englishLabels: string[]
 ): Promise<void> {
   for (const englishLabel of englishLabels) {
-    const locators = REPLY_LABELS.filter(({ en }) => en === englishLabel).map(
-      label => page.getByRole('button', { name: label[language], exact: true }),
-    );
-    if (locators.length === 0) {
-      throw new Error(`No coach script has the reply "${englishLabel}".`);
-    }
-    await locators.reduce((union, locator) => union.or(locator)).click();
+    await findReply(app, englishLabel).click();
   }
 }

@@ -25,8 +25,10 @@ scene('welcome and registration', async ({ app }) => {
     await checkbox.click({ position: { x: 12, y: 24 } });
   }
   await app.pressButtons('account:register.submit');
-  await app.getText('account:errors.identity_mismatch').waitFor();
-  await app.capture('register-mismatch');
+  await app.captureWithText(
+    'register-mismatch',
+    'account:errors.identity_mismatch',
+  );
 });
 
 scene('sign-in and password reset', async ({ app }) => {
@@ -35,13 +37,14 @@ scene('sign-in and password reset', async ({ app }) => {
   await app.fillField('account:fields.email', 'name@example.org');
   await app.fillField('account:fields.password', 'calm morning tide');
   await app.pressButtons('account:signIn.submit');
-  await app.getText('account:errors.invalid_credentials').waitFor();
-  await app.capture('sign-in-refused');
+  await app.captureWithText(
+    'sign-in-refused',
+    'account:errors.invalid_credentials',
+  );
   await app.pressButtons('account:signIn.forgotPassword');
   await setOnline(app.page, false);
   await app.pressButtons('account:resetRequest.submit');
-  await app.getText('account:errors.network').waitFor();
-  await app.capture('reset-request-offline');
+  await app.captureWithText('reset-request-offline', 'account:errors.network');
   await setOnline(app.page, true);
   await app.pressButtons(
     'account:resetRequest.submit',
@@ -56,6 +59,20 @@ scene('an expired sign-in', async ({ app }) => {
     localStorage.setItem('preview.token', 'expired'),
   );
   await app.page.reload();
-  await app.getText('account:signIn.tokenExpired').waitFor();
-  await app.capture('sign-in-expired');
+  await app.captureWithText('sign-in-expired', 'account:signIn.tokenExpired');
+});
+
+scene('deleting the account', async ({ app }) => {
+  const account = await app.start();
+  await app.openTab('Profile');
+  await app.pressButtons('account:deletion.title');
+  await app.fillField('account:deletion.password', 'wrong password');
+  await app.pressButtons('account:deletion.submit');
+  await app.captureWithText(
+    'deletion-refused',
+    'account:errors.wrong_password',
+  );
+  await app.fillField('account:deletion.password', account!.password);
+  await app.pressButtons('account:deletion.submit');
+  await app.captureWithText('deleted', 'account:deletion.doneTitle');
 });

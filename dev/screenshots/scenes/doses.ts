@@ -1,4 +1,5 @@
 import { buildMedication } from '../../../test/factories/medication';
+import { uploadDeletion } from '../accounts';
 import { openDiary, selectRange } from '../diarySteps';
 import { scene } from '../scene';
 
@@ -25,4 +26,13 @@ scene('due and missed doses', async ({ app }) => {
   await app.capture('details-missed');
   await app.pressButtons('doses:action.enterTime');
   await app.capture('taken-time-sheet');
+});
+
+scene('a dose deleted on another phone', async ({ app }) => {
+  const medication = buildMedication();
+  const account = await app.start({ records: { medications: [medication] } });
+  await openDiary(app, 'medication');
+  await app.pressButtons(/^Ramipril, 08:00/);
+  await uploadDeletion(account!, 'medications', medication);
+  await app.captureWithText('missing', 'doses:details.unavailable');
 });

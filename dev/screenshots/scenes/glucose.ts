@@ -1,4 +1,5 @@
 import { openDiary, selectChartColumn, selectRange } from '../diarySteps';
+import { failStorageWrites } from '../faults';
 import { scene } from '../scene';
 
 scene('blood sugar diary in mmol/L', async ({ app }) => {
@@ -47,4 +48,20 @@ scene('blood sugar entry in the other unit', async ({ app }) => {
   await app.capture('unit-sheet');
   await app.pressButtons(/^\W*50\smg\/dL/i);
   await app.capture('advice-very-low');
+});
+
+scene('blood sugar entry that cannot be saved', async ({ app }) => {
+  await app.start({ profile: { hasType2Diabetes: true } });
+  await openDiary(app, 'glucose');
+  await app.pressButtons('diaries:glucose.add');
+  await app.pressDigits('6');
+  await app.getText('sessions:dateTime.label').click();
+  await app.captureWithText('time-sheet', 'sessions:dateTime.date');
+  await app.pressButtons('common:done', 'common:close');
+  await app.captureWithText('discard-sheet', 'common:discard.title');
+  await app.pressButtons('common:discard.cancel');
+  await app.disableToastTimeout();
+  await failStorageWrites(app.page);
+  await app.pressButtons('common:save');
+  await app.captureWithText('save-failed', 'common:saveFailed');
 });

@@ -1,4 +1,12 @@
 import { setOnline } from '../../../e2e/support/preview';
+import {
+  buildProtocolWeek,
+  buildWeekSessions,
+} from '../../../test/factories/protocolWeek';
+import {
+  buildNights,
+  buildSleepTherapy,
+} from '../../../test/factories/sleepTherapy';
 import { buildActiveWeekRecords } from '../measurementSteps';
 import { scene } from '../scene';
 
@@ -20,4 +28,24 @@ scene('home in a measurement week', async ({ app }) => {
 scene('home without entries', async ({ app }) => {
   await app.start();
   await app.capture('empty');
+});
+
+scene('home with a due sleep therapy review', async ({ app }) => {
+  await app.start({
+    records: {
+      sleepTherapies: [buildSleepTherapy()],
+      sleepEntries: buildNights('2027-01-05', 7, 92),
+    },
+  });
+  await app.captureWithText('therapy-review-due', 'sleepTherapy:review.due');
+});
+
+scene('home with the offer of a new week', async ({ app }) => {
+  await app.start({
+    records: {
+      protocolWeeks: [buildProtocolWeek('2026-06-01')],
+      measurementSessions: buildWeekSessions('2026-06-01', 137, 84),
+    },
+  });
+  await app.captureWithText('week-offer', 'protocolWeek:offer.title');
 });

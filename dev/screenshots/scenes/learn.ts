@@ -1,17 +1,19 @@
+import { returnToForeground } from '../../../e2e/support/preview';
 import saltHabits from '../../../server/content/items/saltHabits.json';
 import lesson from '../../../server/content/items/sittingForATrueReading.json';
 import quiz from '../../../server/content/items/techniqueQuiz.json';
+import { overrideContent } from '../faults';
 import type { PreviewApp } from '../PreviewApp';
 import { scene } from '../scene';
+import { createPatternSource } from '../textPattern';
 
 function openItem(
   app: PreviewApp,
   item: { title: Record<PreviewApp['language'], string> },
 ) {
-  return app.page
-    .getByRole('button', { name: item.title[app.language] })
-    .last()
-    .click();
+  return app.pressButtons(
+    new RegExp(createPatternSource(item.title[app.language])),
+  );
 }
 
 /** Chooses the first option of each question, and opens the result. */
@@ -73,16 +75,18 @@ scene('self-test', async ({ app }) => {
 });
 
 scene('learn without content items', async ({ app }) => {
-  await app.page.route('**/content', async route => {
-    // Without the ETag, the server never answers 304 with an empty body.
-    const headers = { ...route.request().headers(), 'if-none-match': '' };
-    const response = await route.fetch({ headers });
-    await route.fulfill({
-      response,
-      json: { ...(await response.json()), items: [] },
-    });
-  });
+  await overrideContent(app.page, { items: [] });
   await app.start();
   await app.openTab('Learn');
   await app.capture('no-content');
+});
+
+scene('a lesson withdrawn while it is open', async ({ app }) => {
+  await app.start();
+  await app.openTab('Learn');
+  await app.pressButtons('learn:topics.measuring');
+  await openItem(app, lesson);
+  await overrideContent(app.page, { items: [] });
+  await returnToForeground(app.page);
+  await app.captureWithText('lesson-missing', 'learn:missing.title');
 });

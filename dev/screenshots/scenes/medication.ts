@@ -1,17 +1,19 @@
 import { answerDateTimePicker } from '../../../e2e/support/preview';
+import type { Medication } from '../../../src/domain/records';
 import {
   buildDoseTime,
   buildMedication,
 } from '../../../test/factories/medication';
-import type { Medication } from '../../../src/domain/records';
+import { uploadDeletion } from '../accounts';
 import { openDiary } from '../diarySteps';
 import type { PreviewApp } from '../PreviewApp';
 import { scene } from '../scene';
 
 async function openList(app: PreviewApp, medications: Medication[]) {
-  await app.start({ records: { medications } });
+  const account = await app.start({ records: { medications } });
   await openDiary(app, 'medication');
   await app.pressButtons('diaries:medication.list');
+  return account!;
 }
 
 scene('adding a medication', async ({ app }) => {
@@ -79,6 +81,23 @@ scene('editing and deleting a medication', async ({ app }) => {
   );
   await app.capture('delete-sheet');
   await app.pressButtons('medication:delete.confirm');
-  await app.getText('medication:list.emptyTitle').waitFor();
-  await app.capture('list-empty');
+  await app.captureWithText('list-empty', 'medication:list.emptyTitle');
+});
+
+scene('a medication deleted on another phone', async ({ app }) => {
+  const medication = buildMedication();
+  const account = await openList(app, [medication]);
+  await app.pressButtons(/^\W*Ramipril/, 'medication:stop.action');
+  await app.captureWithText('stop-sheet', 'medication:stop.title');
+  await app.pressButtons('common:cancel');
+  await uploadDeletion(account, 'medications', medication);
+  await app.captureWithText('missing', 'medication:missing.title');
+});
+
+scene('adding a medication twice', async ({ app }) => {
+  await openList(app, [buildMedication()]);
+  await app.pressButtons('medication:list.add');
+  await app.fillField('medication:form.name', 'Ramipril');
+  await app.pressButtons('medication:form.save');
+  await app.captureWithText('duplicate-sheet', 'medication:duplicate.title');
 });

@@ -1,6 +1,11 @@
-import { buildGoal } from '../../../test/factories/goal';
 import { advanceClock } from '../../../e2e/support/preview';
+import {
+  GOAL_DEFINITIONS,
+  type GoalKind,
+} from '../../../src/domain/goalCatalog';
 import { MINUTE_MS } from '../../../src/domain/localTime';
+import { buildGoal } from '../../../test/factories/goal';
+import { uploadDeletion } from '../accounts';
 import { selectRange } from '../diarySteps';
 import { scene } from '../scene';
 
@@ -63,6 +68,28 @@ scene('breathing exercise', async ({ app }) => {
   await app.pressButtons('plan:breathing.start');
   await app.capture('breathing-running');
   await advanceClock(app.page, 5 * MINUTE_MS);
-  await app.getText('plan:breathing.finished').waitFor();
-  await app.capture('breathing-finished');
+  await app.captureWithText('breathing-finished', 'plan:breathing.finished');
+});
+
+scene('a goal deleted on another phone', async ({ app }) => {
+  const goal = buildGoal('walk');
+  const account = await app.start({ records: { goals: [goal] } });
+  await app.page.evaluate(() => window.preview.setStepsPermission('denied'));
+  await app.openTab('Plan');
+  await app.pressButtons('plan:kinds.walk.title');
+  await app.capture('goal-details-empty');
+  await app.pressButtons('plan:details.delete');
+  await app.captureWithText('delete-sheet', 'plan:details.deleteTitle');
+  await app.pressButtons('common:cancel');
+  await uploadDeletion(account!, 'goals', goal);
+  await app.captureWithText('goal-missing', 'plan:details.missing');
+});
+
+scene('plan with every goal', async ({ app }) => {
+  const kinds = Object.keys(GOAL_DEFINITIONS) as GoalKind[];
+  await app.start({ records: { goals: kinds.map(kind => buildGoal(kind)) } });
+  await app.page.evaluate(() => window.preview.setStepsPermission('denied'));
+  await app.openTab('Plan');
+  await app.pressButtons('plan:add');
+  await app.captureWithText('suggestions-empty', 'plan:suggestions.empty');
 });

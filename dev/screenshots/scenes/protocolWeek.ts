@@ -1,4 +1,5 @@
 import { buildProtocolWeek } from '../../../test/factories/protocolWeek';
+import { uploadDeletion } from '../accounts';
 import { buildActiveWeekRecords } from '../measurementSteps';
 import { scene } from '../scene';
 
@@ -25,4 +26,14 @@ scene('earlier weeks', async ({ app }) => {
   await app.capture('list');
   await app.getText('protocolWeek:progress.completed').click();
   await app.capture('completed');
+});
+
+scene('a week deleted on another phone', async ({ app }) => {
+  const week = buildProtocolWeek('2027-01-11');
+  const account = await app.start({ records: { protocolWeeks: [week] } });
+  await app.pressButtons('home:hero.openWeek');
+  await uploadDeletion(account!, 'protocolWeeks', week);
+  await app.captureWithText('missing', 'protocolWeek:details.notFound');
+  await app.pressButtons('protocolWeek:list.open');
+  await app.captureWithText('list-empty', 'protocolWeek:list.emptyTitle');
 });

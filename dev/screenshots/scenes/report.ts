@@ -1,3 +1,5 @@
+import { buildSession } from '../../../test/factories/measurementSession';
+import { failSharing, holdRequests } from '../faults';
 import { scene } from '../scene';
 
 scene('report with history', async ({ app }) => {
@@ -9,6 +11,9 @@ scene('report with history', async ({ app }) => {
   await app.capture('custom-period');
   await app.pressButtons('report:name.title');
   await app.capture('name');
+  await app.fillField('report:name.label', 'Erika Mustermann');
+  await app.pressButtons('common:close');
+  await app.captureWithText('name-discard', 'common:discard.title');
 });
 
 scene('report and export without entries', async ({ app }) => {
@@ -16,6 +21,30 @@ scene('report and export without entries', async ({ app }) => {
   await app.openTab('Profile');
   await app.pressButtons('profile:report');
   await app.capture('empty');
-  await app.pressButtons('common:back', 'profile:export');
+  await app.pressButtons('report:create');
+  await app.captureWithText('name-before-sharing', 'report:name.hint');
+  await app.pressButtons('common:close', 'common:back', 'profile:export');
   await app.capture('export');
+});
+
+scene('a report that cannot be created', async ({ app }) => {
+  await app.start({
+    profile: { patientName: 'Erika Mustermann' },
+    records: { measurementSessions: [buildSession()] },
+  });
+  await app.openTab('Profile');
+  await app.pressButtons('profile:report');
+  const abortRequests = await holdRequests(app.page, '**/assets/fonts/*');
+  await app.pressButtons('report:create');
+  await app.captureWithText('progress', 'report:progress');
+  abortRequests();
+  await app.captureWithText('failed', 'report:failed');
+});
+
+scene('an export that cannot be shared', async ({ app }) => {
+  await app.start();
+  await failSharing(app.page);
+  await app.openTab('Profile');
+  await app.pressButtons('profile:export', 'dataExport:create');
+  await app.captureWithText('export-failed', 'dataExport:failed');
 });

@@ -1,4 +1,3 @@
-import { advanceClock } from '../../../e2e/support/preview';
 import { buildSession } from '../../../test/factories/measurementSession';
 import { uploadDeletion } from '../accounts';
 import { scene } from '../scene';
@@ -40,12 +39,6 @@ scene('a measurement deleted on another phone', async ({ app }) => {
   });
   await app.openTab('Diaries');
   await app.pressButtons('bloodPressure:spokenValue');
-  await uploadDeletion(account!, {
-    collection: 'measurementSessions',
-    id: session.id,
-    updatedAt: '2027-01-11T20:00:00.000Z',
-  });
-  await advanceClock(app.page, 60_000);
-  await app.getText('sessions:missing.title').waitFor();
-  await app.capture('missing');
+  await uploadDeletion(account!, 'measurementSessions', session);
+  await app.captureWithText('missing', 'sessions:missing.title');
 });

@@ -11,6 +11,8 @@ scene('sleep diary with history', async ({ app }) => {
   await app.capture('diary-90-days-selected');
   await app.pressButtons('sleep:lastNight');
   await app.capture('edit');
+  await app.getText('sleep:efficiency.title').click();
+  await app.captureWithText('efficiency-sheet', 'sleep:efficiency.explanation');
 });
 
 scene('sleep entry with errors', async ({ app }) => {

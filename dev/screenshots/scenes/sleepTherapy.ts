@@ -2,6 +2,7 @@ import {
   buildNights,
   buildSleepTherapy,
 } from '../../../test/factories/sleepTherapy';
+import { uploadDeletion } from '../accounts';
 import { openDiary } from '../diarySteps';
 import type { PreviewApp } from '../PreviewApp';
 import { scene } from '../scene';
@@ -73,8 +74,7 @@ scene(
     await app.capture('review');
     await answerQuestions(app);
     await app.pressButtons('sleepTherapy:review.confirm');
-    await app.getText('sleepTherapy:end.stoppedTitle').waitFor();
-    await app.capture('stopped');
+    await app.captureWithText('stopped', 'sleepTherapy:end.stoppedTitle');
   },
 );
 
@@ -93,4 +93,17 @@ scene('finished sleep therapy', async ({ app }) => {
   await openDiary(app, 'sleep');
   await app.pressButtons('sleepTherapy:title');
   await app.capture('finished');
+});
+
+scene('a therapy deleted during its weekly summary', async ({ app }) => {
+  const therapy = buildSleepTherapy();
+  const account = await app.start({
+    records: {
+      sleepTherapies: [therapy],
+      sleepEntries: buildNights('2027-01-05', 7, 92),
+    },
+  });
+  await app.pressButtons('sleepTherapy:review.due');
+  await uploadDeletion(account!, 'sleepTherapies', therapy);
+  await app.captureWithText('review-none', 'sleepTherapy:review.none');
 });
