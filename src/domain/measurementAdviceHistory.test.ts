@@ -78,6 +78,11 @@ describe('findPendingRepeat', () => {
       [buildPeak('07:00'), buildPeak('07:10')],
       false,
     ],
+    [
+      'the repeat of a peak from more than an hour ago',
+      [buildPeak('06:58'), buildPeak('07:03')],
+      false,
+    ],
   ])('handles %s', (_name, sessions, expected) => {
     expect(findPendingRepeat(sessions, nowMs) !== undefined).toBe(expected);
   });

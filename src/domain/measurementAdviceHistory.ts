@@ -62,10 +62,12 @@ export function findPendingRepeat(
   sessions: readonly MeasurementSession[],
   nowMs: number,
 ): BpReading | undefined {
-  const readings = listReadings(sessions).filter(
-    ({ takenAt }) => nowMs - Date.parse(takenAt) <= MAX_REPEAT_DELAY_MS,
+  const readings = listReadings(sessions);
+  const peak = findReadingToRepeat(
+    readings.filter(
+      ({ takenAt }) => nowMs - Date.parse(takenAt) <= MAX_REPEAT_DELAY_MS,
+    ),
   );
-  const peak = findReadingToRepeat(readings);
   return peak && !findVeryHighRepeat([peak], readings) ? peak : undefined;
 }
 
