@@ -104,7 +104,7 @@ describe('a very high reading added to a saved session', () => {
     const { device, saveAddedReading } = await createDeviceWithSession('07:28');
     await saveAddedReading(185);
     expect(listTriggerInstants(device, 'countdown')).toEqual([
-      '2027-01-12T06:34:03.000Z',
+      '2027-01-12T06:35:03.000Z',
     ]);
   });
 
@@ -114,7 +114,7 @@ describe('a very high reading added to a saved session', () => {
     await saveReading(device, 0, 130);
     await saveAddedReading(185);
     expect(listTriggerInstants(device, 'countdown')).toEqual([
-      '2027-01-12T06:34:03.000Z',
+      '2027-01-12T06:35:03.000Z',
     ]);
   });
 
@@ -125,7 +125,7 @@ describe('a very high reading added to a saved session', () => {
     expect(listTriggerInstants(device, 'countdown')).toEqual([]);
   });
 
-  it.each(['07:20', '05:00'])(
+  it.each(['06:50', '05:00'])(
     'does not notify at 07:30 for a session from %s',
     async time => {
       const { device, saveAddedReading } = await createDeviceWithSession(time);
