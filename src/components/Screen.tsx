@@ -79,7 +79,17 @@ export function Screen({
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          // Scrolls only when large text makes the footer taller than the screen.
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            style={styles.footer}
+            contentContainerStyle={styles.footerContent}
+          >
+            {footer}
+          </ScrollView>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -87,7 +97,8 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  footer: {
+  footer: { flexGrow: 0 },
+  footerContent: {
     gap: spacing.sm,
     paddingHorizontal: size.screenPadding,
     paddingTop: spacing.sm,

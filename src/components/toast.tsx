@@ -22,6 +22,8 @@ interface ToastOptions {
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
+// A toast can't scroll, and a long one at 200% is taller than a small screen.
+const MAX_FONT_SCALE = 1.5;
 
 let latestToast: ToastShowParams = {};
 
@@ -55,7 +57,11 @@ function ToastCard({ message, kind = 'success', action }: ToastOptions) {
     >
       <View accessible role="status" style={styles.content}>
         <Icon name={icon} color={tone} />
-        <Typography variant="bodyMedium" style={styles.message}>
+        <Typography
+          variant="bodyMedium"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.message}
+        >
           {message}
         </Typography>
       </View>
