@@ -1,4 +1,6 @@
 import { setOnline } from '../../../e2e/support/preview';
+import { buildDoseEvents } from '../../../test/factories/doseEvent';
+import { buildMedication } from '../../../test/factories/medication';
 import {
   buildProtocolWeek,
   buildWeekSessions,
@@ -48,4 +50,17 @@ scene('home with the offer of a new week', async ({ app }) => {
     },
   });
   await app.captureWithText('week-offer', 'protocolWeek:offer.title');
+});
+
+scene('home with every task done', async ({ app }) => {
+  const medication = buildMedication({ startDate: '2027-01-13' });
+  const doseEvents = buildDoseEvents(medication, {
+    from: '2027-01-13',
+    to: '2027-01-13',
+  });
+  await app.start({
+    now: '2027-01-13T12:00:00+01:00',
+    records: { medications: [medication], doseEvents },
+  });
+  await app.captureWithText('all-done', 'home:tasks.allDone.title');
 });

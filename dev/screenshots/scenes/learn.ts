@@ -1,4 +1,4 @@
-import { returnToForeground } from '../../../e2e/support/preview';
+import { returnToForeground, setOnline } from '../../../e2e/support/preview';
 import saltHabits from '../../../server/content/items/saltHabits.json';
 import lesson from '../../../server/content/items/sittingForATrueReading.json';
 import quiz from '../../../server/content/items/techniqueQuiz.json';
@@ -79,6 +79,8 @@ scene('learn without content items', async ({ app }) => {
   await app.start();
   await app.openTab('Learn');
   await app.capture('no-content');
+  await setOnline(app.page, false);
+  await app.captureWithText('no-content-offline', 'learn:empty.offline');
 });
 
 scene('a lesson withdrawn while it is open', async ({ app }) => {
