@@ -20,7 +20,7 @@ async function answerAllWithNo() {
 async function openWeeklySummary() {
   await renderApp({ records: SECOND_WEEK_RECORDS });
   await openSleepDiary();
-  await pressButton(/weekly summary is ready/);
+  await pressButton(/sleep summary is ready/);
 }
 
 async function openActiveTherapy(now?: string) {
@@ -146,6 +146,19 @@ describe('a write that completes after its screen has closed', () => {
 
 test('Home leads to an unanswered weekly summary', async () => {
   await renderApp({ records: SECOND_WEEK_RECORDS });
-  await pressButton(/weekly summary is ready/);
+  await pressButton(/sleep summary is ready/);
   expect(screen.getByText(/grows by 15 minutes/)).toBeOnTheScreen();
+});
+
+test('an active therapy stays reachable from a diary without nights', async () => {
+  await renderApp({
+    records: {
+      sleepTherapies: [buildSleepTherapy({ startedAt: '2027-01-09' })],
+    },
+  });
+  await openSleepDiary();
+  await pressButton(/Your sleep window/);
+  expect(
+    screen.getByRole('button', { name: 'Stop therapy' }),
+  ).toBeOnTheScreen();
 });

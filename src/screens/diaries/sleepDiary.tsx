@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { EmptyDiaryIllustration } from '../../assets/illustrations/EmptyDiaryIllustration';
 import { EmptyState } from '../../components/EmptyState';
 import type { SleepEntry } from '../../domain/records';
+import { useAppSelector } from '../../redux/hooks';
+import { selectLatestTherapy } from '../../redux/sleepTherapy/sleepTherapySelectors';
 import { SleepOverview } from '../sleep/SleepOverview';
 import { SleepRow } from '../sleep/SleepRow';
+import { TherapyCard } from '../sleepTherapy/TherapyCard';
 import { selectRecordPage, type Diary } from './diary';
 
 function SleepEmptyState() {
@@ -23,6 +26,11 @@ function SleepEmptyState() {
   );
 }
 
+/** A therapy outlives its deleted nights, and must stay reachable to be stopped. */
+function StartedTherapyCard() {
+  return useAppSelector(selectLatestTherapy) ? <TherapyCard /> : null;
+}
+
 export const sleepDiary: Diary<SleepEntry> = {
   icon: 'sleep',
   // A date has one entry at most.
@@ -30,7 +38,8 @@ export const sleepDiary: Diary<SleepEntry> = {
   selectPage: (state, entryLimit) =>
     selectRecordPage(state, 'sleepEntries', entryLimit),
   getDate: entry => entry.date,
-  renderOverview: entries => (entries.length > 0 ? <SleepOverview /> : null),
+  renderOverview: entries =>
+    entries.length > 0 ? <SleepOverview /> : <StartedTherapyCard />,
   renderEntry: entry => <SleepRow entry={entry} />,
   emptyState: <SleepEmptyState />,
 };
