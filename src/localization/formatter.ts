@@ -95,12 +95,17 @@ export function createFormatter(language: Language) {
     return formatNumber(quantity, quantity === wholePart ? 0 : 1);
   }
 
+  /** Returns "75 min". */
+  function formatMinutes(minutes: number): string {
+    return t('minutes', { minutes });
+  }
+
   /** Returns "6 h 10 min", "7 h" or "45 min". */
   function formatDuration(totalMinutes: number): string {
     const hours = Math.floor(totalMinutes / 60);
     const minutes = totalMinutes % 60;
     if (hours === 0) {
-      return t('minutes', { minutes });
+      return formatMinutes(minutes);
     }
     return minutes === 0
       ? t('hours', { hours })
@@ -119,6 +124,7 @@ export function createFormatter(language: Language) {
     formatDateRange,
     formatDuration,
     formatList,
+    formatMinutes,
     formatNumber,
     formatQuantity,
     formatRelativeDate,

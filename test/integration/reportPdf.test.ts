@@ -97,7 +97,7 @@ describe('page 1', () => {
       },
     });
 
-    expect(summary).toContain('Nüchtern im Mittel 6,4 mmol/l aus 1 Wert.');
+    expect(summary).toContain('Nüchtern im Mittel 6,4 mmol/L aus 1 Wert.');
     expect(summary).toContain('Schlaf 7 Std. pro Nacht, Effizienz 88 %');
   });
 
@@ -279,4 +279,21 @@ describe('options', () => {
       'options.range has 1097 days, expected 1 to 1096.',
     );
   });
+});
+
+it("gives a night's latency and time awake in minutes", async () => {
+  const { text } = await createReport({
+    records: {
+      sleepEntries: [
+        buildSleepEntry({
+          date: '2027-01-11',
+          latencyMin: 75,
+          wakeups: 3,
+          awakeMin: 100,
+        }),
+      ],
+    },
+  });
+
+  expect(text).toContain('75 min 3 100 min');
 });

@@ -50,7 +50,7 @@ it('exports German headers and decimals', async () => {
   });
 
   expect(files['Ebbwell-Blutzucker-2027-01-12.csv']).toEqual([
-    'Datum;Uhrzeit;Blutzucker (mmol/l);Blutzucker (mg/dl);Anlass',
+    'Datum;Uhrzeit;Blutzucker (mmol/L);Blutzucker (mg/dL);Anlass',
     '2027-01-11;07:45;6,4;115;Nüchtern',
   ]);
 });

@@ -264,7 +264,7 @@ it('opens the three highest priorities, one per group', async () => {
 
 it.each([
   ['en', 'mgdl', 'averaged 144 mg/dL.'],
-  ['de', 'mmol', 'im Mittel bei 8,0 mmol/l.'],
+  ['de', 'mmol', 'im Mittel bei 8,0 mmol/L.'],
 ] as const)(
   'formats blood sugar for %s and %s',
   async (language, glucoseUnit, expected) => {

@@ -26,8 +26,8 @@ interface SleepFieldsProps {
 }
 
 export function SleepFields({ answers, errors, onChange }: SleepFieldsProps) {
-  const { t } = useTranslation(['sleep', 'formats']);
-  const { formatNumber } = useFormatter();
+  const { t } = useTranslation('sleep');
+  const { formatMinutes, formatNumber } = useFormatter();
   const { picker, openPicker } = usePicker();
   const isNarrow = useIsNarrowLayout();
 
@@ -78,9 +78,7 @@ export function SleepFields({ answers, errors, onChange }: SleepFieldsProps) {
         max={isDuration ? MAX_HOURS_IN_BED * 60 : MAX_WAKEUP_COUNT}
         step={isDuration ? DURATION_STEP_MINUTES : 1}
         formatValue={value =>
-          isDuration
-            ? t('formats:minutes', { minutes: value })
-            : formatNumber(value)
+          isDuration ? formatMinutes(value) : formatNumber(value)
         }
       />,
     );
