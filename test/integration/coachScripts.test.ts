@@ -212,6 +212,17 @@ describe('goal review', () => {
     expect(selectDueScriptId(state)).toBeUndefined();
   });
 
+  it('advises on fitting targets once for several missed goals', async () => {
+    const device = await createDevice();
+
+    await submitValues(device, 'goalReview', ['keep', 'keep', 'keep']);
+
+    const messages = selectAllRecords(device.store.getState(), 'chatMessages');
+    expect(
+      messages.filter(({ text }) => text.includes('fits your days')),
+    ).toHaveLength(1);
+  });
+
   it('is not due for a goal added during last week', async () => {
     const { store } = await createTestStore({
       records: {
