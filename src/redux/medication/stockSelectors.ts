@@ -100,3 +100,11 @@ export function selectRefillDate(
         );
   return depletionDate && addDays(depletionDate, -REFILL_LEAD_DAYS);
 }
+
+export function selectIsStockLow(
+  state: RootState,
+  medicationId: string,
+): boolean {
+  const refillDate = selectRefillDate(state, medicationId);
+  return refillDate !== null && refillDate <= selectToday(state);
+}

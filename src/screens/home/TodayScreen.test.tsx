@@ -164,3 +164,26 @@ it('announces an unread week result on the chat entry', async () => {
   expect(chatEntry).toHaveTextContent(/Your week’s result is ready/);
   expect(chatEntry).toHaveTextContent(/[1-9] new/);
 });
+
+describe('the low stock notice', () => {
+  function renderStock(quantity: number) {
+    const stock = { quantity, countedAt: '2027-01-12T06:00:00.000Z' };
+    return renderApp({
+      records: { medications: [buildMedication({}, { stock })] },
+    });
+  }
+
+  it('is absent while the stock lasts more than a week', async () => {
+    await renderStock(8);
+    expect(screen.queryByText(/is running low/)).toBeNull();
+  });
+
+  it('names the medication and leads to its new pack', async () => {
+    await renderStock(7);
+    expect(
+      screen.getByText(/supply of Ramipril is running low/),
+    ).toBeOnTheScreen();
+    await pressButton('Show supply');
+    expect(screen.getByRole('button', { name: /^New pack/ })).toBeOnTheScreen();
+  });
+});

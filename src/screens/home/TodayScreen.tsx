@@ -5,6 +5,7 @@ import { StatusNotices } from '../status/StatusNotices';
 import { CoachCard } from './CoachCard';
 import { DueDoses } from './DueDoses';
 import { Greeting } from './Greeting';
+import { LowStockNotice } from './LowStockNotice';
 import { MeasurementHero } from './MeasurementHero';
 import { ProtocolWeekCard } from './ProtocolWeekCard';
 import { SummaryTiles } from './SummaryTiles';
@@ -20,6 +21,7 @@ export function TodayScreen() {
       <WeekOutlookNotice />
       <DueReviewCard />
       <CoachCard />
+      <LowStockNotice />
       <WeekOfferNotice />
       <SummaryTiles />
       <TodayTasks />

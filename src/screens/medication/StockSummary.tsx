@@ -8,11 +8,10 @@ import { Typography } from '../../components/Typography';
 import { getCurrentSchedule } from '../../domain/medication';
 import type { Medication } from '../../domain/records';
 import { useSaveAction } from '../../hooks/useSaveAction';
-import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { addPack } from '../../redux/medication/medicationThunks';
 import {
-  selectRefillDate,
+  selectIsStockLow,
   selectStockQuantity,
 } from '../../redux/medication/stockSelectors';
 import { spacing } from '../../theme/metrics';
@@ -26,10 +25,7 @@ export function StockSummary({ medication }: { medication: Medication }) {
   const quantity = useAppSelector(
     state => selectStockQuantity(state, medication.id) ?? 0,
   );
-  const isLow = useAppSelector(state => {
-    const refillDate = selectRefillDate(state, medication.id);
-    return refillDate !== null && refillDate <= selectToday(state);
-  });
+  const isLow = useAppSelector(state => selectIsStockLow(state, medication.id));
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { save } = useSaveAction((packSize: number) =>
     dispatch(addPack(medication.id, packSize)),
