@@ -104,3 +104,23 @@ describe('active week', () => {
     ).toBeOnTheScreen();
   });
 });
+
+describe('the chat menu while the next week is due', () => {
+  async function renderMenu() {
+    await renderResult({ ...CLOSED_WEEK_RECORDS, measurementSessions: [] });
+    await pressButtons('Not now');
+  }
+
+  it('does not repeat a declined offer', async () => {
+    await renderMenu();
+    expect(screen.queryByText(/^Whenever you’re ready/)).toBeNull();
+  });
+
+  it('offers the week with the progress summary', async () => {
+    await renderMenu();
+    await pressButtons('How am I doing?');
+    expect(screen.getByText(/^Whenever you’re ready/)).toBeOnTheScreen();
+    await pressButtons('Start a measurement week');
+    expect(screen.getByText(/^Your new week/)).toBeOnTheScreen();
+  });
+});
