@@ -48,7 +48,7 @@ def create_api() -> FastAPI:
     """Create the routes without any resources, which suffices to export the OpenAPI document."""
     app = FastAPI(
         title="Ebbwell",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=run_background_jobs,
         openapi_url=None,
         separate_input_output_schemas=False,
