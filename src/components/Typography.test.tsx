@@ -3,14 +3,21 @@ import { Dimensions } from 'react-native';
 import { i18n } from '../localization/i18n';
 import { Typography } from './Typography';
 
-async function renderText(text, { language = 'de', fontScale = 2 } = {}) {
+async function renderText(
+  text,
+  { language = 'de', width = 390, fontScale = 2 } = {},
+) {
   await i18n.changeLanguage(language);
-  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } });
+  Dimensions.set({ window: { width, height: 568, scale: 2, fontScale } });
   await render(<Typography>{text}</Typography>);
 }
 
-it('hyphenates long German words at large text', async () => {
-  await renderText('Ihre Blutdruckmessung');
+it.each([
+  ['at large text', 'Ihre Blutdruckmessung', {}],
+  ['on a small phone', 'Ihre Blutdruckmessung', { width: 320, fontScale: 1 }],
+  ['in an array of strings', ['Ihre ', 'Blutdruckmessung'], {}],
+])('hyphenates long German words %s', async (_name, text, options) => {
+  await renderText(text, options);
   expect(
     screen.getByText('Ihre Blut\u00ADdruck\u00ADmes\u00ADsung'),
   ).toBeOnTheScreen();

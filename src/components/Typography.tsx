@@ -1,5 +1,4 @@
 import { Dimensions, StyleSheet, Text, type TextProps } from 'react-native';
-import { isNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { hyphenateGerman } from '../localization/hyphenation';
 import { i18n } from '../localization/i18n';
 import type { ColorName } from '../theme/colors';
@@ -20,6 +19,9 @@ interface TypographyProps extends TextProps {
 // Inter's tabular forms also widen the hyphen, so only text without words gets them.
 const NUMERIC_TEXT_PATTERN = /^[\d\s.,:/%+–−]+$/;
 
+// Below this width, divided by the font scale, a long word outgrows a row's title.
+const MIN_UNHYPHENATED_WIDTH = 360;
+
 function isNumericContent(children: TextProps['children']): boolean {
   return [children]
     .flat()
@@ -30,13 +32,16 @@ function isNumericContent(children: TextProps['children']): boolean {
     );
 }
 
+/** Returns the text of `children`, or null when they include an element. */
+function getPlainText(children: TextProps['children']): string | null {
+  const parts = [children].flat();
+  return parts.every(part => typeof part === 'string') ? parts.join('') : null;
+}
+
 /** iOS breaks a word that is wider than its line without a hyphen. */
-function needsHyphenation(children: TextProps['children']): children is string {
-  return (
-    typeof children === 'string' &&
-    i18n.language === 'de' &&
-    isNarrowLayout(Dimensions.get('window'))
-  );
+function needsHyphenation(): boolean {
+  const { width, fontScale } = Dimensions.get('window');
+  return i18n.language === 'de' && width / fontScale < MIN_UNHYPHENATED_WIDTH;
 }
 
 export function Typography({
@@ -48,13 +53,13 @@ export function Typography({
   ...textProps
 }: TypographyProps) {
   const { colors } = useTheme();
-  const isHyphenated = needsHyphenation(children);
+  const textToHyphenate = needsHyphenation() ? getPlainText(children) : null;
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       android_hyphenationFrequency="normal"
       // Screen readers can speak the syllables of a hyphenated word apart.
-      aria-label={isHyphenated ? children : undefined}
+      aria-label={textToHyphenate ?? undefined}
       {...textProps}
       style={[
         typography[variant],
@@ -63,7 +68,7 @@ export function Typography({
         style,
       ]}
     >
-      {isHyphenated ? hyphenateGerman(children) : children}
+      {textToHyphenate ? hyphenateGerman(textToHyphenate) : children}
     </Text>
   );
 }
