@@ -23,7 +23,7 @@ export function Checkbox({
   children,
 }: CheckboxProps) {
   return (
-    <View>
+    <View style={styles.container}>
       <View style={styles.row}>
         <Touchable
           role="checkbox"
@@ -46,6 +46,7 @@ export function Checkbox({
 }
 
 const styles = StyleSheet.create({
+  container: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   target: {
     flexDirection: 'row',

@@ -1,14 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { spacing } from '../theme/metrics';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
 
 export function FieldError({ message }: { message: string }) {
   useAnnouncement(message);
+  const isNarrow = useIsNarrowLayout();
   return (
     <View style={styles.row}>
-      <Icon name="alert-circle-outline" size={18} color="veryHigh" />
+      <View style={isNarrow && styles.largeTextIcon}>
+        <Icon name="alert-circle-outline" size={18} color="veryHigh" />
+      </View>
       <Typography
         role="alert"
         variant="captionMedium"
@@ -23,5 +27,6 @@ export function FieldError({ message }: { message: string }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  largeTextIcon: { paddingTop: spacing.sm },
   message: { flex: 1 },
 });

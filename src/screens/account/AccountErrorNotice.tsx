@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import type { Action } from '../../components/action';
 import { Notice } from '../../components/Notice';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { spacing } from '../../theme/metrics';
 import type { AccountErrorCode } from './useAccountRequest';
 
 interface AccountErrorNoticeProps {
@@ -22,10 +24,12 @@ export function AccountErrorNotice({
   action,
 }: AccountErrorNoticeProps) {
   const { t } = useTranslation('account');
+  // At large text, the notice alone can fill the scroll view.
+  const scrollMargin = useIsNarrowLayout() ? spacing.sm : SCROLL_MARGIN;
 
   function scrollIntoView({ nativeEvent }: LayoutChangeEvent) {
     scrollRef.current?.scrollTo({
-      y: Math.max(0, nativeEvent.layout.y - SCROLL_MARGIN),
+      y: Math.max(0, nativeEvent.layout.y - scrollMargin),
     });
   }
 
