@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Typography } from '../../components/Typography';
 import { EMERGENCY_NUMBER, ON_CALL_DOCTOR_NUMBER } from '../../domain/contacts';
+import { useFormatter } from '../../hooks/useFormatter';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { spacing } from '../../theme/metrics';
 import { CONSENT_VERSION, LEGAL_DOCUMENTS } from './legalDocuments';
@@ -13,6 +14,7 @@ import { CONSENT_VERSION, LEGAL_DOCUMENTS } from './legalDocuments';
 export function LegalTextScreen({ route }: ScreenProps<'LegalText'>) {
   const documentName = route.params.document;
   const { t } = useTranslation('legal');
+  const { formatDate } = useFormatter();
   const sections = t(`${documentName}.sections`, {
     returnObjects: true,
     emergencyNumber: EMERGENCY_NUMBER,
@@ -39,7 +41,7 @@ export function LegalTextScreen({ route }: ScreenProps<'LegalText'>) {
         </View>
       ))}
       <Typography variant="caption" color="textMuted">
-        {t('version', { version: CONSENT_VERSION })}
+        {t('version', { date: formatDate(CONSENT_VERSION, 'long') })}
       </Typography>
     </Screen>
   );

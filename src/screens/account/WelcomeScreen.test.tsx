@@ -12,7 +12,7 @@ async function pressMonitorList(name: RegExp) {
 describe('WelcomeScreen', () => {
   it.each([
     [
-      /Hochdruckliga/,
+      /German Hypertension League/,
       'https://www.hochdruckliga.de/betroffene/blutdruckmessung',
     ],
     [/STRIDE BP/, 'https://www.stridebp.org'],
@@ -44,5 +44,13 @@ describe('WelcomeScreen', () => {
     expect(
       screen.getByRole('heading', { name: 'When to call 112' }),
     ).toBeOnTheScreen();
+  });
+
+  it('displays the version of a legal text as a date', async () => {
+    await renderApp({ isSignedIn: false });
+
+    await pressButton(/Class I medical device/);
+
+    expect(screen.getByText('Version of 10 January 2027')).toBeOnTheScreen();
   });
 });

@@ -7,7 +7,7 @@ export const LEGAL_DOCUMENTS = {
 export type LegalDocumentName = keyof typeof LEGAL_DOCUMENTS;
 
 /**
- * Sent with each registration. Change it whenever the `terms` or `privacy`
- * text in the `legal` namespace changes.
+ * An ISO date, sent with each registration. Change it whenever the `terms` or
+ * `privacy` text in the `legal` namespace changes.
  */
 export const CONSENT_VERSION = '2027-01-10';
