@@ -70,7 +70,7 @@ scene('a sync that fails', async ({ app }) => {
   await app.capture('sync-running');
   await app.disableToastTimeout();
   abortRequests();
-  await app.captureWithText('sync-failed', 'profile:account.syncFailed');
+  await app.captureWithText('sync-failed', 'profile:account.syncDeferred');
 });
 
 scene('licence text and sign-out', async ({ app }) => {

@@ -40,14 +40,15 @@ export function BackupSection() {
           icon={icon}
           tone={tone}
           title={label}
-          subtitle={formatLastSync()}
+          subtitle={
+            isOnline && hasLastSyncFailed
+              ? `${formatLastSync()}\n${t('account.retryPending')}`
+              : formatLastSync()
+          }
         />
       </RowGroup>
       {!isOnline && (
         <Notice icon="cloud-off-outline" message={t('account.offline')} />
-      )}
-      {isOnline && hasLastSyncFailed && (
-        <Notice kind="warning" message={t('account.syncFailed')} />
       )}
       <RejectedEntries />
       <PendingEntries />
