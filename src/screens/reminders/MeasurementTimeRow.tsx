@@ -51,7 +51,7 @@ export function MeasurementTimeRow({
         title={title}
         subtitle={subtitle}
         value={time}
-        trailingIcon={null}
+        trailingIcon="pencil-outline"
         onPress={() =>
           openPicker({ mode: 'time', title, value: time, onConfirm: saveTime })
         }
