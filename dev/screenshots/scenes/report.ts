@@ -18,11 +18,14 @@ scene('report with history', async ({ app }) => {
 
 scene('report and export without entries', async ({ app }) => {
   await app.start();
+  await failSharing(app.page);
   await app.openTab('Profile');
   await app.pressButtons('profile:report');
   await app.capture('empty');
   await app.pressButtons('report:create');
   await app.captureWithText('name-before-sharing', 'report:name.hint');
+  await app.pressButtons('report:create');
+  await app.captureWithText('name-failed', 'report:failed');
   await app.pressButtons('common:close', 'common:back', 'profile:export');
   await app.capture('export');
 });
@@ -34,6 +37,7 @@ scene('a report that cannot be created', async ({ app }) => {
   });
   await app.openTab('Profile');
   await app.pressButtons('profile:report');
+  await app.getControl('report:notes.title', 'switch').click();
   const abortRequests = await holdRequests(app.page, '**/assets/fonts/*');
   await app.pressButtons('report:create');
   await app.captureWithText('progress', 'report:progress');

@@ -20,21 +20,23 @@ const CONTENTS = [
 export function DataExportScreen() {
   const { t } = useTranslation('dataExport');
   const dispatch = useAppDispatch();
-  const { shareState, runShareTask } = useShareAction();
+  const { progress, hasFailed, scrollRef, runShareTask } = useShareAction();
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<ScreenHeader title={t('title')} />}
       footer={
         <ShareFooter
           namespace="dataExport"
-          {...shareState}
+          progress={progress}
           onPress={() =>
             runShareTask(onProgress => dispatch(shareDataExport(onProgress)))
           }
         />
       }
     >
+      {hasFailed && <Notice kind="error" message={t('failed')} />}
       <HeroCard title={t('heading')}>
         <Typography color="onPrimaryContainer">{t('intro')}</Typography>
       </HeroCard>

@@ -8,6 +8,7 @@ const PATIENT_NAME_MAX_LENGTH = 100;
 interface PatientNameSheetProps {
   visible: boolean;
   savedName: string;
+  notice: ReactNode;
   /** Receives the trimmed name, which may be empty. */
   renderFooter(name: string): ReactNode;
   onClose(): void;
@@ -16,6 +17,7 @@ interface PatientNameSheetProps {
 export function PatientNameSheet({
   visible,
   savedName,
+  notice,
   renderFooter,
   onClose,
 }: PatientNameSheetProps) {
@@ -34,6 +36,7 @@ export function PatientNameSheet({
         onClose();
       }}
     >
+      {notice}
       <TextField
         label={t('name.label')}
         hint={t('name.hint')}

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { pressButton, pressControl } from '../../../test/actions/controls';
 import { buildSession } from '../../../test/factories/measurementSession';
 import { answerDateTimePicker } from '../../../test/fakes/FakeDateTimePicker';
@@ -98,4 +99,18 @@ it('shows and reports a failure', async () => {
 
   expect(await screen.findByText(/could not be shared/)).toBeOnTheScreen();
   expect(services.crashReporter.errors).toEqual([error]);
+});
+
+it('scrolls to the error when sharing fails', async () => {
+  const { createWithoutName } = await openReport();
+  await createWithoutName();
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+  jest
+    .mocked(shareReport)
+    .mockReturnValue(() => Promise.reject(new Error('shareFiles failed')));
+
+  await pressButton(CREATE_LABEL);
+
+  expect(await screen.findByText(/could not be shared/)).toBeOnTheScreen();
+  expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
 });

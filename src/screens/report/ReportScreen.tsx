@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
 import { ToggleRow } from '../../components/ToggleRow';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -47,6 +48,7 @@ const APPEARANCES: Record<ReportSection, { icon: IconName; tone: Tone }> = {
 export function ReportScreen({ route }: ScreenProps<'Report'>) {
   const { t } = useTranslation(['report', 'common']);
   const dispatch = useAppDispatch();
+  const isNarrow = useIsNarrowLayout();
   const today = useAppSelector(selectToday);
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
   // Null until the user has been asked; empty if they left it out.
@@ -61,7 +63,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
   const [includesNotes, setIncludesNotes] = useState(false);
   const [nameSheetMode, setNameSheetMode] = useState<'share' | 'edit'>('edit');
   const [isNameSheetVisible, setIsNameSheetVisible] = useState(false);
-  const { shareState, runShareTask } = useShareAction();
+  const { progress, hasFailed, scrollRef, runShareTask } = useShareAction();
   const { saveChanges, isSaving } = useProfileUpdate();
 
   const range = resolvePeriod(validPeriod, today);
@@ -70,6 +72,9 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
   const isIncluded = ({ section, text }: SectionSummary) =>
     choices[section] ?? (section === 'bloodPressure' || text !== null);
   const sections = summaries.filter(isIncluded).map(({ section }) => section);
+  const failureNotice = hasFailed && (
+    <Notice kind="error" message={t('failed')} />
+  );
 
   function changePeriod(nextPeriod: ReportPeriod) {
     setPeriod(nextPeriod);
@@ -106,12 +111,12 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<ScreenHeader title={t('title')} />}
       footer={
         <ShareFooter
           namespace="report"
-          progress={isNameSheetVisible ? null : shareState.progress}
-          hasFailed={!isNameSheetVisible && shareState.hasFailed}
+          progress={isNameSheetVisible ? null : progress}
           disabled={period !== validPeriod || sections.length === 0}
           onPress={() =>
             patientName === null
@@ -121,9 +126,13 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
         />
       }
     >
-      <ReportPreview
-        statistics={sections.includes('bloodPressure') ? statistics : null}
-      />
+      {!isNameSheetVisible && failureNotice}
+      {/* The preview's text does not scale, and it would push the controls off the screen. */}
+      {!isNarrow && (
+        <ReportPreview
+          statistics={sections.includes('bloodPressure') ? statistics : null}
+        />
+      )}
       <PeriodSelector period={period} today={today} onChange={changePeriod} />
       <SectionHeading title={t('include')} />
       <RowGroup>
@@ -166,12 +175,13 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
       <PatientNameSheet
         visible={isNameSheetVisible}
         savedName={patientName ?? ''}
+        notice={nameSheetMode === 'share' && failureNotice}
         onClose={() => setIsNameSheetVisible(false)}
         renderFooter={name =>
           nameSheetMode === 'share' ? (
             <ShareFooter
               namespace="report"
-              {...shareState}
+              progress={progress}
               onPress={() => createReport(name)}
             />
           ) : (

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
-import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Typography } from '../../components/Typography';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
-import type { ShareState } from './useShareAction';
 
-interface ShareFooterProps extends ShareState {
+interface ShareFooterProps {
   namespace: 'report' | 'dataExport';
+  /** From 0 to 1; null while idle. */
+  progress: number | null;
   disabled?: boolean;
   onPress(): void;
 }
@@ -16,7 +16,6 @@ interface ShareFooterProps extends ShareState {
 export function ShareFooter({
   namespace,
   progress,
-  hasFailed,
   disabled,
   onPress,
 }: ShareFooterProps) {
@@ -27,7 +26,6 @@ export function ShareFooter({
 
   return (
     <>
-      {hasFailed && <Notice kind="error" message={t('failed')} />}
       {isRunning && (
         <>
           <Typography variant="caption" color="textMuted" align="center">

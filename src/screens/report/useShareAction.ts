@@ -1,21 +1,18 @@
-import { useRef, useState } from 'react';
+import { useRef, useState, type ComponentRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
-
-export interface ShareState {
-  /** From 0 to 1; null while idle. */
-  progress: number | null;
-  hasFailed: boolean;
-}
 
 type ShareTask = (onProgress: (fraction: number) => void) => Promise<void>;
 
-/** `runShareTask` resolves to whether `task` succeeded, and ignores a second tap. */
+/**
+ * `runShareTask` resolves to whether `task` succeeded, and ignores a second tap.
+ * A failure scrolls `scrollRef` to the top, where the screen shows the error.
+ */
 export function useShareAction() {
   const { crashReporter } = useServices();
-  const [shareState, setShareState] = useState<ShareState>({
-    progress: null,
-    hasFailed: false,
-  });
+  const [progress, setProgress] = useState<number | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   // Two taps can arrive before `progress` has rendered.
   const isRunningRef = useRef(false);
 
@@ -24,19 +21,21 @@ export function useShareAction() {
       return false;
     }
     isRunningRef.current = true;
-    setShareState({ progress: 0, hasFailed: false });
+    setProgress(0);
+    setHasFailed(false);
     try {
-      await task(progress => setShareState({ progress, hasFailed: false }));
-      setShareState({ progress: null, hasFailed: false });
+      await task(setProgress);
       return true;
     } catch (error) {
       crashReporter.reportError(error);
-      setShareState({ progress: null, hasFailed: true });
+      setHasFailed(true);
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
       return false;
     } finally {
       isRunningRef.current = false;
+      setProgress(null);
     }
   }
 
-  return { shareState, runShareTask };
+  return { progress, hasFailed, scrollRef, runShareTask };
 }
