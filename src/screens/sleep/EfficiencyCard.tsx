@@ -30,6 +30,13 @@ export function EfficiencyCard({ period }: { period: SleepPeriod | null }) {
         inBed: formatDuration(calculateMinutesInBed(period)),
       })
     : t('efficiency.unavailable');
+  const infoIcon = (
+    <Icon
+      name="information-outline"
+      size={isNarrow ? 24 : 18}
+      color="textMuted"
+    />
+  );
 
   return (
     <>
@@ -53,12 +60,13 @@ export function EfficiencyCard({ period }: { period: SleepPeriod | null }) {
             <Typography variant="label" style={styles.titleText}>
               {t('efficiency.title')}
             </Typography>
-            <Icon name="information-outline" size={18} color="textMuted" />
+            {!isNarrow && infoIcon}
           </View>
           <Typography variant="caption" color="textMuted">
             {summary}
           </Typography>
         </View>
+        {isNarrow && <View style={styles.cornerIcon}>{infoIcon}</View>}
       </Card>
       <BottomSheet
         visible={isSheetVisible}
@@ -75,11 +83,7 @@ export function EfficiencyCard({ period }: { period: SleepPeriod | null }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
-  title: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   titleText: { flexShrink: 1 },
+  cornerIcon: { position: 'absolute', top: spacing.lg, right: spacing.lg },
 });

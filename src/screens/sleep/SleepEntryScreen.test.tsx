@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { pressButton } from '../../../test/actions/controls';
 import { enterSleepTime, openSleepDiary } from '../../../test/actions/sleep';
 import { buildSleepEntry } from '../../../test/factories/sleepEntry';
+import { buildNights } from '../../../test/factories/sleepTherapy';
 import { answerDateTimePicker } from '../../../test/fakes/FakeDateTimePicker';
 import { renderApp } from '../../../test/renderApp';
 
@@ -62,4 +63,16 @@ it('restores a deleted night on undo', async () => {
   expect(await screen.findByText(/^No entries yet/)).toBeOnTheScreen();
   await pressButton('Undo');
   expect(await screen.findByText('Monday · 7 h')).toBeOnTheScreen();
+});
+
+it('keeps the duration of a diary row on one line', async () => {
+  await renderApp({
+    records: { sleepEntries: buildNights('2027-01-11', 1, 92) },
+  });
+  await openSleepDiary();
+  expect(
+    screen.getByText('Monday\u00A0· 7\u00A0h\u00A040\u00A0min', {
+      normalizer: text => text,
+    }),
+  ).toBeOnTheScreen();
 });

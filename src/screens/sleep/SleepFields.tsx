@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { RowGroup } from '../../components/RowGroup';
 import { Stepper } from '../../components/Stepper';
@@ -12,12 +12,14 @@ import {
   type SleepErrors,
 } from '../../domain/sleepAnswers';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { usePicker } from '../../hooks/usePicker';
 import { spacing } from '../../theme/metrics';
 import { SleepFieldError } from './SleepFieldError';
 
 const DURATION_STEP_MINUTES = 5;
+
+/** Below this scaled window width, a long word does not fit beside a stepper. */
+const MIN_INLINE_ROW_WIDTH = 350;
 
 interface SleepFieldsProps {
   answers: SleepAnswers;
@@ -29,14 +31,15 @@ export function SleepFields({ answers, errors, onChange }: SleepFieldsProps) {
   const { t } = useTranslation('sleep');
   const { formatMinutes, formatNumber } = useFormatter();
   const { picker, openPicker } = usePicker();
-  const isNarrow = useIsNarrowLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_INLINE_ROW_WIDTH;
 
   function renderRow(fieldName: keyof SleepAnswers, control: ReactNode) {
     const errorCode = errors[fieldName];
     return (
-      <View style={styles.field}>
-        <View style={isNarrow ? styles.stackedRow : styles.row}>
-          <Typography variant="bodyMedium" style={!isNarrow && styles.label}>
+      <View style={[styles.field, errorCode && styles.invalidField]}>
+        <View style={isStacked ? styles.stackedRow : styles.row}>
+          <Typography variant="bodyMedium" style={!isStacked && styles.label}>
             {t(`form.${fieldName}`)}
           </Typography>
           {control}
@@ -101,6 +104,7 @@ export function SleepFields({ answers, errors, onChange }: SleepFieldsProps) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs, paddingVertical: 6 },
+  invalidField: { paddingBottom: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   stackedRow: {
     alignItems: 'flex-start',

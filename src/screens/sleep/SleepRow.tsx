@@ -23,7 +23,7 @@ export const SleepRow = memo(function SleepRowContent({
   const values = {
     ...getEntryValues(entry),
     night: useNightName(entry.date),
-    separator: isNarrow ? '\n' : ' · ',
+    separator: isNarrow ? '\n' : '\u00A0· ',
   };
 
   return (
@@ -45,7 +45,11 @@ export const SleepRow = memo(function SleepRowContent({
       }
       title={t('row.title', values)}
       subtitle={t('row.details', values)}
-      trailing={<Typography variant="label">{t('percent', values)}</Typography>}
+      trailing={
+        <Typography variant="label">
+          {t(isNarrow ? 'row.efficiency' : 'percent', values)}
+        </Typography>
+      }
       aria-label={t('row.label', values)}
       onPress={() => navigation.navigate('SleepEntry', { date: entry.date })}
     />

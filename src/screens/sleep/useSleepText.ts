@@ -31,7 +31,11 @@ export function useSleepEntryValues() {
   const { formatDuration } = useFormatter();
   return (entry: SleepEntry) => ({
     ...getSleepClockTimes(entry),
-    duration: formatDuration(calculateSleepMinutes(entry)),
+    // A line breaks before the duration, not between its hours and minutes.
+    duration: formatDuration(calculateSleepMinutes(entry)).replace(
+      ' ',
+      '\u00A0',
+    ),
     percent: calculateSleepEfficiency(entry),
     rating: entry.rating,
   });
