@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { RecordStore } from '../../src/storage/RecordStore';
 import { pressButton, pressButtons, pressControl } from '../actions/controls';
 import { openSleepDiary } from '../actions/sleep';
@@ -94,6 +95,31 @@ test('a fall stops the therapy', async () => {
   await pressButton('Save answers');
   expect(screen.getByText('Your therapy has stopped')).toBeOnTheScreen();
   expect(screen.getByText('Please talk to your doctor soon')).toBeOnTheScreen();
+});
+
+test('a safety stop offers the emergency call', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  await openWeeklySummary();
+  await answerAllWithNo();
+  await pressControl('radio', /^Yes,.*mood/);
+  await pressButtons('Save answers', 'Call 112');
+  expect(openURL).toHaveBeenLastCalledWith('tel:112');
+});
+
+test('the history explains consecutive equal outcomes once', async () => {
+  await renderApp({
+    records: {
+      sleepTherapies: [buildSleepTherapy({ startedAt: '2026-12-21' })],
+      sleepEntries: [
+        ...buildNights('2026-12-22', 7, 92),
+        ...buildNights('2026-12-29', 14, 88),
+      ],
+    },
+  });
+  await openSleepDiary();
+  await pressButton(/Your sleep window/);
+  expect(screen.getAllByText(/stays the same/)).toHaveLength(1);
+  expect(screen.getByText(/grows by 15 minutes/)).toBeOnTheScreen();
 });
 
 test('after midnight, "Add last night" opens the night that has ended', async () => {

@@ -73,6 +73,10 @@ scene(
     );
     await app.capture('review');
     await answerQuestions(app);
+    await app
+      .getText('sleepTherapy:review.stopWarning')
+      .scrollIntoViewIfNeeded();
+    await app.capture('review-answered');
     await app.pressButtons('sleepTherapy:review.confirm');
     await app.captureWithText('stopped', 'sleepTherapy:end.stoppedTitle');
   },

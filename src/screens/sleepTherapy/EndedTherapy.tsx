@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
+import { useDialer } from '../../components/bloodPressure/useDialer';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Notice } from '../../components/Notice';
@@ -60,8 +61,9 @@ function AveragesCard({ title, entries }: AveragesCardProps) {
 
 export function EndedTherapy({ progress }: { progress: TherapyProgress }) {
   const { therapy, status, weeks, unreviewedWeeks } = progress;
-  const { t } = useTranslation(['sleepTherapy', 'common']);
+  const { t } = useTranslation(['sleepTherapy', 'bloodPressure', 'common']);
   const navigation = useNavigation();
+  const dialNumber = useDialer();
   const earlierEntries = useAppSelector(state =>
     selectEntriesBeforeTherapy(state, therapy),
   );
@@ -109,6 +111,12 @@ export function EndedTherapy({ progress }: { progress: TherapyProgress }) {
           message={t('end.safetyMessage', {
             emergencyNumber: EMERGENCY_NUMBER,
           })}
+          action={{
+            label: t('bloodPressure:emergency.callEmergency', {
+              number: EMERGENCY_NUMBER,
+            }),
+            onPress: () => dialNumber(EMERGENCY_NUMBER),
+          }}
         />
       )}
       <AveragesCard title={t('end.before')} entries={earlierEntries} />

@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
+import { Chip } from '../../components/Chip';
 import { RowGroup } from '../../components/RowGroup';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { Typography } from '../../components/Typography';
 import type {
   SafetyAnswers,
   SafetyQuestion,
 } from '../../domain/sleepTherapySafety';
 import { spacing } from '../../theme/metrics';
-
-const CHOICES = ['yes', 'no'] as const;
 
 interface QuestionnaireProps {
   questions: readonly SafetyQuestion[];
@@ -23,26 +21,29 @@ export function SafetyQuestions({
   onChange,
 }: QuestionnaireProps & { onChange(answers: SafetyAnswers): void }) {
   const { t } = useTranslation('sleepTherapy');
-  const options = CHOICES.map(value => ({ value, label: t(value) }));
   return (
     <RowGroup>
       {questions.map(question => {
         const label = t(`questions.${question}`);
-        const choice = answers[question] ? 'yes' : 'no';
         return (
           <View key={question} style={styles.question}>
             <Typography variant="bodyMedium">{label}</Typography>
-            <SegmentedControl
-              label={label}
-              options={options.map(option => ({
-                ...option,
-                accessibilityLabel: `${option.label}, ${label}`,
-              }))}
-              value={question in answers ? choice : null}
-              onChange={value =>
-                onChange({ ...answers, [question]: value === 'yes' })
-              }
-            />
+            <View role="radiogroup" aria-label={label} style={styles.choices}>
+              {[true, false].map(answer => {
+                const answerLabel = t(answer ? 'yes' : 'no');
+                return (
+                  <Chip
+                    key={answerLabel}
+                    role="radio"
+                    label={answerLabel}
+                    aria-label={`${answerLabel}, ${label}`}
+                    selected={answers[question] === answer}
+                    onPress={() => onChange({ ...answers, [question]: answer })}
+                    style={styles.choice}
+                  />
+                );
+              })}
+            </View>
           </View>
         );
       })}
@@ -76,4 +77,6 @@ export function SubmitAnswersButton({
 
 const styles = StyleSheet.create({
   question: { gap: spacing.sm, paddingVertical: spacing.lg },
+  choices: { flexDirection: 'row', gap: spacing.sm },
+  choice: { flex: 1 },
 });

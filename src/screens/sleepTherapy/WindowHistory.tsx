@@ -5,14 +5,23 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { Typography } from '../../components/Typography';
 import type { TherapyWeek } from '../../domain/sleepTherapy';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme/metrics';
 import { useOutcomeText } from './useOutcomeText';
 
-/** Lists `weeks` newest first. The last one has no successor, so it shows no outcome. */
+/**
+ * Lists `weeks` newest first. The newest has no successor, so it shows no outcome.
+ * Consecutive weeks with the same outcome explain it once.
+ */
 export function WindowHistory({ weeks }: { weeks: readonly TherapyWeek[] }) {
   const { t } = useTranslation('sleepTherapy');
   const { formatDuration } = useFormatter();
   const describeOutcome = useOutcomeText();
+  const isNarrow = useIsNarrowLayout();
+  const rows = [...weeks].reverse().map((week, index) => ({
+    week,
+    outcome: index === 0 ? null : describeOutcome(week),
+  }));
 
   function describeWeek({
     windowMinutes,
@@ -25,14 +34,14 @@ export function WindowHistory({ weeks }: { weeks: readonly TherapyWeek[] }) {
       ...(efficiency === null
         ? []
         : [t('history.efficiency', { value: efficiency })]),
-    ].join(' · ');
+    ].join(isNarrow ? '\n' : ' · ');
   }
 
   return (
     <>
       <SectionHeading title={t('history.title')} />
       <RowGroup>
-        {[...weeks].reverse().map((week, index) => (
+        {rows.map(({ week, outcome }, index) => (
           <View key={week.weekNumber} accessible style={styles.week}>
             <View style={styles.heading}>
               <Typography variant="label">
@@ -45,9 +54,9 @@ export function WindowHistory({ weeks }: { weeks: readonly TherapyWeek[] }) {
             <Typography variant="captionMedium">
               {describeWeek(week)}
             </Typography>
-            {index > 0 && (
+            {outcome && outcome !== rows[index - 1]?.outcome && (
               <Typography variant="caption" color="textMuted">
-                {describeOutcome(week)}
+                {outcome}
               </Typography>
             )}
           </View>
