@@ -1,6 +1,15 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { pressButton, pressControl } from '../../../test/actions/controls';
+import {
+  restoreWindow,
+  setWindow,
+  SMALL_WINDOW,
+} from '../../../test/actions/window';
 import { buildProfile } from '../../../test/factories/profile';
 import { buildSession } from '../../../test/factories/measurementSession';
 import { buildMedication } from '../../../test/factories/medication';
@@ -9,6 +18,7 @@ import { renderApp } from '../../../test/renderApp';
 import type { TestRecords } from '../../../test/TestDevice';
 import { saveRecord } from '../../redux/records/recordThunks';
 import { RecordStore } from '../../storage/RecordStore';
+import { bloodPressureDiary } from './bloodPressureDiary';
 
 const DIABETES_RECORDS = {
   profiles: [buildProfile({ hasType2Diabetes: true })],
@@ -19,6 +29,8 @@ async function openDiaries(records?: TestRecords) {
   await pressControl('tab', 'Diaries');
   return app;
 }
+
+afterEach(restoreWindow);
 
 it.each(['Blood pressure', 'Blood sugar', 'Sleep', 'Medication'])(
   'shows the empty state of the %s diary',
@@ -36,15 +48,7 @@ it('hides the blood sugar diary without diabetes', async () => {
 });
 
 describe('with large text on a small phone', () => {
-  const initialWindow = Dimensions.get('window');
-
-  beforeEach(() => {
-    Dimensions.set({
-      window: { width: 320, height: 568, scale: 2, fontScale: 2 },
-    });
-  });
-
-  afterEach(() => act(() => Dimensions.set({ window: initialWindow })));
+  beforeEach(() => setWindow(SMALL_WINDOW));
 
   it('keeps the selector mounted when the diary changes', async () => {
     await openDiaries();
@@ -63,6 +67,35 @@ describe('with large text on a small phone', () => {
     expect(screen.getByLabelText(/^Monday, .* 90%$/)).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^128 over 80/)).toBeNull();
   });
+});
+
+describe('when the header switches from fixed to scrolling', () => {
+  beforeEach(() => setWindow({ ...SMALL_WINDOW, height: 844, fontScale: 1 }));
+
+  it('keeps a dose menu open', async () => {
+    await openDiaries({ medications: [buildMedication()] });
+    await pressControl('tab', 'Medication');
+    await pressButton('Options for Ramipril');
+    await setWindow(SMALL_WINDOW);
+    expect(screen.getByText('Ramipril · 08:00')).toBeOnTheScreen();
+  });
+
+  it('keeps the sheet for a new measurement open', async () => {
+    await openDiaries();
+    await pressButton('Add a measurement');
+    await setWindow(SMALL_WINDOW);
+    expect(screen.getByText('Measure now')).toBeOnTheScreen();
+  });
+});
+
+it("does not apply one diary's page count to the next", async () => {
+  await openDiaries({ sleepEntries: buildNights('2026-11-01', 70, 90) });
+  await pressControl('tab', 'Sleep');
+  await fireEvent(screen.getByText('4–10 January'), 'endReached');
+  const selectPage = jest.spyOn(bloodPressureDiary, 'selectPage');
+  await pressControl('tab', 'Blood pressure');
+  expect(selectPage).toHaveBeenLastCalledWith(expect.anything(), 60);
+  selectPage.mockRestore();
 });
 
 it('lists earlier nights under their week', async () => {

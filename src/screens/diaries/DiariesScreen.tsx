@@ -1,5 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
@@ -11,7 +12,7 @@ import type { DiaryName, TabParamList } from '../../navigation/routeParams';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/records/recordSelectors';
 import { radius, size, spacing } from '../../theme/metrics';
-import { AddMeasurementButton } from './AddMeasurementButton';
+import { AddMeasurementSheet } from './AddMeasurementSheet';
 import { bloodPressureDiary } from './bloodPressureDiary';
 import type { Diary } from './diary';
 import { DiaryList } from './DiaryList';
@@ -32,7 +33,7 @@ const DIARY_NAMES = Object.keys(DIARIES) as DiaryName[];
 const MIN_LABELLED_BUTTON_WIDTH = 385;
 
 /** Below this scaled window height, a fixed header would crowd out the list. */
-const MIN_FIXED_HEADER_HEIGHT = 400;
+const MIN_FIXED_HEADER_HEIGHT = 600;
 
 const ENTRY_ROUTES = {
   glucose: 'GlucoseEntry',
@@ -63,27 +64,12 @@ function ReportButton() {
   );
 }
 
-function AddEntryButton({ diaryName }: { diaryName: DiaryName }) {
-  const { t } = useTranslation('diaries');
-  const navigation = useNavigation();
-  if (diaryName === 'bloodPressure') {
-    return <AddMeasurementButton />;
-  }
-  return (
-    <IconButton
-      variant="primary"
-      icon="plus"
-      label={t(`${diaryName}.add`)}
-      onPress={() => navigation.navigate(ENTRY_ROUTES[diaryName])}
-    />
-  );
-}
-
 export function DiariesScreen({
   navigation,
   route,
 }: BottomTabScreenProps<TabParamList, 'Diaries'>) {
   const { t } = useTranslation('diaries');
+  const rootNavigation = useNavigation();
   const hasDiabetes = useAppSelector(
     state => selectProfile(state)?.hasType2Diabetes ?? false,
   );
@@ -92,9 +78,18 @@ export function DiariesScreen({
   );
   const selectedName =
     visibleNames.find(name => name === route.params?.diary) ?? 'bloodPressure';
-  const diary = DIARIES[selectedName];
+  const [isAddSheetVisible, setIsAddSheetVisible] = useState(false);
   const { height, fontScale } = useWindowDimensions();
   const isHeaderFixed = height / fontScale >= MIN_FIXED_HEADER_HEIGHT;
+
+  function addEntry() {
+    if (selectedName === 'bloodPressure') {
+      setIsAddSheetVisible(true);
+    } else {
+      rootNavigation.navigate(ENTRY_ROUTES[selectedName]);
+    }
+  }
+
   const header = (
     <>
       <TabHeader
@@ -102,7 +97,12 @@ export function DiariesScreen({
         actions={
           <>
             <ReportButton />
-            <AddEntryButton diaryName={selectedName} />
+            <IconButton
+              variant="primary"
+              icon="plus"
+              label={t(`${selectedName}.add`)}
+              onPress={addEntry}
+            />
           </>
         }
       />
@@ -124,12 +124,16 @@ export function DiariesScreen({
 
   return (
     <Screen scrollable={false} header={isHeaderFixed && header}>
-      {isHeaderFixed ? (
-        <DiaryList key={selectedName} diary={diary} />
-      ) : (
-        // No key: remounting the header would lose the screen reader's focus.
-        <DiaryList diary={diary} screenHeader={header} />
-      )}
+      {/* No key: a remount would close open sheets and lose the screen reader's focus. */}
+      <DiaryList
+        diary={DIARIES[selectedName]}
+        screenHeader={isHeaderFixed ? undefined : header}
+      />
+      {/* Outside the header, which remounts when `isHeaderFixed` changes. */}
+      <AddMeasurementSheet
+        visible={isAddSheetVisible}
+        onClose={() => setIsAddSheetVisible(false)}
+      />
     </Screen>
   );
 }

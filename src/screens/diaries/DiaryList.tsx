@@ -43,7 +43,8 @@ interface DiaryListProps {
 export function DiaryList({ diary, screenHeader }: DiaryListProps) {
   const { formatDateRange, formatRelativeDate } = useFormatter();
   const listRef = useRef<FlatList<DateGroup<DiaryEntry>>>(null);
-  const [entryLimit, setEntryLimit] = useState(PAGE_SIZE);
+  const [paging, setPaging] = useState({ diary, entryLimit: PAGE_SIZE });
+  const entryLimit = paging.diary === diary ? paging.entryLimit : PAGE_SIZE;
   const today = useAppSelector(selectToday);
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
   const { entries, hasOlderEntries } = useAppSelector(
@@ -61,7 +62,7 @@ export function DiaryList({ diary, screenHeader }: DiaryListProps) {
 
   function loadNextPage() {
     if (hasOlderEntries) {
-      setEntryLimit(entryLimit + PAGE_SIZE);
+      setPaging({ diary, entryLimit: entryLimit + PAGE_SIZE });
     }
   }
 
