@@ -1,6 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
+import { ListRow } from '../../components/ListRow';
+import { OptionSheet } from '../../components/OptionSheet';
+import { RowGroup } from '../../components/RowGroup';
 import { GLUCOSE_CONTEXTS } from '../../domain/glucose';
 import type { GlucoseContext } from '../../domain/records';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
@@ -11,15 +15,40 @@ interface ContextSelectorProps {
   onChange(context: GlucoseContext): void;
 }
 
-export function ContextSelector({ value, onChange }: ContextSelectorProps) {
+/** At large text, four chips would hide the selected one behind the keypad. */
+function ContextRow({ value, onChange }: ContextSelectorProps) {
   const { t } = useTranslation('glucose');
-  const isNarrow = useIsNarrowLayout();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const valueText = t(`context.${value}`);
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('entry.context')}
-      style={[styles.group, !isNarrow && styles.grid]}
-    >
+    <>
+      <RowGroup>
+        <ListRow
+          title={valueText}
+          trailingIcon="chevron-down"
+          aria-label={`${t('entry.context')}: ${valueText}`}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      </RowGroup>
+      <OptionSheet
+        visible={isSheetVisible}
+        title={t('entry.context')}
+        options={GLUCOSE_CONTEXTS.map(context => ({
+          value: context,
+          label: t(`context.${context}`),
+        }))}
+        value={value}
+        onSelect={onChange}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+function ContextChips({ value, onChange }: ContextSelectorProps) {
+  const { t } = useTranslation('glucose');
+  return (
+    <View role="radiogroup" aria-label={t('entry.context')} style={styles.grid}>
       {GLUCOSE_CONTEXTS.map(context => (
         <Chip
           key={context}
@@ -27,15 +56,19 @@ export function ContextSelector({ value, onChange }: ContextSelectorProps) {
           label={t(`context.${context}`)}
           selected={context === value}
           onPress={() => onChange(context)}
-          style={!isNarrow && styles.cell}
+          style={styles.cell}
         />
       ))}
     </View>
   );
 }
 
+export function ContextSelector(props: ContextSelectorProps) {
+  const isNarrow = useIsNarrowLayout();
+  return isNarrow ? <ContextRow {...props} /> : <ContextChips {...props} />;
+}
+
 const styles = StyleSheet.create({
-  group: { gap: spacing.sm },
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.xs },
 });

@@ -9,6 +9,11 @@ import {
   openGlucoseDiary,
   submitGlucoseValue,
 } from '../../../test/actions/glucose';
+import {
+  restoreWindow,
+  setWindow,
+  SMALL_WINDOW,
+} from '../../../test/actions/window';
 import { buildProfile } from '../../../test/factories/profile';
 import { buildGlucoseEntry } from '../../../test/factories/glucoseEntry';
 import { renderApp, type RenderedApp } from '../../../test/renderApp';
@@ -79,6 +84,19 @@ it('keeps the stored precision when only the context changes', async () => {
   expect(getEntries(app)).toMatchObject([
     { valueMmol: 6.38, context: 'afterMeal' },
   ]);
+});
+
+describe('with large text on a small phone', () => {
+  beforeEach(() => setWindow(SMALL_WINDOW));
+  afterEach(restoreWindow);
+
+  it('changes the context in a sheet', async () => {
+    const app = await openForm(buildGlucoseEntry({ context: 'fasting' }));
+    await pressButton('When you measured: Fasting');
+    await pressControl('radio', /After meal/);
+    await submitGlucoseValue(app, '');
+    expect(getEntries(app)).toMatchObject([{ context: 'afterMeal' }]);
+  });
 });
 
 it('restores a deleted entry on undo', async () => {
