@@ -4,6 +4,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import type { ColorName } from '../theme/colors';
 import { radius, size, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
@@ -68,6 +69,8 @@ export function ActionButton({
 }: ActionButtonProps) {
   const { colors } = useTheme();
   const { content, background, border } = getButtonColors(variant, disabled);
+  // The icon is decoration; large text needs its width.
+  const isNarrow = useIsNarrowLayout();
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -83,7 +86,9 @@ export function ActionButton({
       ]}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {icon && !loading && <Icon name={icon} size={22} color={content} />}
+      {icon && !loading && !isNarrow && (
+        <Icon name={icon} size={22} color={content} />
+      )}
       <Typography
         variant="label"
         color={content}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { spacing } from '../theme/metrics';
 import type { Action } from './action';
 import { ActionButton } from './ActionButton';
@@ -35,6 +36,7 @@ export function Notice({
   children,
 }: NoticeProps) {
   const { tone, icon: defaultIcon } = NOTICE_APPEARANCES[kind];
+  const isNarrow = useIsNarrowLayout();
   useAnnouncement(title ? `${title}. ${message}` : message);
   return (
     <Card tone={tone} style={styles.card}>
@@ -43,12 +45,12 @@ export function Notice({
         role={kind === 'error' ? 'alert' : 'status'}
         style={styles.texts}
       >
-        <View style={styles.row}>
+        <View style={!isNarrow && styles.row}>
           <Icon name={icon ?? defaultIcon} size={22} color={tone} />
           <Typography
             variant={title ? 'label' : 'bodyMedium'}
             color={tone}
-            style={[styles.firstLine, !title && styles.message]}
+            style={[!isNarrow && styles.firstLine, !title && styles.message]}
           >
             {title ?? message}
           </Typography>
