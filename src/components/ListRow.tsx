@@ -20,6 +20,8 @@ export interface ListRowProps {
   trailing?: ReactNode;
   /** Replaces the chevron; null removes it. */
   trailingIcon?: IconName | null;
+  /** Replaces the chevron with a check mark. */
+  isCompleted?: boolean;
   /** A button that stays outside the row's own touch and focus target. */
   control?: ReactNode;
   onPress?(): void;
@@ -39,6 +41,7 @@ export function ListRow({
   value,
   trailing,
   trailingIcon,
+  isCompleted = false,
   control,
   onPress,
   destructive = false,
@@ -58,6 +61,10 @@ export function ListRow({
   // A selection mark is no wider than a chevron, so it never needs its own line.
   const isTrailingMark = role === 'checkbox' || role === 'radio';
 
+  // Without a subtitle, `value` moves below a title that leaves it no room.
+  const isValueWrappable = Boolean(value) && !subtitle;
+  const isSideBySide = !isNarrow && !isValueWrappable;
+
   const mainStyle = [
     styles.main,
     isNarrow && styles.narrowMain,
@@ -75,8 +82,15 @@ export function ListRow({
           color={destructive ? 'veryHigh' : 'textMuted'}
         />
       )}
-      <View style={[styles.body, isNarrow && styles.stackedBody]}>
-        <View style={!isNarrow && styles.texts}>
+      <View
+        style={[
+          styles.body,
+          isNarrow
+            ? styles.stackedBody
+            : isValueWrappable && styles.wrappingBody,
+        ]}
+      >
+        <View style={isSideBySide ? styles.texts : styles.shrinkable}>
           <Typography
             variant={tone || subtitle ? 'label' : 'bodyMedium'}
             color={destructive ? 'veryHigh' : 'text'}
@@ -93,7 +107,7 @@ export function ListRow({
           <Typography
             variant={tone ? 'label' : 'caption'}
             color={tone ? 'text' : 'textMuted'}
-            style={!isNarrow && styles.value}
+            style={isSideBySide ? styles.value : styles.shrinkable}
           >
             {value}
           </Typography>
@@ -103,7 +117,11 @@ export function ListRow({
         ) : null}
       </View>
       {isTrailingMark && trailing}
-      {endIcon && <Icon name={endIcon} size={22} color="textMuted" />}
+      {isCompleted ? (
+        <Icon name="check-circle" color="accent" />
+      ) : (
+        endIcon && <Icon name={endIcon} size={22} color="textMuted" />
+      )}
     </>
   );
 
@@ -129,13 +147,17 @@ export function ListRow({
   );
 }
 
+// Keeps a wrapped `control` clear of the divider. `main` extends over it as the touch target.
+const ROW_PADDING = 10;
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
+    paddingVertical: ROW_PADDING,
   },
   main: {
     flexGrow: 1,
@@ -145,6 +167,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: size.buttonHeight,
+    marginVertical: -ROW_PADDING,
     paddingVertical: spacing.md,
   },
   narrowMain: { flexBasis: '75%', gap: spacing.sm },
@@ -161,9 +184,15 @@ const styles = StyleSheet.create({
     alignItems: 'stretch',
     gap: spacing.xs,
   },
+  wrappingBody: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: 0,
+  },
+  shrinkable: { flexShrink: 1 },
   stackedTrailing: { alignSelf: 'flex-start' },
   texts: { flex: 1 },
   value: { maxWidth: '50%', textAlign: 'right' },
-  control: { maxWidth: '100%', paddingVertical: spacing.xs },
+  control: { maxWidth: '100%' },
   disabled: { opacity: 0.5 },
 });

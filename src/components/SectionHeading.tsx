@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
+    columnGap: spacing.xxl,
     marginTop: spacing.sm,
   },
   shrinkable: { flexShrink: 1 },

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { spacing } from '../theme/metrics';
 import { Typography } from './Typography';
 
@@ -7,15 +8,24 @@ export interface Stat {
   value: string;
 }
 
+/** Up to three stats share a row, four form two rows, and at large text each has its own line. */
 export function StatRow({ stats }: { stats: readonly Stat[] }) {
+  const isNarrow = useIsNarrowLayout();
+  const columnStyle = stats.length === 4 ? styles.halfColumn : styles.column;
   return (
-    <View style={styles.row}>
+    <View style={isNarrow ? styles.list : styles.row}>
       {stats.map(({ label, value }) => (
-        <View key={label} accessible style={styles.stat}>
-          <Typography variant="caption" color="textMuted">
+        <View
+          key={label}
+          accessible
+          style={isNarrow ? styles.line : columnStyle}
+        >
+          <Typography variant="caption" color="textMuted" style={styles.text}>
             {label}
           </Typography>
-          <Typography variant="heading">{value}</Typography>
+          <Typography variant="heading" style={styles.text}>
+            {value}
+          </Typography>
         </View>
       ))}
     </View>
@@ -24,5 +34,15 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  stat: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
+  column: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
+  halfColumn: { flexGrow: 1, flexBasis: '40%' },
+  list: { gap: spacing.sm },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  text: { flexShrink: 1 },
 });

@@ -73,7 +73,7 @@ export function WeekProgressDots({
           <Typography
             variant="caption"
             color={onContainer ? 'onPrimaryContainerMuted' : 'textMuted'}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.2}
           >
             {formatDate(date, 'weekdayShort')}
           </Typography>

@@ -12,6 +12,11 @@ import { useDoseNavigation } from './useDoseNavigation';
 import { useDoseText } from './useDoseText';
 import { useMedicationTone } from './useMedicationTone';
 
+/** Prevents a line break between a number and its unit, as in "5 mg". */
+function attachUnits(label: string): string {
+  return label.replace(/(\d) /g, '$1\u00A0');
+}
+
 /** One row for `doses`, which share a time and a status. It opens their details. */
 export function CompactDoseRow({ doses }: Pick<DoseGroup, 'doses'>) {
   const { formatStatus, getActionLabels } = useDoseText();
@@ -43,7 +48,7 @@ export function CompactDoseRow({ doses }: Pick<DoseGroup, 'doses'>) {
       <ListRow
         icon={isGroup ? 'pill-multiple' : 'pill'}
         tone={tone}
-        title={titles.join('\n')}
+        title={titles.map(attachUnits).join('\n')}
         subtitle={hasBadge ? dose.time : statusText}
         aria-label={[
           ...titles,
@@ -51,7 +56,8 @@ export function CompactDoseRow({ doses }: Pick<DoseGroup, 'doses'>) {
           statusText,
         ].join(', ')}
         onPress={() => openDetails(doses)}
-        trailing={status !== 'pending' && <DoseStatusMark status={status} />}
+        isCompleted={status === 'taken'}
+        trailing={hasBadge && <DoseStatusMark status={status} />}
         control={!isGroup && takeButton}
       />
       {isGroup && takeButton}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import {
   getSessionTime,
@@ -39,7 +38,7 @@ export function MeasurementTaskRow({
           time: getSessionTime(session),
           value,
         })}
-        trailing={<Icon name="check-circle" color="accent" />}
+        isCompleted
       />
     );
   }
