@@ -4,6 +4,7 @@ import { Badge } from '../../components/Badge';
 import { CoachAvatar } from '../../components/CoachAvatar';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import {
   selectDueScriptId,
   selectUnreadCount,
@@ -13,6 +14,7 @@ import { useAppSelector } from '../../redux/hooks';
 export function CoachCard() {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const dueScriptId = useAppSelector(selectDueScriptId);
   const unreadCount = useAppSelector(selectUnreadCount);
   const fallbackKey =
@@ -20,7 +22,7 @@ export function CoachCard() {
   return (
     <RowGroup>
       <ListRow
-        leading={<CoachAvatar />}
+        leading={!isNarrow && <CoachAvatar />}
         title={t('coach.title')}
         subtitle={t(dueScriptId ? `coach.due.${dueScriptId}` : fallbackKey)}
         trailing={

@@ -1,4 +1,7 @@
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { size, spacing } from '../../theme/metrics';
 import { WeekOutlookNotice } from '../protocolWeek/WeekOutlookNotice';
 import { DueReviewCard } from '../sleepTherapy/DueReviewCard';
 import { StatusNotices } from '../status/StatusNotices';
@@ -13,8 +16,15 @@ import { TodayTasks } from './TodayTasks';
 import { WeekOfferNotice } from './WeekOfferNotice';
 
 export function TodayScreen() {
+  const isNarrow = useIsNarrowLayout();
   return (
-    <Screen header={<Greeting />}>
+    <Screen header={!isNarrow && <Greeting />}>
+      {/* At large text, a pinned greeting would crowd out the tasks. */}
+      {isNarrow && (
+        <View style={styles.scrollingGreeting}>
+          <Greeting />
+        </View>
+      )}
       <StatusNotices />
       <MeasurementHero />
       <DueDoses />
@@ -29,3 +39,10 @@ export function TodayScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  scrollingGreeting: {
+    marginHorizontal: -size.screenPadding,
+    marginVertical: -spacing.xs,
+  },
+});
