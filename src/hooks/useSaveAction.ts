@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { displayToast } from '../components/toast';
 import { useServices } from '../services/ServicesContext';
 
-/** `save` resolves to true when `write` succeeded, and to false when it failed or was already running. */
+/**
+ * `save` resolves to true when `write` succeeded, and to false when it failed or was already running.
+ * A failure shows a toast, unless `onFailure` is given to show it.
+ */
 export function useSaveAction<Args extends unknown[]>(
   write: (...args: Args) => Promise<unknown>,
+  onFailure?: () => void,
 ) {
   const { t } = useTranslation('common');
   const { crashReporter } = useServices();
@@ -24,7 +28,11 @@ export function useSaveAction<Args extends unknown[]>(
       return true;
     } catch (error) {
       crashReporter.reportError(error);
-      displayToast({ kind: 'error', message: t('saveFailed') });
+      if (onFailure) {
+        onFailure();
+      } else {
+        displayToast({ kind: 'error', message: t('saveFailed') });
+      }
       return false;
     } finally {
       isRunningRef.current = false;

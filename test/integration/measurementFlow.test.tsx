@@ -37,6 +37,15 @@ async function renderPause() {
   return app;
 }
 
+async function renderFailedSave() {
+  const app = await renderEntry();
+  await pressDigits('1428870');
+  app.services.storage.shouldFailWrites = true;
+  await pressButton('Save reading');
+  app.services.storage.shouldFailWrites = false;
+  return app;
+}
+
 async function suspendApp(
   { services, advanceTime }: RenderedApp,
   durationMs: number,
@@ -136,13 +145,29 @@ describe('entry', () => {
   });
 
   it('shows a failed save and keeps the digits', async () => {
-    const app = await renderEntry();
-    app.services.storage.shouldFailWrites = true;
-    await enterReading(FIRST);
+    await renderFailedSave();
     expect(
       await screen.findByText('That could not be saved. Please try again.'),
     ).toBeOnTheScreen();
     expect(getButton('Systolic, 142')).toBeOnTheScreen();
+  });
+
+  it('still shows a failed save after a minute', async () => {
+    const app = await renderFailedSave();
+    await app.advanceTime(60_000);
+    expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
+  });
+
+  it('removes the failure notice when a field is pressed', async () => {
+    await renderFailedSave();
+    await pressButton('Systolic, 142');
+    expect(screen.queryByText(/could not be saved/)).toBeNull();
+  });
+
+  it('stores the reading when a failed save is retried', async () => {
+    const app = await renderFailedSave();
+    await pressButton('Save reading');
+    expect(listReadings(app)).toMatchObject([FIRST]);
   });
 });
 

@@ -4,6 +4,7 @@ import { READING_RANGES } from '../../domain/bloodPressure';
 import { EMERGENCY_NUMBER } from '../../domain/contacts';
 import type { ReadingError } from '../../domain/readingValidation';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { spacing } from '../../theme/metrics';
 import type { Action } from '../action';
 import { Card } from '../Card';
@@ -16,12 +17,13 @@ import { useDialer } from './useDialer';
 const MAX_FONT_SCALE = 1.2;
 
 interface ReadingErrorNoticeProps {
-  error: ReadingError;
+  error: ReadingError | { type: 'saveFailed' };
   onSwap(): void;
 }
 
 export function ReadingErrorNotice({ error, onSwap }: ReadingErrorNoticeProps) {
-  const { t } = useTranslation('bloodPressure');
+  const { t } = useTranslation(['bloodPressure', 'common']);
+  const isCompact = useIsCompactLayout();
   const dialNumber = useDialer();
 
   function getContent(): { message: string; action?: Action } {
@@ -48,6 +50,8 @@ export function ReadingErrorNotice({ error, onSwap }: ReadingErrorNoticeProps) {
         return {
           message: t('error.missing', { field: t(`field.${error.field}`) }),
         };
+      case 'saveFailed':
+        return { message: t('common:saveFailed') };
     }
   }
 
@@ -55,8 +59,13 @@ export function ReadingErrorNotice({ error, onSwap }: ReadingErrorNoticeProps) {
   useAnnouncement(message);
 
   return (
-    <Card tone="veryHigh" style={styles.card}>
-      <Icon name="alert-circle-outline" size={22} color="veryHigh" />
+    <Card
+      tone="veryHigh"
+      style={[styles.card, isCompact && styles.compactCard]}
+    >
+      {!isCompact && (
+        <Icon name="alert-circle-outline" size={22} color="veryHigh" />
+      )}
       <View style={styles.texts}>
         <Typography
           role="alert"
@@ -86,6 +95,7 @@ export function ReadingErrorNotice({ error, onSwap }: ReadingErrorNoticeProps) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 10, paddingVertical: spacing.md },
+  compactCard: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   texts: { flex: 1 },
   message: { fontSize: 15, lineHeight: 20 },
   // The negative margins give a 48 pt touch target without adding its height.

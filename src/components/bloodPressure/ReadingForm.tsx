@@ -1,4 +1,10 @@
-import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import {
@@ -48,7 +54,11 @@ export function ReadingForm({
   const isCompact = useIsCompactLayout();
   const isNarrow = useIsNarrowLayout();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const { save, isSaving } = useSaveAction(onSave);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  // A toast would cover the values, and vanish while they are still unsaved.
+  const { save, isSaving } = useSaveAction(onSave, () =>
+    setHasSaveFailed(true),
+  );
   const error = findReadingError(draft);
   const input = parseReadingDraft(draft);
   const nextField =
@@ -56,22 +66,29 @@ export function ReadingForm({
   useAnnouncement(t(`field.${draft.focusedField}`));
 
   const hasError = error !== null;
+  const hasNotice = hasError || hasSaveFailed;
   useEffect(() => {
-    if (!hasError) {
+    if (!hasNotice) {
       scrollRef.current?.scrollTo({ y: 0, animated: false });
     }
-  }, [hasError]);
+  }, [hasNotice]);
 
   // The full label would wrap at large text sizes and take height from the fields.
   const saveLabel = t(isNarrow ? 'common:save' : 'entry.save');
 
+  function editDraft(event: ReadingDraftEvent) {
+    setHasSaveFailed(false);
+    onEdit(event);
+  }
+
   function handlePrimaryPress() {
     if (input) {
+      setHasSaveFailed(false);
       save(input);
     } else if (nextField) {
-      onEdit({ type: 'fieldFocused', field: nextField });
+      editDraft({ type: 'fieldFocused', field: nextField });
     } else {
-      onEdit({ type: 'submitted' });
+      editDraft({ type: 'submitted' });
     }
   }
 
@@ -83,8 +100,8 @@ export function ReadingForm({
       footer={
         <>
           <Keypad
-            onDigit={digit => onEdit({ type: 'digitPressed', digit })}
-            onBackspace={() => onEdit({ type: 'deletePressed' })}
+            onDigit={digit => editDraft({ type: 'digitPressed', digit })}
+            onBackspace={() => editDraft({ type: 'deletePressed' })}
           />
           <ActionButton
             label={nextField ? t('common:next') : saveLabel}
@@ -105,23 +122,23 @@ export function ReadingForm({
             isValueSelected={draft.isValueSelected}
             isInvalid={getInvalidFields(error).includes(field)}
             isCompact={isCompact}
-            onPress={() => onEdit({ type: 'fieldFocused', field })}
+            onPress={() => editDraft({ type: 'fieldFocused', field })}
           />
         ))}
       </View>
-      {error ? (
+      {hasNotice ? (
         // With large text, the error would otherwise appear behind the keypad.
         <View
           onLayout={() => scrollRef.current?.scrollToEnd({ animated: false })}
         >
           <ReadingErrorNotice
-            error={error}
-            onSwap={() => onEdit({ type: 'valuesSwapped' })}
+            error={error ?? { type: 'saveFailed' }}
+            onSwap={() => editDraft({ type: 'valuesSwapped' })}
           />
         </View>
       ) : (
         <>
-          <ReadingOptions draft={draft} onEdit={onEdit} />
+          <ReadingOptions draft={draft} onEdit={editDraft} />
           {children}
         </>
       )}
