@@ -107,6 +107,7 @@ class CoachIcon(StrEnum):
     MEDICATION = "medication"
     PILL_BOX = "pillBox"
     PROGRESS = "progress"
+    PROTOCOL_WEEK = "protocolWeek"
     REPORT = "report"
     ROUTINE = "routine"
     SLEEP = "sleep"

@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { UnwellButton } from '../../components/bloodPressure/UnwellButton';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routeParams';
+import { spacing } from '../../theme/metrics';
 import { ChatRecommendations } from './ChatRecommendations';
 import { CoachHeader } from './CoachHeader';
 import { MessageList, type MessageListItem } from './MessageList';
@@ -58,13 +60,20 @@ export function CoachConversationScreen({
             {run ? (
               <ScriptControls scriptId={scriptId} run={run} />
             ) : (
-              <ScriptUnavailableNotice />
+              <View style={styles.notice}>
+                <ScriptUnavailableNotice />
+              </View>
             )}
             {/* Outside the script: urgent advice never depends on content. */}
-            <UnwellButton variant="text" compact />
+            <UnwellButton variant="text" compact style={styles.link} />
           </>
         }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { width: '100%', marginBottom: spacing.sm },
+  link: { maxWidth: '100%' },
+});

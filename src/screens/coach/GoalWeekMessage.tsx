@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Typography } from '../../components/Typography';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { selectGoalWeekResult } from '../../redux/coach/facts/goalFacts';
 import { selectGoals } from '../../redux/goals/goalSelectors';
 import { useAppSelector } from '../../redux/hooks';
@@ -16,6 +17,7 @@ import { useGoalText } from '../plan/useGoalText';
 export function GoalWeekMessage({ reference }: { reference: string }) {
   const { t } = useTranslation(['coach', 'plan']);
   const { formatTitle } = useGoalText();
+  const isNarrow = useIsNarrowLayout();
   const [goalId, weekStartDate] = reference.split('/');
   const result = useAppSelector(state => {
     const goal = selectGoals(state).find(({ id }) => id === goalId);
@@ -43,7 +45,7 @@ export function GoalWeekMessage({ reference }: { reference: string }) {
   return (
     <Card>
       <View style={styles.row}>
-        <IconTile icon={icon} tone={tone} />
+        {!isNarrow && <IconTile icon={icon} tone={tone} />}
         <View style={styles.texts}>
           <Typography variant="label">
             {formatTitle({ ...goal, target })}

@@ -21,7 +21,10 @@ export interface MessageListItem {
 interface MessageListProps {
   /** Oldest first. */
   items: MessageListItem[];
-  /** Scrolls with the messages, so that large text never squeezes them out. */
+  /**
+   * Scrolls with the messages, so that large text never squeezes them out.
+   * Laid out as a wrapping row, in which links share a line.
+   */
   controls: ReactNode;
   onOldestReached?(): void;
 }
@@ -80,7 +83,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: size.screenPadding,
     paddingVertical: spacing.md,
   },
-  controls: { gap: spacing.sm },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
   item: { paddingBottom: spacing.md },
   dayLabel: { paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

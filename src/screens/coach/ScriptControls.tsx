@@ -54,6 +54,7 @@ export function ScriptControls({ scriptId, run }: ScriptControlsProps) {
       <ActionButton
         label={t('continue')}
         loading={isLeaving}
+        style={styles.input}
         onPress={() => leave(t('continue'))}
       />
     );
@@ -78,42 +79,41 @@ export function ScriptControls({ scriptId, run }: ScriptControlsProps) {
   }
 
   return (
-    <View style={styles.container}>
-      <AnswerInput
-        key={turns.length}
-        turn={pendingTurn}
-        isSaving={isSaving}
-        onReply={handleReply}
-        onSubmit={value => saveAnswer({ stepId, value })}
-      />
-      <View style={styles.links}>
-        {hasAnswers && !isMenu && (
-          <ActionButton
-            variant="text"
-            compact
-            style={styles.link}
-            label={t('changeLastAnswer')}
-            disabled={isSaving || isLeaving}
-            onPress={() => dispatch(undoLastAnswer(scriptId))}
-          />
-        )}
-        {canLeave && (
-          <ActionButton
-            variant="text"
-            compact
-            style={styles.link}
-            label={exitLabel}
-            disabled={isSaving || isLeaving}
-            onPress={() => leave(exitLabel)}
-          />
-        )}
+    <>
+      <View style={styles.input}>
+        <AnswerInput
+          key={turns.length}
+          turn={pendingTurn}
+          isSaving={isSaving}
+          onReply={handleReply}
+          onSubmit={value => saveAnswer({ stepId, value })}
+        />
       </View>
-    </View>
+      {hasAnswers && !isMenu && (
+        <ActionButton
+          variant="text"
+          compact
+          style={styles.link}
+          label={t('changeLastAnswer')}
+          disabled={isSaving || isLeaving}
+          onPress={() => dispatch(undoLastAnswer(scriptId))}
+        />
+      )}
+      {canLeave && (
+        <ActionButton
+          variant="text"
+          compact
+          style={styles.link}
+          label={exitLabel}
+          disabled={isSaving || isLeaving}
+          onPress={() => leave(exitLabel)}
+        />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  input: { width: '100%', gap: spacing.sm, marginBottom: spacing.sm },
   link: { maxWidth: '100%' },
 });

@@ -13,6 +13,7 @@ export const REPLY_APPEARANCES: Record<
   medication: { icon: 'pill', tone: 'indigo' },
   pillBox: { icon: 'pill-multiple', tone: 'indigo' },
   progress: { icon: 'chart-line', tone: 'accent' },
+  protocolWeek: { icon: 'calendar-week-outline', tone: 'accent' },
   report: { icon: 'file-document-outline', tone: 'blue' },
   routine: { icon: 'toothbrush-paste', tone: 'accent' },
   sleep: { icon: 'weather-night', tone: 'violet' },
