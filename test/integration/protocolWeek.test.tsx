@@ -96,6 +96,16 @@ describe('active week', () => {
     ).toBeOnTheScreen();
   });
 
+  it('titles a session with its average', async () => {
+    await renderApp({
+      records: { protocolWeeks, measurementSessions: [buildSession()] },
+    });
+    await pressButtons('Open week details: 1 of 14 measurements');
+    expect(
+      screen.getByRole('button', { name: /^Morning · 07:30/ }),
+    ).toHaveTextContent(/128\/80Morning · 07:30/);
+  });
+
   it('restarts a week that cannot complete', async () => {
     await renderApp({ records: { protocolWeeks } });
     await pressButtons('Restart the week', 'Yes, restart');

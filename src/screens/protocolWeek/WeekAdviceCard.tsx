@@ -48,6 +48,12 @@ export function WeekAdviceCard({ week }: { week: ProtocolWeekSummary }) {
     return null;
   }
   const context = level === 'low' || level === 'normal' ? level : 'raised';
+  const message = t(`advice.${level}.message`, {
+    limit: formatBloodPressure(CATEGORY_THRESHOLDS.elevated),
+    doctorNumber: ON_CALL_DOCTOR_NUMBER,
+    emergencyNumber: EMERGENCY_NUMBER,
+  });
+  const contextText = t(`advice.context.${context}.${treatmentStatus}`);
 
   return (
     <Card>
@@ -62,14 +68,7 @@ export function WeekAdviceCard({ week }: { week: ProtocolWeekSummary }) {
           </Typography>
         </View>
       </View>
-      <Typography>
-        {t(`advice.${level}.message`, {
-          limit: formatBloodPressure(CATEGORY_THRESHOLDS.elevated),
-          doctorNumber: ON_CALL_DOCTOR_NUMBER,
-          emergencyNumber: EMERGENCY_NUMBER,
-        })}{' '}
-        {t(`advice.context.${context}.${treatmentStatus}`)}
-      </Typography>
+      <Typography>{`${message} ${contextText}`}</Typography>
       <Typography variant="caption" color="textMuted">
         {t('advice.personalTarget')}
       </Typography>

@@ -21,18 +21,19 @@ export function WeekSessionRow({ session, week }: WeekSessionRowProps) {
   const status = getSessionCountingStatus(session, week);
   const isCounted = status === 'counted' || status === 'firstDay';
   const pressure = { sys: session.avgSys, dia: session.avgDia };
-  const title = `${t(`slot.${session.slot}`)} · ${getSessionTime(session)}`;
+  const slotAndTime = `${t(`slot.${session.slot}`)} · ${getSessionTime(session)}`;
   const reason = t(`counting.${status}`);
 
   return (
     <ListRow
       icon={isCounted ? 'check' : SLOT_APPEARANCES[session.slot].icon}
       tone={isCounted ? 'accent' : 'neutral'}
-      title={title}
-      subtitle={reason}
-      value={formatBloodPressure(pressure)}
+      title={formatBloodPressure(pressure)}
+      subtitle={
+        status === 'counted' ? slotAndTime : `${slotAndTime}\n${reason}`
+      }
       aria-label={[
-        title,
+        slotAndTime,
         t('bloodPressure:spokenValue', pressure),
         reason,
       ].join(', ')}
