@@ -76,3 +76,12 @@ it('keeps the duration of a diary row on one line', async () => {
     }),
   ).toBeOnTheScreen();
 });
+
+it.each([
+  ['2026-12-30', '30 Dec · 7 h 40 min'],
+  ['2026-01-12', '12 Jan 2026 · 7 h 40 min'],
+])('titles the diary row of %s "%s"', async (date, expectedTitle) => {
+  await renderApp({ records: { sleepEntries: buildNights(date, 1, 92) } });
+  await openSleepDiary();
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});

@@ -10,7 +10,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../redux/hooks';
 import { selectLastNightDate } from '../../redux/sleep/sleepSelectors';
 
-/** Returns "Last night", the weekday within a week, else the date. */
+/** Returns "Last night", the weekday within a week, else the date, with its year once a year has passed. */
 export function useNightName(riseDate: LocalDate): string {
   const { t } = useTranslation('sleep');
   const { formatDate } = useFormatter();
@@ -22,8 +22,7 @@ export function useNightName(riseDate: LocalDate): string {
   if (ageDays < 7) {
     return formatDate(riseDate, 'weekday');
   }
-  const isCurrentYear = riseDate.slice(0, 4) === lastNightDate.slice(0, 4);
-  return formatDate(riseDate, isCurrentYear ? 'dayMonthShort' : 'medium');
+  return formatDate(riseDate, ageDays < 365 ? 'dayMonthShort' : 'medium');
 }
 
 /** Returns a function that maps an entry to the interpolation values of its texts. */
