@@ -3,7 +3,6 @@ import { ActionButton } from '../../components/ActionButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Typography } from '../../components/Typography';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 
 interface ShareFooterProps {
   namespace: 'report' | 'dataExport';
@@ -20,7 +19,6 @@ export function ShareFooter({
   onPress,
 }: ShareFooterProps) {
   const { t } = useTranslation(namespace);
-  const isNarrow = useIsNarrowLayout();
   const isRunning = progress !== null;
   useAnnouncement(isRunning ? t('progress') : undefined);
 
@@ -35,7 +33,7 @@ export function ShareFooter({
         </>
       )}
       <ActionButton
-        icon={isNarrow ? undefined : 'share-variant-outline'}
+        icon="share-variant-outline"
         label={t('create')}
         loading={isRunning}
         disabled={disabled}
