@@ -18,7 +18,7 @@ export function CuffIllustration({ height }: IllustrationProps) {
       />
       <G transform="translate(44 60)">
         <Path
-          d="M92 10v28"
+          d="M92 10v36"
           stroke={PALETTE.skinShadow}
           strokeWidth={32}
           strokeLinecap="butt"
@@ -47,7 +47,7 @@ export function CuffIllustration({ height }: IllustrationProps) {
           width={50}
           height={56}
           rx={7}
-          fill={PALETTE.darkSlate}
+          fill={PALETTE.lightSlate}
         />
         <Path
           d="M146 90h32M146 99h32"
@@ -57,7 +57,7 @@ export function CuffIllustration({ height }: IllustrationProps) {
         <Path d="M165 116h14l-7 10Z" fill={PALETTE.lightTeal} />
         <Path
           d="M172 134c0 30 8 42 40 42s40-50 62-58"
-          stroke={PALETTE.lightSlate}
+          stroke={PALETTE.grey}
           strokeWidth={4}
         />
         <Rect

@@ -42,7 +42,7 @@ export function PostureIllustration({ height }: IllustrationProps) {
         strokeWidth={6}
       />
       <Path d="M120 133h55l2 56" stroke={PALETTE.blue} strokeWidth={23} />
-      <Path d="M165 191h21c10 2 17 6 17 13h-38Z" fill={PALETTE.darkSlate} />
+      <Path d="M165 191h21c10 2 17 6 17 13h-38Z" fill={PALETTE.grey} />
       <Path d="M124 48v18" stroke={PALETTE.skinShadow} strokeWidth={13} />
       <Path
         d="M103 80c0-12 9-19 21-19s21 9 21 22l1 43h-43Z"
@@ -71,14 +71,14 @@ export function PostureIllustration({ height }: IllustrationProps) {
       <Path d="M120 74l7 7" stroke={PALETTE.darkTeal} strokeWidth={19} />
       <Path
         d="M128 82l14 15"
-        stroke={PALETTE.darkSlate}
+        stroke={PALETTE.lightSlate}
         strokeWidth={20}
         strokeLinecap="butt"
       />
       <Path d="M129 94l10-9" stroke={PALETTE.outline} strokeWidth={2} />
       <Path
         d="M148 89c16-14 30-22 48-12s20 22 36 20"
-        stroke={PALETTE.lightSlate}
+        stroke={PALETTE.grey}
         strokeWidth={2.5}
       />
       <Rect x={230} y={70} width={50} height={40} rx={9} {...OUTLINED_WHITE} />

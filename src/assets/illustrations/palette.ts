@@ -7,7 +7,6 @@ export const PALETTE = {
   grey: '#8493A0',
   lightSlate: '#526674',
   slate: '#2F4B5E',
-  darkSlate: '#22343F',
   blue: '#5B86A6',
   paleTeal: '#DDF2F0',
   lightTeal: '#63D2C9',
