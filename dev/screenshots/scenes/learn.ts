@@ -54,6 +54,9 @@ scene('lesson and quiz', async ({ app }) => {
   await app.capture('lesson-first-page');
   for (let pageNumber = 1; pageNumber < lesson.pages.length; pageNumber++) {
     await app.pressButtons('common:next');
+    if (pageNumber < lesson.pages.length - 1) {
+      await app.capture(`lesson-page-${pageNumber + 1}`);
+    }
   }
   await app.capture('lesson-last-page');
   await app.pressButtons('learn:lesson.finish');

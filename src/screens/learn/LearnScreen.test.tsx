@@ -45,7 +45,7 @@ describe('lesson', () => {
     });
     await pressButton(/Continue.*Pressure basics/);
     expect(screen.getByRole('link', { name: /Health body/ })).toBeVisible();
-    await pressButton('Finish lesson');
+    await pressButton('Finish');
     await pressButton('Done');
     expect(screen.getByText('1 of 2 done')).toBeVisible();
   });
@@ -92,7 +92,7 @@ it('explains each quiz answer and saves the score', async () => {
 it('interprets a self-test and opens its next step', async () => {
   await openLearn([buildSelfTest(), buildLesson()]);
   await pressButton(/Salt habits/);
-  await pressButton('Start the self-test');
+  await pressButton('Start');
   await pressControl('radio', 'Often');
   await pressButton('Next question');
   await pressControl('radio', 'Often');

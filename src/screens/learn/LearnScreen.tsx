@@ -51,19 +51,16 @@ export function LearnScreen() {
   const topics = CONTENT_TOPICS.filter(topic =>
     items.some(item => item.topic === topic),
   );
+  const progressBadge = summary.totalCount > 0 && (
+    <Badge label={t('progress', { ...summary })} />
+  );
   return (
     <Screen
       header={
-        <TabHeader
-          title={t('title')}
-          actions={
-            summary.totalCount > 0 && (
-              <Badge label={t('progress', { ...summary })} />
-            )
-          }
-        />
+        <TabHeader title={t('title')} actions={!isNarrow && progressBadge} />
       }
     >
+      {isNarrow && progressBadge}
       {suggestedItem && <SuggestionCard item={suggestedItem} />}
       {!suggestedItem && summary.completedCount > 0 && (
         <HeroCard

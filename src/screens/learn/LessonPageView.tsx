@@ -1,12 +1,9 @@
-import { useWindowDimensions } from 'react-native';
 import { Typography } from '../../components/Typography';
 import type { ContentTopic, LessonPage } from '../../domain/learnItems';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { LessonPicture } from './LessonPicture';
 import { Paragraphs } from './Paragraphs';
 import { useContentText } from './useContentText';
-
-const PICTURE_HEIGHT_RATIO = 0.23;
 
 export function LessonPageView({
   page,
@@ -16,15 +13,10 @@ export function LessonPageView({
   topic: ContentTopic;
 }) {
   const getText = useContentText();
-  const { height } = useWindowDimensions();
   useAnnouncement(getText(page.heading));
   return (
     <>
-      <LessonPicture
-        topic={topic}
-        picture={page.picture}
-        height={Math.round(height * PICTURE_HEIGHT_RATIO)}
-      />
+      <LessonPicture topic={topic} picture={page.picture} />
       <Typography role="heading" variant="title">
         {getText(page.heading)}
       </Typography>

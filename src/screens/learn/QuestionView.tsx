@@ -31,4 +31,6 @@ export function QuestionView({ topic, text, children }: QuestionViewProps) {
   );
 }
 
-const styles = StyleSheet.create({ options: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  options: { gap: spacing.md, marginTop: spacing.xs },
+});

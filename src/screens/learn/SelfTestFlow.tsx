@@ -53,7 +53,7 @@ export function SelfTestFlow({ selfTest }: { selfTest: SelfTest }) {
         />
       }
     >
-      <LessonPicture topic={selfTest.topic} picture="diary" height={170} />
+      <LessonPicture topic={selfTest.topic} picture="diary" />
       <Typography role="heading" variant="title">
         {getText(selfTest.title)}
       </Typography>

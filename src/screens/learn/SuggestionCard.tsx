@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Typography } from '../../components/Typography';
 import { estimateMinutes } from '../../domain/learnItems';
@@ -54,7 +55,9 @@ export function SuggestionCard({ item }: { item: CourseItem }) {
           </View>
         )}
       </View>
-      {!isNarrow && (
+      {isNarrow ? (
+        <Icon name="chevron-right" size={22} color="textMuted" />
+      ) : (
         <View style={styles.picture}>
           <LessonPicture
             topic={item.topic}
@@ -71,9 +74,10 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: spacing.lg,
+    gap: spacing.sm,
+    padding: spacing.lg,
   },
   texts: { flex: 1, gap: spacing.xs },
   progress: { marginTop: spacing.sm },
-  picture: { width: '42%' },
+  picture: { width: '38%' },
 });
