@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BreathingIllustration } from '../../assets/illustrations/BreathingIllustration';
 import { ActionButton } from '../../components/ActionButton';
-import { IconTile } from '../../components/IconTile';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -20,7 +20,6 @@ import { useAppSelector } from '../../redux/hooks';
 import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../theme/metrics';
 import { CountdownPanel } from '../measurement/CountdownPanel';
-import { getGoalAppearance } from './goalAppearance';
 import { MissingGoal } from './MissingGoal';
 import { useGoalLogging } from './useGoalLogging';
 import { useGoalText } from './useGoalText';
@@ -114,12 +113,15 @@ function BreathingExercise({ summary, onClose }: BreathingExerciseProps) {
         />
       ) : (
         <View style={styles.message}>
-          <IconTile {...getGoalAppearance('breathing')} size={112} isRound />
+          <BreathingIllustration />
           <Typography role="heading" variant="title" align="center">
-            {isReady ? formatProgress(summary) : t('breathing.finished')}
+            {t(isReady ? 'breathing.ready' : 'breathing.finished')}
           </Typography>
           <Typography color="textMuted" align="center">
             {t(isReady ? 'breathing.intro' : 'breathing.finishedMessage')}
+          </Typography>
+          <Typography variant="captionStrong" color="accent" align="center">
+            {formatProgress(summary)}
           </Typography>
         </View>
       )}
@@ -151,5 +153,5 @@ export function BreathingScreen({ navigation }: ScreenProps<'Breathing'>) {
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', gap: spacing.xxl },
-  message: { alignItems: 'center', gap: spacing.lg },
+  message: { alignItems: 'center', gap: spacing.md },
 });

@@ -5,6 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeading } from '../../components/SectionHeading';
 import type { KnownGoal } from '../../domain/goalCatalog';
+import type { GoalDay } from '../../domain/goalProgress';
 import type { LocalDate } from '../../domain/localTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import { ProgressEntrySheet } from './ProgressEntrySheet';
@@ -25,32 +26,35 @@ export function GoalDayList({ goal }: { goal: KnownGoal }) {
   const [entryDate, setEntryDate] = useState<LocalDate | null>(null);
   const { days, today } = useGoalDays(goal, dayCount);
 
+  function formatEntry({ value, source }: GoalDay): string {
+    if (!source) {
+      return t('details.noEntry');
+    }
+    const amount = formatAmount(goal.unit, value);
+    return source === 'healthStore' ? t('details.counted', { amount }) : amount;
+  }
+
   return (
     <>
       <SectionHeading title={t('details.days')} />
       <RowGroup>
         {[...days]
           .reverse()
-          .map(({ date, value, source }) =>
+          .map(day =>
             goal.unit === 'days' ? (
               <CheckboxRow
-                key={date}
-                title={formatRelativeDate(date, today)}
-                checked={value > 0}
-                onChange={isChecked => setProgress(date, isChecked ? 1 : 0)}
+                key={day.date}
+                title={formatRelativeDate(day.date, today)}
+                checked={day.value > 0}
+                onChange={isChecked => setProgress(day.date, isChecked ? 1 : 0)}
               />
             ) : (
               <ListRow
-                key={date}
-                title={formatRelativeDate(date, today)}
-                subtitle={
-                  source === 'healthStore' ? t('details.counted') : undefined
-                }
-                value={
-                  source ? formatAmount(goal.unit, value) : t('details.noEntry')
-                }
+                key={day.date}
+                title={formatRelativeDate(day.date, today)}
+                subtitle={formatEntry(day)}
                 trailingIcon="pencil-outline"
-                onPress={() => setEntryDate(date)}
+                onPress={() => setEntryDate(day.date)}
               />
             ),
           )}

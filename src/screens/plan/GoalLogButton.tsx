@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { GOAL_UNITS, type KnownGoal } from '../../domain/goalCatalog';
 import type { GoalSummary } from '../../domain/goalProgress';
 import type { LocalDate } from '../../domain/localTime';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { selectAreStepsAutomatic } from '../../redux/steps/stepsSelectors';
@@ -25,17 +26,32 @@ function StepEntryButton({ summary, compact }: GoalLogButtonProps) {
   const today = useAppSelector(selectToday);
   const areStepsAutomatic = useAppSelector(selectAreStepsAutomatic);
   const [entryDate, setEntryDate] = useState<LocalDate | null>(null);
+  const isCompactLayout = useIsCompactLayout();
+  const action = {
+    label: t('log.enterSteps'),
+    onPress: () => setEntryDate(today),
+  };
+
+  function renderButton() {
+    if (!compact) {
+      return <ActionButton {...action} />;
+    }
+    return isCompactLayout ? (
+      <IconButton {...action} icon="pencil-outline" />
+    ) : (
+      <ActionButton
+        compact
+        variant="secondary"
+        label={t('log.enter')}
+        aria-label={action.label}
+        onPress={action.onPress}
+      />
+    );
+  }
+
   return (
     <>
-      {!areStepsAutomatic && (
-        <ActionButton
-          compact={compact}
-          variant={compact ? 'secondary' : 'primary'}
-          label={t(compact ? 'log.enter' : 'log.enterSteps')}
-          aria-label={t('log.enterSteps')}
-          onPress={() => setEntryDate(today)}
-        />
-      )}
+      {!areStepsAutomatic && renderButton()}
       {entryDate && (
         <ProgressEntrySheet
           goal={summary.goal}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import type { KnownGoal } from '../../domain/goalCatalog';
 import type { GoalSummary } from '../../domain/goalProgress';
@@ -36,10 +35,7 @@ export function GoalRow({ summary, isChecked = false }: GoalRowProps) {
     );
   }
   return isChecked ? (
-    <ListRow
-      {...rowProps}
-      trailing={<Icon name="check-circle" color="accent" />}
-    />
+    <ListRow {...rowProps} isCompleted />
   ) : (
     <ListRow
       {...rowProps}

@@ -1,6 +1,6 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyDiaryIllustration } from '../../assets/illustrations/EmptyDiaryIllustration';
+import { WalkingIllustration } from '../../assets/illustrations/WalkingIllustration';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
@@ -39,8 +39,12 @@ export function GoalSuggestionsScreen({
     <Screen header={<ScreenHeader title={t('suggestions.title')} />}>
       {suggestions.length === 0 && (
         <EmptyState
-          illustration={<EmptyDiaryIllustration />}
+          illustration={<WalkingIllustration />}
           title={t('suggestions.empty')}
+          action={{
+            label: t('openPlan'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Plan' }),
+          }}
         />
       )}
       {sections

@@ -1,8 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { pressButton, pressControl } from '../../../test/actions/controls';
 import { buildGoal } from '../../../test/factories/goal';
 import { renderApp } from '../../../test/renderApp';
-import type { GoalKind } from '../../domain/goalCatalog';
+import { GOAL_DEFINITIONS, type GoalKind } from '../../domain/goalCatalog';
+import { createGoalId } from '../../domain/goalIds';
+import { deleteGoal } from '../../redux/goals/goalThunks';
 
 async function renderPlan(...kinds: GoalKind[]) {
   const goals = [
@@ -27,6 +29,22 @@ it('logs in one tap', async () => {
   await renderPlan('fruitVegetables');
   await pressButton('Add 1 portion: Fruit and vegetables');
   expect(screen.getByText('1 of 5 portions today')).toBeOnTheScreen();
+});
+
+it('omits the target once the progress exceeds it', async () => {
+  await renderPlan('wholeGrains');
+  for (let count = 0; count < 3; count++) {
+    await pressButton('Add 1 portion: Whole grains');
+  }
+  expect(screen.getByText('3 portions today')).toBeOnTheScreen();
+});
+
+it('returns to the plan when no suggestion is left', async () => {
+  const kinds = Object.keys(GOAL_DEFINITIONS) as GoalKind[];
+  await renderPlan(...kinds.filter(kind => kind !== 'steps'));
+  await pressButton('Add goal');
+  await pressButton('Go to my plan');
+  expect(screen.getByRole('heading', { name: 'Your plan' })).toBeOnTheScreen();
 });
 
 it('undoes a logged entry', async () => {
@@ -74,6 +92,14 @@ it('lists a goal on Home only while it is active', async () => {
   await pressButton(/Pause goal/);
   await pressButton('Back');
   expect(screen.queryByText('Daily walk')).not.toBeOnTheScreen();
+});
+
+it('offers the plan when the open goal is deleted', async () => {
+  const app = await renderPlan('walk');
+  await pressButton(/Daily walk.*today/);
+  await act(() => app.store.dispatch(deleteGoal(createGoalId('walk'))));
+  await pressButton('Go to my plan');
+  expect(screen.getByText('No active goals')).toBeOnTheScreen();
 });
 
 it('logs the breathing exercise when it ends', async () => {

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyDiaryIllustration } from '../../assets/illustrations/EmptyDiaryIllustration';
+import { WalkingIllustration } from '../../assets/illustrations/WalkingIllustration';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { TabHeader } from '../../components/TabHeader';
 import { GOAL_AREAS } from '../../domain/goalCatalog';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { selectGoalSummaries } from '../../redux/goals/goalSelectors';
 import { createInitialStepGoal } from '../../redux/goals/goalThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -27,6 +29,8 @@ export function PlanScreen() {
   const active = summaries.filter(({ goal }) => goal.status === 'active');
   const inactive = summaries.filter(({ goal }) => goal.status !== 'active');
   const openSuggestions = () => navigation.navigate('GoalSuggestions');
+  // With large text, the chip would add a second line to the pinned header.
+  const AddButton = useIsNarrowLayout() ? IconButton : Chip;
 
   // For an account whose onboarding did not create the step goal.
   useEffect(() => {
@@ -41,7 +45,7 @@ export function PlanScreen() {
         <TabHeader
           title={t('title')}
           actions={
-            <Chip icon="plus" label={t('add')} onPress={openSuggestions} />
+            <AddButton icon="plus" label={t('add')} onPress={openSuggestions} />
           }
         />
       }
@@ -50,7 +54,7 @@ export function PlanScreen() {
         <PlanHero summaries={active} />
       ) : (
         <EmptyState
-          illustration={<EmptyDiaryIllustration />}
+          illustration={<WalkingIllustration />}
           title={t('empty.title')}
           message={t('empty.message')}
           action={{ label: t('empty.action'), onPress: openSuggestions }}

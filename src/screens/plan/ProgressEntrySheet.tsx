@@ -21,13 +21,17 @@ interface ProgressEntrySheetProps {
   onClose(): void;
 }
 
+/** Digits, optionally in groups of three as the app displays them: "4500", "4,500" or "4.500". */
+const WHOLE_NUMBER_PATTERN = /^(\d+|[1-9]\d{0,2}([.,]\d{3})+)$/;
+
 function createEntrySchema(maximum: number) {
   return z.object({
     value: z
       .string()
       .trim()
-      .regex(/^\d+$/)
-      .refine(text => Number(text) <= maximum),
+      .regex(WHOLE_NUMBER_PATTERN)
+      .transform(text => Number(text.replace(/[.,]/g, '')))
+      .refine(value => value <= maximum),
   });
 }
 
@@ -55,7 +59,7 @@ export function ProgressEntrySheet({
     defaultValues: { value: String(findValue('manual') || '') },
   });
   const submitEntry = handleSubmit(async ({ value }) => {
-    if (await setProgress(date, Number(value))) {
+    if (await setProgress(date, value)) {
       onClose();
     }
   });

@@ -29,16 +29,19 @@ export function useGoalText() {
     return t(`target.${period}`, { amount: formatAmount(unit, target) });
   }
 
-  /** Returns "3 of 5 portions today". */
+  /** Returns "3 of 5 portions today", or "6 portions today" above the target. */
   function formatProgress({
     goal,
     periodValue,
   }: GoalSummary<KnownGoal>): string {
-    const fraction = t(`fraction.${goal.unit}`, {
-      count: goal.target,
-      value: formatNumber(periodValue),
-    });
-    return t(`progress.${goal.period}`, { fraction });
+    const amount =
+      periodValue > goal.target
+        ? formatAmount(goal.unit, periodValue)
+        : t(`fraction.${goal.unit}`, {
+            count: goal.target,
+            value: formatNumber(periodValue),
+          });
+    return t(`progress.${goal.period}`, { amount });
   }
 
   return { formatAmount, formatProgress, formatTarget, formatTitle };
