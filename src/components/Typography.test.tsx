@@ -31,6 +31,11 @@ it('gives screen readers the text without hyphens', async () => {
 it.each([
   ['an e-mail address', 'blutdruckmessung@example.org', {}],
   ['text of normal size', 'Blutdruckmessung', { fontScale: 1 }],
+  [
+    'a word that fits a small phone',
+    'Medizinprodukt',
+    { width: 320, fontScale: 1 },
+  ],
   ['English text', 'Recommendations', { language: 'en' }],
 ])('does not hyphenate %s', async (_name, text, options) => {
   await renderText(text, options);

@@ -19,9 +19,6 @@ interface TypographyProps extends TextProps {
 // Inter's tabular forms also widen the hyphen, so only text without words gets them.
 const NUMERIC_TEXT_PATTERN = /^[\d\s.,:/%+–−]+$/;
 
-// Below this width, divided by the font scale, a long word outgrows a row's title.
-const MIN_UNHYPHENATED_WIDTH = 360;
-
 function isNumericContent(children: TextProps['children']): boolean {
   return [children]
     .flat()
@@ -39,9 +36,10 @@ function getPlainText(children: TextProps['children']): string | null {
 }
 
 /** iOS breaks a word that is wider than its line without a hyphen. */
-function needsHyphenation(): boolean {
-  const { width, fontScale } = Dimensions.get('window');
-  return i18n.language === 'de' && width / fontScale < MIN_UNHYPHENATED_WIDTH;
+function hyphenateText(text: string | null): string | null {
+  return text && i18n.language === 'de'
+    ? hyphenateGerman(text, Dimensions.get('window'))
+    : text;
 }
 
 export function Typography({
@@ -53,13 +51,14 @@ export function Typography({
   ...textProps
 }: TypographyProps) {
   const { colors } = useTheme();
-  const textToHyphenate = needsHyphenation() ? getPlainText(children) : null;
+  const text = getPlainText(children);
+  const hyphenatedText = hyphenateText(text);
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       android_hyphenationFrequency="normal"
       // Screen readers can speak the syllables of a hyphenated word apart.
-      aria-label={textToHyphenate ?? undefined}
+      aria-label={text && hyphenatedText !== text ? text : undefined}
       {...textProps}
       style={[
         typography[variant],
@@ -68,7 +67,7 @@ export function Typography({
         style,
       ]}
     >
-      {textToHyphenate ? hyphenateGerman(textToHyphenate) : children}
+      {hyphenatedText ?? children}
     </Text>
   );
 }
