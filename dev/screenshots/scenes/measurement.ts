@@ -45,12 +45,14 @@ scene('a very high measurement', async ({ app }) => {
   await app.captureWithText('urgent', 'measurement:urgent.heading');
   await app.pressButtons('common:close');
   await app.capture('urgent-on-home');
+  await app.openTab('Diaries');
+  await app.pressButtons('bloodPressure:spokenValue');
+  await app.captureWithText('urgent-details', 'sessions:readings');
 });
 
 scene('a reading that cannot be saved', async ({ app }) => {
   await app.start();
   await app.pressButtons('home:hero.measure', 'measurement:preparation.ready');
-  await app.disableToastTimeout();
   await failStorageWrites(app.page);
   await saveReading(app, '1428872');
   await app.captureWithText('save-failed', 'common:saveFailed');

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { BottomSheet } from '../BottomSheet';
 import { Typography } from '../Typography';
 import { CallButton } from './CallButton';
@@ -11,6 +12,9 @@ interface UnwellSheetProps {
 
 export function UnwellSheet({ visible, onClose }: UnwellSheetProps) {
   const { t } = useTranslation('bloodPressure');
+  const isNarrow = useIsNarrowLayout();
+  // At large text, a second pinned button would crowd out the symptoms.
+  const doctorButton = <CallButton contact="doctor" />;
   return (
     <BottomSheet
       visible={visible}
@@ -19,12 +23,13 @@ export function UnwellSheet({ visible, onClose }: UnwellSheetProps) {
       footer={
         <>
           <CallButton contact="emergency" />
-          <CallButton contact="doctor" />
+          {!isNarrow && doctorButton}
         </>
       }
     >
       <EmergencySymptoms />
       <Typography color="textMuted">{t('unwell.otherwise')}</Typography>
+      {isNarrow && doctorButton}
     </BottomSheet>
   );
 }

@@ -4,7 +4,7 @@ import { formatMedicationLabel } from '../../domain/medication';
 import { selectNowMs } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { spacing } from '../../theme/metrics';
-import { ActionButton } from '../ActionButton';
+import { ActionButton, type ActionButtonVariant } from '../ActionButton';
 import { ListRow } from '../ListRow';
 import { DoseStatusMark } from './DoseStatusMark';
 import { useDoseAnswers } from './useDoseAnswers';
@@ -12,13 +12,17 @@ import { useDoseNavigation } from './useDoseNavigation';
 import { useDoseText } from './useDoseText';
 import { useMedicationTone } from './useMedicationTone';
 
+interface CompactDoseRowProps extends Pick<DoseGroup, 'doses'> {
+  buttonVariant?: ActionButtonVariant;
+}
+
 /** Prevents a line break between a number and its unit, as in "5 mg". */
 function attachUnits(label: string): string {
   return label.replace(/(\d) /g, '$1\u00A0');
 }
 
 /** One row for `doses`, which share a time and a status. It opens their details. */
-export function CompactDoseRow({ doses }: Pick<DoseGroup, 'doses'>) {
+export function CompactDoseRow({ doses, buttonVariant }: CompactDoseRowProps) {
   const { formatStatus, getActionLabels } = useDoseText();
   const { saveAnswer } = useDoseAnswers(doses);
   const openDetails = useDoseNavigation();
@@ -36,6 +40,7 @@ export function CompactDoseRow({ doses }: Pick<DoseGroup, 'doses'>) {
   const takeButton = isImminent && (
     <ActionButton
       compact
+      variant={buttonVariant}
       {...getActionLabels('take', doses)}
       onPress={() => saveAnswer('taken')}
       style={isGroup && styles.groupButton}

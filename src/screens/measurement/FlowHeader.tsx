@@ -16,6 +16,7 @@ const STAGES = [
 
 interface FlowHeaderProps {
   title: string;
+  subtitle?: string;
   /** Without it, the header has no progress bar. */
   stage?: (typeof STAGES)[number];
   navigationIcon?: 'back' | 'close';
@@ -36,6 +37,7 @@ function SavedBadge() {
 
 export function FlowHeader({
   title,
+  subtitle,
   stage,
   navigationIcon = 'close',
   isSaved = false,
@@ -44,6 +46,7 @@ export function FlowHeader({
     <View>
       <ScreenHeader
         title={title}
+        subtitle={subtitle}
         navigationIcon={navigationIcon}
         trailing={isSaved && <SavedBadge />}
       />

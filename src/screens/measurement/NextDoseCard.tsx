@@ -18,7 +18,7 @@ export function NextDoseCard() {
   );
   return group ? (
     <RowGroup>
-      <CompactDoseRow doses={group.doses} />
+      <CompactDoseRow doses={group.doses} buttonVariant="secondary" />
     </RowGroup>
   ) : null;
 }

@@ -6,6 +6,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { formatBloodPressure } from '../../domain/bloodPressure';
 import type { StepOf } from '../../domain/measurementStep';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme/metrics';
 import { CountdownButton } from './CountdownButton';
 import { CountdownPanel } from './CountdownPanel';
@@ -20,21 +21,26 @@ export function PauseStep({ step }: { step: StepOf<'pause'> }) {
   const getCorrectionProps = useCorrectionProps();
   const { time, progress } = useFlowCountdown(step.countdown);
   const { reading } = step;
-  const skipPause = () => sendEvent({ type: 'pauseSkipped' });
+  const isNarrow = useIsNarrowLayout();
+  const skipButton = (
+    <ActionButton
+      variant="text"
+      label={t('pause.skip')}
+      onPress={() => sendEvent({ type: 'pauseSkipped' })}
+    />
+  );
 
   return (
     <Screen
       header={<FlowHeader title={t('pause.title')} stage="secondReading" />}
       contentStyle={styles.content}
       footer={
-        <>
-          <CountdownButton label={t('pause.waiting', { time })} />
-          <ActionButton
-            variant="text"
-            label={t('pause.skip')}
-            onPress={skipPause}
-          />
-        </>
+        !isNarrow && (
+          <>
+            <CountdownButton label={t('pause.waiting', { time })} />
+            {skipButton}
+          </>
+        )
       }
     >
       <CountdownPanel
@@ -57,6 +63,7 @@ export function PauseStep({ step }: { step: StepOf<'pause'> }) {
           {...getCorrectionProps(reading)}
         />
       </RowGroup>
+      {isNarrow && skipButton}
     </Screen>
   );
 }

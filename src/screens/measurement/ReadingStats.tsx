@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { size, spacing } from '../../theme/metrics';
 
 export interface ReadingStat {
@@ -12,6 +13,7 @@ export interface ReadingStat {
 }
 
 function StatContent({ label, value, onPress }: ReadingStat) {
+  const iconSize = useIsNarrowLayout() ? 22 : 14;
   return (
     <>
       <View style={styles.label}>
@@ -22,17 +24,20 @@ function StatContent({ label, value, onPress }: ReadingStat) {
         >
           {label}
         </Typography>
-        {onPress && <Icon name="pencil-outline" size={14} color="textMuted" />}
+        {onPress && (
+          <Icon name="pencil-outline" size={iconSize} color="textMuted" />
+        )}
       </View>
       <Typography variant="heading">{value}</Typography>
     </>
   );
 }
 
-/** A row of values in which those with `onPress` are edit buttons. */
+/** Values side by side, or stacked at large text, in which those with `onPress` are edit buttons. */
 export function ReadingStats({ stats }: { stats: ReadingStat[] }) {
+  const isNarrow = useIsNarrowLayout();
   return (
-    <View style={styles.row}>
+    <View style={isNarrow ? styles.column : styles.row}>
       {stats.map(stat =>
         stat.onPress ? (
           <Touchable
@@ -55,6 +60,7 @@ export function ReadingStats({ stats }: { stats: ReadingStat[] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  column: { gap: spacing.md },
   stat: {
     flexGrow: 1,
     alignItems: 'center',

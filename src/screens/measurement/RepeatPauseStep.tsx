@@ -24,18 +24,25 @@ export function RepeatPauseStep({ step }: { step: StepOf<'repeatPause'> }) {
   const { time, progress } = useFlowCountdown(step.countdown);
   const isCompact = useIsCompactLayout();
   const { reading } = step;
+  const waitingText = t('repeatPause.waiting', { time });
   const symptoms = (
     <EmergencySymptoms title={t('bloodPressure:emergency.waitingTitle')} />
   );
 
   return (
     <Screen
-      header={<FlowHeader title={t('repeatPause.title')} />}
+      header={
+        <FlowHeader
+          title={t('repeatPause.title')}
+          // The ring is below the symptoms, out of view.
+          subtitle={isCompact ? waitingText : undefined}
+        />
+      }
       contentStyle={styles.content}
       footer={
         <>
           <CallButton contact="emergency" />
-          <CountdownButton label={t('repeatPause.waiting', { time })} />
+          <CountdownButton label={waitingText} />
         </>
       }
     >

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CuffIllustration } from '../../assets/illustrations/CuffIllustration';
 import { PostureIllustration } from '../../assets/illustrations/PostureIllustration';
 import { Card } from '../../components/Card';
 import { Typography } from '../../components/Typography';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme/metrics';
 
 const TOPICS = [
@@ -12,17 +11,20 @@ const TOPICS = [
   { name: 'cuff', Illustration: CuffIllustration },
 ] as const;
 
+/** Fits a title's longest word. With less width, the title moves below the illustration. */
+const MIN_TITLE_WIDTH = 110;
+
 export function TechniqueGuide() {
   const { t } = useTranslation('measurement');
-  const isNarrow = useIsNarrowLayout();
+  const { fontScale } = useWindowDimensions();
   return TOPICS.map(({ name, Illustration }) => (
     <Card key={name} style={styles.card}>
-      <View style={[styles.titleRow, isNarrow && styles.narrowTitleRow]}>
+      <View style={styles.titleRow}>
         <Illustration height={96} />
         <Typography
           role="heading"
           variant="heading"
-          style={!isNarrow && styles.title}
+          style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
         >
           {t(`technique.${name}.title`)}
         </Typography>
@@ -34,7 +36,12 @@ export function TechniqueGuide() {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  narrowTitleRow: { flexDirection: 'column', alignItems: 'stretch' },
-  title: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -20,7 +20,7 @@ export function WeekProgressCard() {
   return (
     <Card>
       <View style={styles.titles}>
-        <Typography role="heading" variant="label">
+        <Typography role="heading" variant="label" style={styles.title}>
           {t('result.week')}
         </Typography>
         <Typography variant="caption" color="textMuted">
@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    columnGap: spacing.xxl,
   },
+  title: { flexShrink: 1 },
 });

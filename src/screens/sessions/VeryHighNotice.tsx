@@ -3,6 +3,8 @@ import { EmergencySymptoms } from '../../components/bloodPressure/EmergencySympt
 import { Notice } from '../../components/Notice';
 import { formatBloodPressure } from '../../domain/bloodPressure';
 import type { VeryHighAlert } from '../../domain/measurementSessionAdvice';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { VeryHighButton } from './VeryHighButton';
 
 const MESSAGE_KEYS = {
   repeatDue: 'alert.repeatDue',
@@ -12,6 +14,7 @@ const MESSAGE_KEYS = {
 
 export function VeryHighNotice({ peak, status }: VeryHighAlert) {
   const { t } = useTranslation(['sessions', 'measurement', 'bloodPressure']);
+  const isNarrow = useIsNarrowLayout();
   const isConfirmed = status === 'confirmed';
   return (
     <>
@@ -24,6 +27,7 @@ export function VeryHighNotice({ peak, status }: VeryHighAlert) {
         }
         message={t(MESSAGE_KEYS[status])}
       />
+      {isNarrow && <VeryHighButton status={status} />}
       <EmergencySymptoms title={t('bloodPressure:emergency.waitingTitle')} />
     </>
   );
