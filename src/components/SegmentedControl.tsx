@@ -33,48 +33,64 @@ export function SegmentedControl<Value extends string | number>({
   role = 'radiogroup',
   style,
 }: SegmentedControlProps<Value>) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  // A shadow is invisible in the dark theme.
+  const selectedShadow = isDark
+    ? `0 0 0 1px ${colors.inputBorder}`
+    : `0 1px 3px 1px ${colors.shadow}`;
+
+  const segments = options.map(option => {
+    const isSelected = option.value === value;
+    const color = isSelected ? 'text' : 'textMuted';
+    return (
+      <Touchable
+        key={option.value}
+        {...(role === 'tablist'
+          ? { role: 'tab', 'aria-selected': isSelected }
+          : { role: 'radio', 'aria-checked': isSelected })}
+        aria-label={option.accessibilityLabel ?? option.label}
+        hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
+        onPress={() => onChange(option.value)}
+        style={[
+          styles.segment,
+          role === 'tablist' && styles.tab,
+          option.icon && styles.iconSegment,
+          isSelected && {
+            backgroundColor: colors.surface,
+            boxShadow: selectedShadow,
+          },
+        ]}
+      >
+        {option.icon && <Icon name={option.icon} size={18} color={color} />}
+        <Typography
+          variant={option.icon ? 'badge' : 'captionStrong'}
+          color={color}
+          align="center"
+          maxFontSizeMultiplier={
+            role === 'tablist' ? TAB_MAX_FONT_SCALE : DEFAULT_MAX_FONT_SCALE
+          }
+        >
+          {option.label}
+        </Typography>
+      </Touchable>
+    );
+  });
+
   return (
     <View
       role={role}
       aria-label={label}
       style={[styles.track, { backgroundColor: colors.surfaceMuted }, style]}
     >
-      {options.map(option => {
-        const isSelected = option.value === value;
-        const color = isSelected ? 'text' : 'textMuted';
-        return (
-          <Touchable
-            key={option.value}
-            {...(role === 'tablist'
-              ? { role: 'tab', 'aria-selected': isSelected }
-              : { role: 'radio', 'aria-checked': isSelected })}
-            aria-label={option.accessibilityLabel ?? option.label}
-            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
-            onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              option.icon && styles.iconSegment,
-              isSelected && {
-                backgroundColor: colors.surface,
-                boxShadow: `0 1px 3px 1px ${colors.shadow}`,
-              },
-            ]}
-          >
-            {option.icon && <Icon name={option.icon} size={18} color={color} />}
-            <Typography
-              variant={option.icon ? 'badge' : 'captionStrong'}
-              color={color}
-              align="center"
-              maxFontSizeMultiplier={
-                role === 'tablist' ? TAB_MAX_FONT_SCALE : DEFAULT_MAX_FONT_SCALE
-              }
-            >
-              {option.label}
-            </Typography>
-          </Touchable>
-        );
-      })}
+      {segments.length === 4 ? (
+        // Pairs wrap as two and two, never as three and one.
+        <>
+          <View style={styles.pair}>{segments.slice(0, 2)}</View>
+          <View style={styles.pair}>{segments.slice(2)}</View>
+        </>
+      ) : (
+        segments
+      )}
     </View>
   );
 }
@@ -86,6 +102,12 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: 14,
   },
+  pair: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
+  },
   segment: {
     flexGrow: 1,
     maxWidth: '100%',
@@ -96,5 +118,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.input - 1,
   },
-  iconSegment: { minHeight: 48, paddingHorizontal: 6 },
+  tab: { paddingHorizontal: 6 },
+  iconSegment: { minHeight: 48 },
 });
