@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { spacing } from '../theme/metrics';
 import type { Action } from './action';
 import { ActionButton } from './ActionButton';
@@ -20,8 +21,9 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps) {
+  const isNarrow = useIsNarrowLayout();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !isNarrow && styles.inset]}>
       {illustration}
       <Typography variant="heading" align="center">
         {title}
@@ -32,7 +34,7 @@ export function EmptyState({
         </Typography>
       ) : null}
       {(action || secondaryAction) && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, !isNarrow && styles.cappedActions]}>
           {action && <ActionButton {...action} />}
           {secondaryAction && (
             <ActionButton variant="text" {...secondaryAction} />
@@ -49,11 +51,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    padding: spacing.md,
+    paddingVertical: spacing.md,
   },
+  inset: { paddingHorizontal: spacing.md },
+  cappedActions: { maxWidth: 280 },
   actions: {
     width: '100%',
-    maxWidth: 280,
     gap: spacing.sm,
     marginTop: spacing.md,
   },

@@ -55,5 +55,5 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  value: { flexShrink: 1, minWidth: 56 },
+  value: { flexShrink: 1, minWidth: 56, paddingHorizontal: spacing.xs },
 });
