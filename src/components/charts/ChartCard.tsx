@@ -46,7 +46,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.sm,
   },
   value: {
@@ -55,5 +54,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.xs,
   },
-  figure: { flexShrink: 1 },
+  // Takes a shared line's free space, so the selector grows only on its own line.
+  figure: { flexGrow: 100, flexShrink: 1 },
 });

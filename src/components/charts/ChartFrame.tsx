@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { findNearestIndex, getValueOffset } from '../../domain/chartScale';
 import type { DateRange } from '../../domain/localTime';
@@ -69,6 +69,8 @@ export function ChartFrame({
   renderPlot,
 }: ChartFrameProps) {
   const { colors, tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const axisScale = Math.min(fontScale, AXIS_MAX_FONT_SCALE);
   const [width, setWidth] = useState(0);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const selectedLabel =
@@ -92,7 +94,7 @@ export function ChartFrame({
         accessible
         role="img"
         aria-label={description}
-        style={[styles.frame, { paddingRight: valueAxisWidth }]}
+        style={[styles.frame, { paddingRight: valueAxisWidth * axisScale }]}
       >
         <View
           style={styles.plot}

@@ -33,5 +33,5 @@ export function RangeSelector({ value, onChange }: RangeSelectorProps) {
 }
 
 const styles = StyleSheet.create({
-  selector: { minWidth: 190, maxWidth: '100%' },
+  selector: { flexGrow: 1, minWidth: 190, maxWidth: '100%' },
 });
