@@ -31,7 +31,12 @@ export function DoseRow({ dose, showsTime = false, onPress }: DoseRowProps) {
       aria-label={[name, details, statusText].filter(Boolean).join(', ')}
       onPress={onPress}
       control={status === 'pending' && <DoseMenu dose={dose} />}
-      trailing={status !== 'pending' && <DoseStatusMark status={status} />}
+      isCompleted={status === 'taken'}
+      trailing={
+        (status === 'missed' || status === 'skipped') && (
+          <DoseStatusMark status={status} />
+        )
+      }
     />
   );
 }
