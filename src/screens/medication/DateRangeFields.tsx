@@ -1,15 +1,17 @@
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PickerField } from '../../components/PickerField';
 import { countDaysBetween, type LocalDate } from '../../domain/localTime';
 import type { MedicationInput } from '../../domain/medicationInput';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { selectToday } from '../../redux/clock/clockSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { spacing } from '../../theme/metrics';
 import { useErrorText } from './useErrorText';
+
+/** Fits the end date's placeholder on one line. */
+const MIN_FIELD_WIDTH = 168;
 
 export function DateRangeFields({
   control,
@@ -19,7 +21,11 @@ export function DateRangeFields({
   const { t } = useTranslation('medication');
   const { formatDate, formatRelativeDate } = useFormatter();
   const getErrorText = useErrorText();
-  const isNarrow = useIsNarrowLayout();
+  const { fontScale } = useWindowDimensions();
+  const columnStyle = [
+    styles.column,
+    { flexBasis: MIN_FIELD_WIDTH * fontScale },
+  ];
   const today = useAppSelector(selectToday);
   const { field: start } = useController({
     control,
@@ -40,8 +46,8 @@ export function DateRangeFields({
   }
 
   return (
-    <View style={[styles.fields, !isNarrow && styles.row]}>
-      <View style={!isNarrow && styles.column}>
+    <View style={styles.fields}>
+      <View style={columnStyle}>
         <PickerField
           label={t('period.start')}
           mode="date"
@@ -50,7 +56,7 @@ export function DateRangeFields({
           onChange={start.onChange}
         />
       </View>
-      <View style={!isNarrow && styles.column}>
+      <View style={columnStyle}>
         <PickerField
           label={t('period.end')}
           mode="date"
@@ -69,7 +75,6 @@ export function DateRangeFields({
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.md },
-  row: { flexDirection: 'row' },
-  column: { flex: 1 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  column: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useMedicationTone } from '../../components/doses/useMedicationTone';
 import { ListRow } from '../../components/ListRow';
 import {
   getCurrentSchedule,
@@ -18,6 +19,7 @@ interface MedicationRowProps {
 export function MedicationRow({ medication, onPress }: MedicationRowProps) {
   const { t } = useTranslation('medication');
   const formatter = useFormatter();
+  const tone = useMedicationTone(medication.id);
   const status = getMedicationStatus(medication, useAppSelector(selectToday));
   const { name, doseText, times, weekdays, endDate } =
     getCurrentSchedule(medication);
@@ -42,7 +44,7 @@ export function MedicationRow({ medication, onPress }: MedicationRowProps) {
   return (
     <ListRow
       icon="pill"
-      tone={isCurrent ? 'indigo' : 'neutral'}
+      tone={isCurrent ? tone : 'neutral'}
       title={name}
       subtitle={[doseText, isCurrent ? scheduleText : pastText]
         .filter(Boolean)

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { FormField } from '../../components/FormField';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -10,11 +10,15 @@ import {
   type MedicationInput,
 } from '../../domain/medicationInput';
 import { useFormatter } from '../../hooks/useFormatter';
-import { size, spacing } from '../../theme/metrics';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { spacing } from '../../theme/metrics';
 import { useErrorText } from './useErrorText';
 
 const MODES = ['everyDay', 'certainDays'] as const;
 type Mode = (typeof MODES)[number];
+
+/** Below this window width, seven touch targets don't fit one row. */
+const MIN_SINGLE_ROW_WIDTH = 388;
 
 export function WeekdaysField({
   control,
@@ -24,6 +28,8 @@ export function WeekdaysField({
   const { t } = useTranslation('medication');
   const formatter = useFormatter();
   const getErrorText = useErrorText();
+  const { width } = useWindowDimensions();
+  const isGrid = useIsNarrowLayout() || width < MIN_SINGLE_ROW_WIDTH;
   const { field, fieldState } = useController({ control, name: 'weekdays' });
   const weekdays = field.value;
   const [mode, setMode] = useState<Mode>(
@@ -54,7 +60,7 @@ export function WeekdaysField({
         onChange={changeMode}
       />
       {mode === 'certainDays' && (
-        <View style={styles.weekdays}>
+        <View style={[styles.weekdays, isGrid ? styles.grid : styles.row]}>
           {ISO_WEEKDAYS.map(weekday => (
             <Chip
               key={weekday}
@@ -63,7 +69,7 @@ export function WeekdaysField({
               aria-label={formatter.formatWeekday(weekday, 'weekday')}
               selected={weekdays.includes(weekday)}
               onPress={() => toggleWeekday(weekday)}
-              style={styles.weekday}
+              style={isGrid ? styles.gridItem : styles.rowItem}
             />
           ))}
         </View>
@@ -73,12 +79,9 @@ export function WeekdaysField({
 }
 
 const styles = StyleSheet.create({
-  weekdays: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 2,
-    rowGap: spacing.sm,
-    marginTop: spacing.xs,
-  },
-  weekday: { minWidth: size.minTouchTarget, paddingHorizontal: spacing.sm },
+  weekdays: { flexDirection: 'row', marginTop: spacing.xs },
+  row: { gap: 2 },
+  rowItem: { flex: 1, paddingHorizontal: 0 },
+  grid: { flexWrap: 'wrap', gap: spacing.sm },
+  gridItem: { minWidth: '22%', paddingHorizontal: spacing.xs },
 });
