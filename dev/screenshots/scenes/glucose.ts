@@ -60,7 +60,6 @@ scene('blood sugar entry that cannot be saved', async ({ app }) => {
   await app.pressButtons('common:done', 'common:close');
   await app.captureWithText('discard-sheet', 'common:discard.title');
   await app.pressButtons('common:discard.cancel');
-  await app.disableToastTimeout();
   await failStorageWrites(app.page);
   await app.pressButtons('common:save');
   await app.captureWithText('save-failed', 'common:saveFailed');

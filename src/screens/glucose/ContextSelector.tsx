@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
@@ -10,12 +10,14 @@ import type { GlucoseContext } from '../../domain/records';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme/metrics';
 
+/** Below this window height, the chips leave no sign of the rows behind the keypad. */
+const MIN_CHIPS_HEIGHT = 600;
+
 interface ContextSelectorProps {
   value: GlucoseContext;
   onChange(context: GlucoseContext): void;
 }
 
-/** At large text, four chips would hide the selected one behind the keypad. */
 function ContextRow({ value, onChange }: ContextSelectorProps) {
   const { t } = useTranslation('glucose');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -64,8 +66,10 @@ function ContextChips({ value, onChange }: ContextSelectorProps) {
 }
 
 export function ContextSelector(props: ContextSelectorProps) {
-  const isNarrow = useIsNarrowLayout();
-  return isNarrow ? <ContextRow {...props} /> : <ContextChips {...props} />;
+  const { height } = useWindowDimensions();
+  // At large text, the keypad could hide the selected chip.
+  const isRow = useIsNarrowLayout() || height < MIN_CHIPS_HEIGHT;
+  return isRow ? <ContextRow {...props} /> : <ContextChips {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   pressButton,
@@ -66,6 +66,20 @@ it('gives the advice when the write fails', async () => {
   expect(
     screen.getByText('This value could not be saved yet.'),
   ).toBeOnTheScreen();
+});
+
+it('shows a failed write below the value until it is saved', async () => {
+  const app = await openForm();
+  app.services.storage.shouldFailWrites = true;
+  await submitGlucoseValue(app, '6.4');
+  const field = screen.getByLabelText(/6.4 mmol\/L/).parent!;
+  expect(within(field).getByText(/could not be saved/)).toBeOnTheScreen();
+
+  app.services.storage.shouldFailWrites = false;
+  await submitGlucoseValue(app, '');
+
+  expect(getEntries(app)).toMatchObject([{ valueMmol: 6.4 }]);
+  expect(screen.queryByText(/could not be saved/)).toBeNull();
 });
 
 it('dials 112 from the advice for HI', async () => {

@@ -25,18 +25,20 @@ export function useGlucoseSubmit(
   draft: GlucoseDraft,
   allowRemoval: () => void,
 ) {
-  const { t } = useTranslation('glucose');
+  const { t } = useTranslation(['glucose', 'common']);
   const navigation = useNavigation<ScreenProps<'GlucoseEntry'>['navigation']>();
   const dispatch = useAppDispatch();
   const nowMs = useAppSelector(selectNowMs);
   const { unit, formatInput, formatQuantity, formatValue } = useGlucoseText();
   const [isConfirmingUnit, setIsConfirmingUnit] = useState(false);
   const [rejectedText, setRejectedText] = useState<string>();
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const { text, context, time } = draft;
   const value = parseGlucoseNumber(text);
 
   const { save: saveValue, isSaving } = useSaveAction(
     async (valueMmol: number, valueUnit: GlucoseUnit) => {
+      setHasSaveFailed(false);
       const level = draft.isMeasurementChanged
         ? getGlucoseAdviceLevel(valueMmol, time.epochMs, nowMs)
         : null;
@@ -77,6 +79,8 @@ export function useGlucoseSubmit(
         navigation.goBack();
       }
     },
+    // A toast would cover the value.
+    () => setHasSaveFailed(true),
   );
 
   function submitInUnit(valueUnit: GlucoseUnit) {
@@ -118,8 +122,10 @@ export function useGlucoseSubmit(
           max: formatQuantity(GLUCOSE_RANGES.mmol.max),
         });
 
+  const saveError = hasSaveFailed ? t('common:saveFailed') : undefined;
+
   return {
-    error: rejectedText === text ? errorMessage : undefined,
+    error: rejectedText === text ? errorMessage : saveError,
     isSaving,
     isConfirmingUnit,
     submitDraft,
