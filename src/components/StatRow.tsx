@@ -20,10 +20,10 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
           accessible
           style={isNarrow ? styles.line : columnStyle}
         >
-          <Typography variant="caption" color="textMuted" style={styles.text}>
+          <Typography variant="caption" color="textMuted" style={styles.label}>
             {label}
           </Typography>
-          <Typography variant="heading" style={styles.text}>
+          <Typography variant="heading" style={isNarrow && styles.lineValue}>
             {value}
           </Typography>
         </View>
@@ -41,8 +41,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  text: { flexShrink: 1 },
+  label: { flexShrink: 1 },
+  lineValue: { flexShrink: 1, marginLeft: 'auto' },
 });
