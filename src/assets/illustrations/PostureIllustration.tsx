@@ -71,7 +71,7 @@ export function PostureIllustration({ height }: IllustrationProps) {
       <Path d="M120 74l7 7" stroke={PALETTE.darkTeal} strokeWidth={19} />
       <Path
         d="M128 82l14 15"
-        stroke={PALETTE.lightSlate}
+        stroke={PALETTE.slate}
         strokeWidth={20}
         strokeLinecap="butt"
       />
