@@ -1,5 +1,4 @@
 import { Circle, Path, Rect } from 'react-native-svg';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { DiscCanvas } from './DiscCanvas';
 import type { IllustrationProps } from './IllustrationCanvas';
 import { OUTLINED_WHITE, PALETTE } from './palette';
@@ -12,9 +11,6 @@ const EMBLEM_PATHS = {
   pill: 'M169.5 137l5-5a6.7 6.7 0 0 1 9.5 9.5l-5 5ZM168 138.5l9.5 9.5-4 4a6.7 6.7 0 0 1-9.5-9.5Z',
 };
 
-/** Leaves room for an empty state's button on a small phone. */
-const COMPACT_HEIGHT = 110;
-
 interface EmptyDiaryIllustrationProps extends IllustrationProps {
   emblem?: keyof typeof EMBLEM_PATHS;
 }
@@ -23,9 +19,8 @@ export function EmptyDiaryIllustration({
   height,
   emblem = 'heart',
 }: EmptyDiaryIllustrationProps) {
-  const defaultHeight = useIsCompactLayout() ? COMPACT_HEIGHT : undefined;
   return (
-    <DiscCanvas height={height ?? defaultHeight}>
+    <DiscCanvas height={height}>
       <Rect
         x={66}
         y={26}
