@@ -7,16 +7,24 @@ import { Typography } from '../Typography';
 export interface LegendItem {
   label: string;
   tone: Tone;
+  /** Shows a tinted rectangle instead of a dot. */
+  isArea?: boolean;
 }
 
 export function ChartLegend({ items }: { items: readonly LegendItem[] }) {
   const { tones } = useTheme();
   return (
     <View accessible style={styles.legend}>
-      {items.map(({ label, tone }) => (
+      {items.map(({ label, tone, isArea }) => (
         <View key={label} style={styles.item}>
-          <View style={[styles.dot, { backgroundColor: tones[tone].fill }]} />
-          <Typography variant="caption" color="textMuted">
+          <View
+            style={
+              isArea
+                ? [styles.area, { backgroundColor: tones[tone].tint }]
+                : [styles.dot, { backgroundColor: tones[tone].fill }]
+            }
+          />
+          <Typography variant="caption" color="textMuted" style={styles.label}>
             {label}
           </Typography>
         </View>
@@ -32,6 +40,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  item: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  item: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6 },
+  label: { flexShrink: 1 },
+  area: { width: 20, height: 14, borderRadius: 4 },
   dot: { width: 10, height: 10, borderRadius: radius.pill },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ChartFrame } from '../../components/charts/ChartFrame';
+import type { LegendItem } from '../../components/charts/ChartLegend';
 import { DotPlot } from '../../components/charts/DotPlot';
 import { calculateValueScale } from '../../domain/chartScale';
 import {
@@ -58,6 +59,22 @@ export function GlucoseChart({ range, statistics }: GlucoseChartProps) {
   const outerTicks = scale.ticks.filter(
     tick => tick < band.minValue || tick > band.maxValue,
   );
+  const formatValue = (value: number) =>
+    formatNumber(value, GLUCOSE_FRACTION_DIGITS[unit]);
+  const legend: LegendItem[] = [
+    ...contexts.map(({ context }) => ({
+      label: t(`context.${context}`),
+      tone: CONTEXT_APPEARANCES[context].tone,
+    })),
+    {
+      label: t('chart.band', {
+        min: formatValue(band.minValue),
+        max: formatQuantity(BAND_MAX_MMOL),
+      }),
+      tone: 'blue',
+      isArea: true,
+    },
+  ];
   const emptyMessage = t('chart.empty', { dayCount: days.length });
   const columnLabels = days.map(({ date, entries }) =>
     [
@@ -88,13 +105,10 @@ export function GlucoseChart({ range, statistics }: GlucoseChartProps) {
           : emptyMessage
       }
       emptyMessage={overall ? undefined : emptyMessage}
-      legend={contexts.map(({ context }) => ({
-        label: t(`context.${context}`),
-        tone: CONTEXT_APPEARANCES[context].tone,
-      }))}
+      legend={legend}
       range={range}
       valueAxisWidth={VALUE_AXIS_WIDTH}
-      formatValue={value => formatNumber(value, GLUCOSE_FRACTION_DIGITS[unit])}
+      formatValue={formatValue}
       columnLabels={columnLabels}
       snapTargets={days.map(day => day.entries[0] ?? null)}
       renderPlot={(plotSize, selectedIndex) => (
