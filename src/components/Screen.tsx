@@ -84,6 +84,8 @@ export function Screen({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
+            // iOS ignores a tap on the status bar when two scroll views accept it.
+            scrollsToTop={false}
             style={styles.footer}
             contentContainerStyle={styles.footerContent}
           >
