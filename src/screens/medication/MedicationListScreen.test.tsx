@@ -5,6 +5,11 @@ import {
   pressControl,
 } from '../../../test/actions/controls';
 import { renderMedicationScreen } from '../../../test/actions/medicationScreens';
+import {
+  restoreWindow,
+  setWindow,
+  SMALL_WINDOW,
+} from '../../../test/actions/window';
 import { buildDoseEvents } from '../../../test/factories/doseEvent';
 import { buildMedication } from '../../../test/factories/medication';
 import type { Medication } from '../../domain/records';
@@ -19,6 +24,8 @@ const doseEvents = buildDoseEvents(stocked, {
 const renderList = (...medications: Medication[]) =>
   renderMedicationScreen({ route: 'MedicationList', medications, doseEvents });
 
+afterEach(restoreWindow);
+
 it('shows an empty state without medications', async () => {
   await renderList();
   expect(screen.getByText('No medications yet')).toBeOnTheScreen();
@@ -28,6 +35,14 @@ it('marks a stock that lasts under a week', async () => {
   await renderList(stocked);
   expect(screen.getByText('3 tablets left, about 3 days')).toBeOnTheScreen();
   expect(screen.getByText('Running low')).toBeOnTheScreen();
+});
+
+it('scales the width of the stock status with the font', async () => {
+  await setWindow(SMALL_WINDOW);
+  await renderList(stocked);
+  expect(screen.getByText(/^3 tablets left/).parent).toHaveStyle({
+    flexBasis: 260,
+  });
 });
 
 it('adds a pack to the remaining stock', async () => {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { Badge } from '../../components/Badge';
 import { displayToast } from '../../components/toast';
@@ -18,8 +18,11 @@ import { spacing } from '../../theme/metrics';
 import { NewPackSheet } from './NewPackSheet';
 import { useStockText } from './useStockText';
 
+const MIN_STATUS_WIDTH = 130;
+
 export function StockSummary({ medication }: { medication: Medication }) {
   const { t } = useTranslation('medication');
+  const { fontScale } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const describeStock = useStockText();
   const quantity = useAppSelector(
@@ -41,7 +44,9 @@ export function StockSummary({ medication }: { medication: Medication }) {
 
   return (
     <View style={styles.row}>
-      <View style={styles.status}>
+      <View
+        style={[styles.status, { flexBasis: MIN_STATUS_WIDTH * fontScale }]}
+      >
         {isLow && (
           <Badge
             tone="elevated"
@@ -83,7 +88,7 @@ const styles = StyleSheet.create({
   },
   status: {
     flexGrow: 1,
-    flexBasis: 130,
+    flexShrink: 1,
     alignItems: 'flex-start',
     gap: spacing.xs,
   },
