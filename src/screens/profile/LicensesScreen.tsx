@@ -8,6 +8,9 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Typography } from '../../components/Typography';
 import { LICENSE_TERMS, LICENSED_PACKAGES } from './licenses.generated';
 
+// At 200%, "NONINFRINGEMENT." is wider than a line on a 320 pt screen.
+const TERMS_MAX_FONT_SCALE = 1.6;
+
 export function LicensesScreen() {
   const { t } = useTranslation('profile');
   const [selection, setSelection] = useState(LICENSED_PACKAGES[0]);
@@ -38,7 +41,10 @@ export function LicensesScreen() {
           {selection.copyright !== '' && (
             <Typography variant="bodyMedium">{selection.copyright}</Typography>
           )}
-          <Typography color="textMuted">
+          <Typography
+            color="textMuted"
+            maxFontSizeMultiplier={TERMS_MAX_FONT_SCALE}
+          >
             {LICENSE_TERMS[selection.termsIndex] ||
               t('licenses.nameOnly', { license: selection.license })}
           </Typography>

@@ -99,3 +99,15 @@ it('displays the licence of Inter', async () => {
 
   expect(screen.getByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen();
 });
+
+it('caps the font scale of licence terms at 160%', async () => {
+  await openProfile();
+  await pressButton(/Licences/);
+
+  await pressButton(/^axios/);
+
+  expect(screen.getByText(/NONINFRINGEMENT/)).toHaveProp(
+    'maxFontSizeMultiplier',
+    1.6,
+  );
+});
