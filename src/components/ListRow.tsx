@@ -18,6 +18,8 @@ export interface ListRowProps {
   value?: string;
   /** Non-interactive content, such as a badge. It replaces the chevron. */
   trailing?: ReactNode;
+  /** Moves `trailing` below texts that leave it no room. */
+  isTrailingWrappable?: boolean;
   /** Replaces the chevron; null removes it. */
   trailingIcon?: IconName | null;
   /** Replaces the chevron with a check mark. */
@@ -40,6 +42,7 @@ export function ListRow({
   leading,
   value,
   trailing,
+  isTrailingWrappable = false,
   trailingIcon,
   isCompleted = false,
   control,
@@ -63,7 +66,8 @@ export function ListRow({
 
   // Without a subtitle, `value` moves below a title that leaves it no room.
   const isValueWrappable = Boolean(value) && !subtitle;
-  const isSideBySide = !isNarrow && !isValueWrappable;
+  const isWrappable = isValueWrappable || isTrailingWrappable;
+  const isSideBySide = !isNarrow && !isWrappable;
 
   const mainStyle = [
     styles.main,
@@ -85,9 +89,8 @@ export function ListRow({
       <View
         style={[
           styles.body,
-          isNarrow
-            ? styles.stackedBody
-            : isValueWrappable && styles.wrappingBody,
+          isNarrow ? styles.stackedBody : isWrappable && styles.wrappingBody,
+          isTrailingWrappable && styles.trailingGap,
         ]}
       >
         <View style={isSideBySide ? styles.texts : styles.shrinkable}>
@@ -189,6 +192,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: 0,
   },
+  trailingGap: { rowGap: spacing.xs },
   shrinkable: { flexShrink: 1 },
   stackedTrailing: { alignSelf: 'flex-start' },
   texts: { flex: 1 },

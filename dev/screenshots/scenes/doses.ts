@@ -28,6 +28,19 @@ scene('due and missed doses', async ({ app }) => {
   await app.capture('taken-time-sheet');
 });
 
+scene('missed and skipped doses with a long name', async ({ app }) => {
+  await app.start({
+    now: '2027-01-12T12:00:00+01:00',
+    records: { medications: [buildMedication({ name: 'Candesartan' })] },
+  });
+  await app.capture('home-missed');
+  await openDiary(app, 'medication');
+  await app.pressButtons(/^Candesartan, 08:00/, 'doses:action.markSkipped');
+  await app.getText('common:undo').waitFor();
+  await app.getText('common:undo').waitFor({ state: 'hidden' });
+  await app.capture('details-skipped');
+});
+
 scene('a dose deleted on another phone', async ({ app }) => {
   const medication = buildMedication();
   const account = await app.start({ records: { medications: [medication] } });

@@ -48,6 +48,8 @@ scene('blood sugar entry in the other unit', async ({ app }) => {
   await app.capture('unit-sheet');
   await app.pressButtons(/^\W*50\smg\/dL/i);
   await app.capture('advice-very-low');
+  await app.pressButtons('glucose:advice.acknowledge');
+  await app.capture('diary-very-low');
 });
 
 scene('blood sugar entry that cannot be saved', async ({ app }) => {

@@ -62,6 +62,7 @@ export function CompactDoseRow({ doses, buttonVariant }: CompactDoseRowProps) {
         ].join(', ')}
         onPress={() => openDetails(doses)}
         isCompleted={status === 'taken'}
+        isTrailingWrappable={hasBadge}
         trailing={hasBadge && <DoseStatusMark status={status} />}
         control={!isGroup && takeButton}
       />

@@ -18,6 +18,7 @@ export function DoseRow({ dose, showsTime = false, onPress }: DoseRowProps) {
   const { name, status, time } = dose;
   const amount = formatAmount(dose);
   const statusText = formatStatus(dose);
+  const hasBadge = status === 'missed' || status === 'skipped';
   const details = [showsTime && time, amount].filter(Boolean).join(' · ');
 
   return (
@@ -32,11 +33,8 @@ export function DoseRow({ dose, showsTime = false, onPress }: DoseRowProps) {
       onPress={onPress}
       control={status === 'pending' && <DoseMenu dose={dose} />}
       isCompleted={status === 'taken'}
-      trailing={
-        (status === 'missed' || status === 'skipped') && (
-          <DoseStatusMark status={status} />
-        )
-      }
+      isTrailingWrappable={hasBadge}
+      trailing={hasBadge && <DoseStatusMark status={status} />}
     />
   );
 }

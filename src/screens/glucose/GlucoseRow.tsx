@@ -29,6 +29,7 @@ export const GlucoseRow = memo(function GlucoseRowContent({
       {...CONTEXT_APPEARANCES[entry.context]}
       title={title}
       subtitle={details.join(' · ')}
+      isTrailingWrappable={Boolean(level)}
       trailing={
         level ? (
           <Badge label={t(`level.${level}`)} {...LEVEL_APPEARANCES[level]} />
