@@ -98,6 +98,19 @@ it("does not apply one diary's page count to the next", async () => {
   selectPage.mockRestore();
 });
 
+it('renders two weeks of nights at first', async () => {
+  await openDiaries({ sleepEntries: buildNights('2026-11-01', 70, 90) });
+  await pressControl('tab', 'Sleep');
+  expect(screen.getAllByLabelText(/ asleep, in bed from /)).toHaveLength(14);
+});
+
+it('adds earlier nights at the end of the list', async () => {
+  await openDiaries({ sleepEntries: buildNights('2026-11-01', 70, 90) });
+  await pressControl('tab', 'Sleep');
+  await fireEvent(screen.getByText('4–10 January'), 'endReached');
+  expect(screen.getAllByLabelText(/ asleep, in bed from /)).toHaveLength(28);
+});
+
 it('lists earlier nights under their week', async () => {
   await openDiaries({ sleepEntries: buildNights('2027-01-09', 4, 90) });
   await pressControl('tab', 'Sleep');

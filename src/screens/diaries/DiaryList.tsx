@@ -25,8 +25,9 @@ import { size, spacing } from '../../theme/metrics';
 import type { Diary, DiaryEntry } from './diary';
 import { groupByDate, type DateGroup } from './groupByDate';
 
-const PAGE_SIZE = 60;
-const INITIAL_GROUP_COUNTS = { day: 10, week: 2 };
+// The list keeps its render window of ten groups or more when `diary` changes,
+// so a page of week groups renders whole.
+const PAGE_SIZES = { day: 60, week: 14 };
 
 /** A week's group has the date of its Monday. */
 function getGroupDate(diary: Diary, entry: DiaryEntry): LocalDate {
@@ -43,8 +44,9 @@ interface DiaryListProps {
 export function DiaryList({ diary, screenHeader }: DiaryListProps) {
   const { formatDateRange, formatRelativeDate } = useFormatter();
   const listRef = useRef<FlatList<DateGroup<DiaryEntry>>>(null);
-  const [paging, setPaging] = useState({ diary, entryLimit: PAGE_SIZE });
-  const entryLimit = paging.diary === diary ? paging.entryLimit : PAGE_SIZE;
+  const pageSize = PAGE_SIZES[diary.groupPeriod];
+  const [paging, setPaging] = useState({ diary, entryLimit: pageSize });
+  const entryLimit = paging.diary === diary ? paging.entryLimit : pageSize;
   const today = useAppSelector(selectToday);
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
   const { entries, hasOlderEntries } = useAppSelector(
@@ -62,7 +64,7 @@ export function DiaryList({ diary, screenHeader }: DiaryListProps) {
 
   function loadNextPage() {
     if (hasOlderEntries) {
-      setPaging({ diary, entryLimit: entryLimit + PAGE_SIZE });
+      setPaging({ diary, entryLimit: entryLimit + pageSize });
     }
   }
 
@@ -115,7 +117,6 @@ export function DiaryList({ diary, screenHeader }: DiaryListProps) {
       ListEmptyComponent={isHistoryLoaded ? diary.emptyState : undefined}
       ListFooterComponent={isHistoryLoaded ? undefined : <Skeleton />}
       onEndReached={loadNextPage}
-      initialNumToRender={INITIAL_GROUP_COUNTS[diary.groupPeriod]}
       windowSize={7}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
     />
