@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   MAX_NOTE_LENGTH,
   type ReadingDraft,
   type ReadingDraftEvent,
 } from '../../domain/readingDraft';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useScaledWindow } from '../../hooks/useScaledWindow';
 import { spacing } from '../../theme/metrics';
 import { ActionButton } from '../ActionButton';
 import { BottomSheet } from '../BottomSheet';
@@ -32,7 +33,7 @@ export function ReadingOptions({ draft, onEdit }: ReadingOptionsProps) {
   const closeSheet = () => setIsSheetVisible(false);
   const openSheet = () => setIsSheetVisible(true);
   const isNarrow = useIsNarrowLayout();
-  const { width, fontScale } = useWindowDimensions();
+  const { scaledWidth } = useScaledWindow();
   const hasNote = draft.note.trim() !== '';
   const noteIcon = hasNote ? 'note-check-outline' : 'note-edit-outline';
   const noteLabel = t(hasNote ? 'note.edit' : 'note.title');
@@ -50,7 +51,7 @@ export function ReadingOptions({ draft, onEdit }: ReadingOptionsProps) {
         onChange={arm => onEdit({ type: 'armSelected', arm })}
         style={styles.arm}
       />
-      {width / fontScale < MIN_LABELLED_NOTE_WIDTH ? (
+      {scaledWidth < MIN_LABELLED_NOTE_WIDTH ? (
         <IconButton
           icon={noteIcon}
           label={noteLabel}

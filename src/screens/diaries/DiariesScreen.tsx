@@ -2,12 +2,13 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TabHeader } from '../../components/TabHeader';
+import { useScaledWindow } from '../../hooks/useScaledWindow';
 import type { DiaryName, TabParamList } from '../../navigation/routeParams';
 import { useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/records/recordSelectors';
@@ -45,8 +46,8 @@ function ReportButton() {
   const { t } = useTranslation('diaries');
   const navigation = useNavigation();
   const openReport = () => navigation.navigate('Report');
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_LABELLED_BUTTON_WIDTH ? (
+  const { scaledWidth } = useScaledWindow();
+  return scaledWidth < MIN_LABELLED_BUTTON_WIDTH ? (
     <IconButton
       icon="file-document-outline"
       label={t('report')}
@@ -79,8 +80,8 @@ export function DiariesScreen({
   const selectedName =
     visibleNames.find(name => name === route.params?.diary) ?? 'bloodPressure';
   const [isAddSheetVisible, setIsAddSheetVisible] = useState(false);
-  const { height, fontScale } = useWindowDimensions();
-  const isHeaderFixed = height / fontScale >= MIN_FIXED_HEADER_HEIGHT;
+  const { scaledHeight } = useScaledWindow();
+  const isHeaderFixed = scaledHeight >= MIN_FIXED_HEADER_HEIGHT;
 
   function addEntry() {
     if (selectedName === 'bloodPressure') {

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
 import { Icon } from '../../components/Icon';
 import type { GoalSummary } from '../../domain/goalProgress';
+import { useScaledWindow } from '../../hooks/useScaledWindow';
 import { spacing } from '../../theme/metrics';
 
 /** The window width at 100% text from which the icon clears the longest title. */
@@ -10,7 +11,7 @@ const MIN_WIDTH_FOR_ICON = 390;
 
 export function PlanHero({ summaries }: { summaries: GoalSummary[] }) {
   const { t } = useTranslation('plan');
-  const { width, fontScale } = useWindowDimensions();
+  const { scaledWidth } = useScaledWindow();
   const onTrackCount = summaries.filter(({ week }) => week.isOnTrack).length;
   return (
     <HeroCard
@@ -21,7 +22,7 @@ export function PlanHero({ summaries }: { summaries: GoalSummary[] }) {
           : t('hero.title', { count: summaries.length, onTrackCount })
       }
     >
-      {width / fontScale >= MIN_WIDTH_FOR_ICON && (
+      {scaledWidth >= MIN_WIDTH_FOR_ICON && (
         <View style={styles.icon}>
           <Icon name="sprout-outline" size={40} color="onPrimaryContainer" />
         </View>

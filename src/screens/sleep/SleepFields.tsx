@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { RowGroup } from '../../components/RowGroup';
 import { Stepper } from '../../components/Stepper';
@@ -13,6 +13,7 @@ import {
 } from '../../domain/sleepAnswers';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePicker } from '../../hooks/usePicker';
+import { useScaledWindow } from '../../hooks/useScaledWindow';
 import { spacing } from '../../theme/metrics';
 import { SleepFieldError } from './SleepFieldError';
 
@@ -31,8 +32,8 @@ export function SleepFields({ answers, errors, onChange }: SleepFieldsProps) {
   const { t } = useTranslation('sleep');
   const { formatMinutes, formatNumber } = useFormatter();
   const { picker, openPicker } = usePicker();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_ROW_WIDTH;
+  const { scaledWidth } = useScaledWindow();
+  const isStacked = scaledWidth < MIN_INLINE_ROW_WIDTH;
 
   function renderRow(fieldName: keyof SleepAnswers, control: ReactNode) {
     const errorCode = errors[fieldName];
