@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { buildSession } from '../../test/factories/measurementSession';
+import type { PreviewApp } from './PreviewApp';
 
 /** Makes every write to the phone's storage fail until the next reload. */
 export async function failStorageWrites(page: Page): Promise<void> {
@@ -29,6 +31,18 @@ export async function restartWithReadFault(
     { key, fault },
   );
   await page.reload();
+}
+
+/** Starts the app with an old month that never finishes loading. */
+export async function startWithPendingHistory(app: PreviewApp): Promise<void> {
+  await app.start({
+    records: { measurementSessions: [buildSession({ date: '2026-06-01' })] },
+  });
+  await restartWithReadFault(
+    app.page,
+    'records/measurementSessions/2026-06',
+    'pending',
+  );
 }
 
 /** The preview shares a file by downloading its object URL. */

@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { setWindow, SMALL_WINDOW } from '../../test/actions/window';
 import { i18n } from '../localization/i18n';
 import { Typography } from './Typography';
 
@@ -8,7 +8,7 @@ async function renderText(
   { language = 'de', width = 390, fontScale = 2 } = {},
 ) {
   await i18n.changeLanguage(language);
-  Dimensions.set({ window: { width, height: 568, scale: 2, fontScale } });
+  await setWindow({ ...SMALL_WINDOW, width, fontScale });
   await render(<Typography>{text}</Typography>);
 }
 

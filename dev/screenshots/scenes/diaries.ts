@@ -1,6 +1,6 @@
 import { buildSession } from '../../../test/factories/measurementSession';
 import { openDiary, selectChartColumn, selectRange } from '../diarySteps';
-import { restartWithReadFault } from '../faults';
+import { startWithPendingHistory } from '../faults';
 import { scene } from '../scene';
 
 scene('diaries without entries', async ({ app }) => {
@@ -37,14 +37,7 @@ scene('blood pressure diary without recent entries', async ({ app }) => {
 });
 
 scene('diary while its history loads', async ({ app }) => {
-  await app.start({
-    records: { measurementSessions: [buildSession({ date: '2026-06-01' })] },
-  });
-  await restartWithReadFault(
-    app.page,
-    'records/measurementSessions/2026-06',
-    'pending',
-  );
+  await startWithPendingHistory(app);
   await openDiary(app, 'bloodPressure');
   await app.getControl('common:loading', 'progressbar').waitFor();
   await app.capture('loading');

@@ -1,5 +1,5 @@
 import { buildSession } from '../../../test/factories/measurementSession';
-import { failSharing, holdRequests, restartWithReadFault } from '../faults';
+import { failSharing, holdRequests, startWithPendingHistory } from '../faults';
 import { scene } from '../scene';
 
 scene('report with history', async ({ app }) => {
@@ -54,14 +54,7 @@ scene('an export that cannot be shared', async ({ app }) => {
 });
 
 scene('an export that waits for the history', async ({ app }) => {
-  await app.start({
-    records: { measurementSessions: [buildSession({ date: '2026-06-01' })] },
-  });
-  await restartWithReadFault(
-    app.page,
-    'records/measurementSessions/2026-06',
-    'pending',
-  );
+  await startWithPendingHistory(app);
   await app.openTab('Profile');
   await app.pressButtons('profile:export', 'dataExport:create');
   await app.captureWithText('export-progress', 'dataExport:progress');

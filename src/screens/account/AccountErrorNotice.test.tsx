@@ -1,12 +1,12 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { setWindow, SMALL_WINDOW } from '../../../test/actions/window';
 import { AccountErrorNotice } from './AccountErrorNotice';
 
 it.each([
   ['below the preceding fields at normal text', 1, 360],
   ['to the top at large text', 2, 592],
 ])('scrolls the notice %s', async (_name, fontScale, expectedOffset) => {
-  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } });
+  await setWindow({ ...SMALL_WINDOW, fontScale });
   const scrollTo = jest.fn();
   await render(
     <AccountErrorNotice
